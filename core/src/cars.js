@@ -1,0 +1,2 @@
+export const CAR_CLASSES = ['hatch', 'sedan', 'suv', 'luxury'];
+export const FUELS = ['petrol', 'diesel', 'cng', 'ev'];

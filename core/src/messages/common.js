@@ -1,0 +1,48 @@
+export default {
+  signed_out: { status: 401, en: 'Please sign in again.', hi: 'कृपया फिर से साइन इन करें।' },
+  wrong_role: { status: 403, en: 'Your account can’t do this.', hi: 'आपका खाता यह काम नहीं कर सकता।' },
+  not_found: { status: 404, en: 'We couldn’t find that.', hi: 'यह हमें नहीं मिला।' },
+  too_large: { status: 413, en: 'That is too large to send.', hi: 'यह भेजने के लिए बहुत बड़ा है।' },
+  too_many_requests: {
+    status: 429,
+    en: 'Too many tries. Try again in {{minutes}} min.',
+    hi: 'बहुत ज़्यादा कोशिशें हुईं। {{minutes}} मिनट बाद फिर कोशिश करें।',
+  },
+  server_error: {
+    status: 500,
+    en: 'Something went wrong on our side. Please try again.',
+    hi: 'हमारी ओर से कुछ गड़बड़ हुई। कृपया फिर कोशिश करें।',
+  },
+  unreadable_request: { en: 'We couldn’t read that request.', hi: 'हम यह अनुरोध पढ़ नहीं पाए।' },
+  idempotency_mismatch: {
+    en: 'This Idempotency-Key was already used for a different request.',
+    hi: 'यह Idempotency-Key किसी दूसरे अनुरोध में इस्तेमाल हो चुकी है।',
+  },
+  required: { en: 'This is needed.', hi: 'यह भरना ज़रूरी है।' },
+  invalid: { en: 'This value isn’t valid.', hi: 'यह मान सही नहीं है।' },
+  not_an_option: { en: 'Choose one of: {{options}}.', hi: 'इनमें से एक चुनें: {{options}}।' },
+  not_whole: { en: 'Use a whole number.', hi: 'पूरी संख्या लिखें।' },
+  too_short: { en: 'Use at least {{limit}} characters.', hi: 'कम से कम {{limit}} अक्षर लिखें।' },
+  too_long: { en: 'Use at most {{limit}} characters.', hi: 'ज़्यादा से ज़्यादा {{limit}} अक्षर लिखें।' },
+  too_low: { en: 'This can’t be below {{limit}}.', hi: 'यह {{limit}} से कम नहीं हो सकता।' },
+  too_high: { en: 'This can’t be above {{limit}}.', hi: 'यह {{limit}} से ज़्यादा नहीं हो सकता।' },
+  too_few: { en: 'Choose at least {{limit}}.', hi: 'कम से कम {{limit}} चुनें।' },
+  too_many: { en: 'Choose at most {{limit}}.', hi: 'ज़्यादा से ज़्यादा {{limit}} चुनें।' },
+  unreadable_text: {
+    en: 'This has characters that we can’t store. Please type it again.',
+    hi: 'इसमें ऐसे अक्षर हैं जिन्हें हम सहेज नहीं सकते। कृपया फिर से लिखें।',
+  },
+  amount_unclear: {
+    en: 'Enter an amount in rupees, such as 1,499 or 1499.50.',
+    hi: 'रुपये में रकम लिखें, जैसे 1,499 या 1499.50।',
+  },
+  amount_fractional: { en: 'An amount must be a whole number of paise.', hi: 'रकम पूरे पैसों में होनी चाहिए।' },
+  amount_negative: { en: 'An amount can’t be negative.', hi: 'रकम शून्य से कम नहीं हो सकती।' },
+  amount_too_high: { en: 'An amount can’t be above ₹5,00,000.', hi: 'रकम ₹5,00,000 से ज़्यादा नहीं हो सकती।' },
+  km_unclear: { en: 'Enter whole kilometres, such as 45,000.', hi: 'पूरे किलोमीटर लिखें, जैसे 45,000।' },
+  time_unclear: {
+    en: 'Give a date such as 2027-01-31, or a time with its zone.',
+    hi: '2027-01-31 जैसी तारीख, या ज़ोन के साथ समय दें।',
+  },
+  phone_invalid: { en: 'Enter a 10-digit Indian mobile number.', hi: '10 अंकों का भारतीय मोबाइल नंबर लिखें।' },
+};
