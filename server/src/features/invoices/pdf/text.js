@@ -3,11 +3,12 @@ import { openSync } from 'fontkit';
 
 const { resolve } = createRequire(import.meta.url);
 
-const SCRIPT_FONTS = {
-  Kannada: 'noto-sans-kannada/400Regular/NotoSansKannada_400Regular.ttf',
-  Tamil: 'noto-sans-tamil/400Regular/NotoSansTamil_400Regular.ttf',
-  Telugu: 'noto-sans-telugu/400Regular/NotoSansTelugu_400Regular.ttf',
-};
+const SCRIPT_FONTS = Object.fromEntries(
+  ['Bengali', 'Gujarati', 'Gurmukhi', 'Kannada', 'Malayalam', 'Oriya', 'Tamil', 'Telugu'].map((script) => [
+    script,
+    `noto-sans-${script.toLowerCase()}/400Regular/NotoSans${script}_400Regular.ttf`,
+  ]),
+);
 // Noto Sans itself covers Latin, the rupee sign and Devanagari.
 const REGULAR = 'noto-sans/400Regular/NotoSans_400Regular.ttf';
 const BOLD = 'noto-sans/700Bold/NotoSans_700Bold.ttf';
