@@ -1,0 +1,77 @@
+import * as z from 'zod';
+import { CAR_CLASSES, FUELS } from '../cars.js';
+import { CATEGORIES } from '../categories.js';
+import { freeText, id, paise, text } from '../fields.js';
+
+export const MAX_PRICE_FILE_BYTES = 5 * 1024 * 1024;
+export const MAX_PRICE_FILE_ROWS = 20_000;
+export const PART_GRADES = ['oem', 'aftermarket'];
+export const PART_UNITS = ['piece', 'pair', 'set', 'litre', 'can'];
+
+/** A name on one line, with single spaces. */
+export const oneLine = (max) =>
+  text(max)
+    .overwrite((name) =>
+      name
+        .replace(/[\u200b\ufeff]/g, '')
+        .replace(/\s+/g, ' ')
+        .trim(),
+    )
+    .min(1);
+export const serviceName = oneLine(80);
+
+const byClass = (value) => z.strictObject(Object.fromEntries(CAR_CLASSES.map((carClass) => [carClass, value])));
+const fuels = z
+  .array(z.enum(FUELS))
+  .min(1)
+  .overwrite((chosen) => FUELS.filter((fuel) => chosen.includes(fuel)));
+
+/** Null takes a class's price away. In an edit, a class that is left out keeps its price. */
+const prices = byClass(paise.nullish());
+export const quantity = z.number().min(0.1).max(100).multipleOf(0.1);
+
+export const serviceFields = z.object({
+  category: z.string().trim().toLowerCase().pipe(z.enum(CATEGORIES)),
+  name: serviceName,
+  summary: freeText(160),
+  durationMin: z.int().min(5).max(1440),
+  pickupAllowed: z.boolean(),
+  fuels,
+  inclusions: z.array(text(120)).max(20),
+  symptoms: z.array(text(60)).max(20),
+  parts: z.array(z.object({ partId: id, quantities: byClass(quantity) })).max(20),
+  prices,
+  active: z.boolean(),
+});
+export const serviceEdit = serviceFields.partial();
+export const newService = serviceEdit.required({ category: true, name: true, durationMin: true, prices: true });
+
+export const partFields = z.object({
+  category: z.enum(CATEGORIES),
+  name: oneLine(80),
+  brand: oneLine(40),
+  grade: z.enum(PART_GRADES),
+  unit: z.enum(PART_UNITS),
+  warrantyMonths: z.int().min(0).max(120),
+  taxCode: z
+    .string()
+    .trim()
+    .regex(/^\d{4}(\d\d){0,2}$/, { error: 'tax_code_invalid' }),
+  taxRate: z.int().min(0).max(40),
+  fuels,
+  prices,
+  active: z.boolean(),
+});
+export const partEdit = partFields.partial();
+
+export const carModelFields = z.object({
+  make: oneLine(40),
+  model: oneLine(60),
+  carClass: z.enum(CAR_CLASSES),
+  fuels,
+  aliases: z.array(oneLine(60)).max(12).optional(),
+});
+export const carModelEdit = carModelFields.partial();
+
+/** An admin's word on an unlisted car: the listed model that it really is, or else its class. */
+export const carReview = z.object({ carModelId: id.optional(), carClass: z.enum(CAR_CLASSES).optional() });
