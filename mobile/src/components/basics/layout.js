@@ -1,0 +1,47 @@
+import { Children, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { size, space, useTheme } from '../../theme';
+
+const EDGES = { start: 'flex-start', end: 'flex-end', between: 'space-between' };
+
+export function Stack({ gap = 'md', align, justify, pad, flex, style, ...rest }) {
+  const layout = {
+    gap: space[gap],
+    padding: space[pad],
+    alignItems: EDGES[align] ?? align,
+    justifyContent: EDGES[justify] ?? justify,
+  };
+  return <View style={[layout, flex && { flex: Number(flex), minWidth: 0 }, style]} {...rest} />;
+}
+
+export function Row({ gap = 'sm', align = 'center', wrap, style, ...rest }) {
+  return (
+    <Stack gap={gap} align={align} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} {...rest} />
+  );
+}
+
+/** Equal columns: `columns` of them, or as many as fit at `minWidth`. */
+export function Grid({ columns, minWidth = 150, gap = 'md', children }) {
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(Math.min(window.width, size.column) - 2 * space.lg);
+  const count = columns ?? Math.max(1, Math.floor((width + space[gap]) / (minWidth + space[gap])));
+  const half = space[gap] / 2;
+  return (
+    // A covered screen measures 0 wide in a browser, which must not reflow it.
+    <View onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}>
+      <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -half }}>
+        {Children.toArray(children).map((child) => (
+          <View key={child.key} style={{ width: `${Math.floor(1e4 / count) / 100}%`, padding: half }}>
+            {child}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function Divider() {
+  return <View style={{ height: 1, alignSelf: 'stretch', backgroundColor: useTheme().colors.border }} />;
+}
+
+export const useIsTablet = () => useWindowDimensions().width >= size.tablet;

@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+import { radius, space, useTheme } from '../../theme';
+import { Icon } from '../basics/Icon';
+import { Stack } from '../basics/layout';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import { Labelled } from '../fields/Labelled';
+
+export function ChoiceCard({ title, note, icon, trailing, selected, compact, ...rest }) {
+  const { colors, tones } = useTheme();
+  const surface = selected
+    ? { backgroundColor: tones.brand.tint, borderColor: colors.brand }
+    : { backgroundColor: colors.card, borderColor: colors.border };
+  const accent = selected ? 'brand' : 'muted';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={Boolean(selected)}
+      style={[styles.card, compact && styles.compact, surface]}
+      {...rest}
+    >
+      {icon ? <Icon name={icon} size={24} color={accent} /> : null}
+      <Stack gap="xxs" flex={!compact}>
+        <Text variant="strong" color={selected ? 'brand' : 'text'}>
+          {title}
+        </Text>
+        {note ? (
+          <Text variant="caption" color="muted">
+            {note}
+          </Text>
+        ) : null}
+      </Stack>
+      {trailing}
+      <Icon
+        name={selected ? 'check-circle' : 'circle-outline'}
+        color={selected ? 'brand' : 'outline'}
+        style={compact && styles.corner}
+      />
+    </Touchable>
+  );
+}
+
+/** Choice cards in a column, or side by side with `row`. */
+export function ChoiceGroup({ options, value, onChange, row, label, name = label, hint, error }) {
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <Stack gap="sm" role="radiogroup" aria-label={name} style={row && { flexDirection: 'row' }}>
+        {options.map(({ value: option, ...card }) => (
+          <ChoiceCard
+            key={String(option)}
+            compact={row}
+            selected={option === value}
+            onPress={() => onChange(option)}
+            {...card}
+          />
+        ))}
+      </Stack>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: 14,
+    borderWidth: 1.5,
+    borderRadius: radius.md,
+  },
+  compact: { flex: 1, flexDirection: 'column', alignItems: 'stretch', gap: space.sm },
+  corner: { position: 'absolute', top: space.md, right: space.md },
+});

@@ -1,0 +1,98 @@
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, shadow, space, useTheme } from '../../theme';
+import { Icon, IconTile } from '../basics/Icon';
+import { Row, Stack } from '../basics/layout';
+import { Text } from '../basics/Text';
+import { Button } from '../controls/Button';
+import { answerQuestion, useOverlays } from './overlays';
+
+const TOAST_ICONS = { success: 'check-circle', danger: 'alert-circle', warning: 'alert' };
+
+/** Every sheet has one too, and the topmost draws: iOS can show a modal only from inside the one that is open. */
+export function DialogProvider({ children }) {
+  const id = useId();
+  const { hosts, question, toast } = useOverlays();
+  useEffect(() => {
+    useOverlays.setState((state) => ({ hosts: [...state.hosts, id] }));
+    return () => useOverlays.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
+  }, [id]);
+  const topmost = hosts.at(-1) === id;
+  return (
+    <>
+      {children}
+      {topmost && question ? <Question {...question} /> : null}
+      {topmost && toast ? <Toast {...toast} /> : null}
+    </>
+  );
+}
+
+function Question({ title, message, icon, confirmLabel, cancelLabel, danger }) {
+  const { t } = useTranslation('kit');
+  const { colors } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => answerQuestion(false)}
+    >
+      <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <ScrollView style={[styles.dialog, { backgroundColor: colors.card }]}>
+          <Stack gap="lg" pad="xxl">
+            {icon ? <IconTile icon={icon} tone={danger ? 'danger' : 'brand'} size={56} round /> : null}
+            <Stack gap="sm">
+              <Text variant="heading" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {message ? <Text color="muted">{message}</Text> : null}
+            </Stack>
+            <Row align="stretch">
+              <Button
+                flex
+                variant="secondary"
+                title={cancelLabel ?? t('cancel')}
+                onPress={() => answerQuestion(false)}
+              />
+              <Button
+                flex={1.5}
+                variant={danger ? 'destructive' : 'primary'}
+                title={confirmLabel ?? t('confirm')}
+                onPress={() => answerQuestion(true)}
+              />
+            </Row>
+          </Stack>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+function Toast({ message, tone }) {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.toastLane, { top: top + space.md }]}>
+      <Row role="status" aria-live="polite" style={[styles.toast, { backgroundColor: colors.inverse }]}>
+        <Icon name={TOAST_ICONS[tone] ?? 'information'} size={20} color="onInverse" />
+        <Text color="onInverse">{message}</Text>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  dialog: { flexGrow: 0, width: '100%', maxWidth: 420, borderRadius: radius.xxl, ...shadow.floating },
+  toastLane: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    maxWidth: '100%',
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.lg,
+    ...shadow.floating,
+  },
+});

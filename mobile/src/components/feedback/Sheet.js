@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Ground, radius, space, useTheme } from '../../theme';
+import { Row, Stack, useIsTablet } from '../basics/layout';
+import { Text } from '../basics/Text';
+import { IconButton } from '../controls/Button';
+import { KeyboardAvoidingView } from '../screen/keyboard';
+import { DialogProvider } from './DialogProvider';
+import { useConfirm } from './overlays';
+
+/** A panel at the foot of a phone, or centred on a tablet. With `dirty`, closing it asks first. */
+export function Sheet({ visible = true, ...panel }) {
+  if (!visible) return null;
+  return (
+    <Ground value="page">
+      <Panel {...panel} />
+    </Ground>
+  );
+}
+
+function Panel({ title, note, footer, dirty, onClose, children }) {
+  const { t } = useTranslation('kit');
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const tablet = useIsTablet();
+  const confirm = useConfirm();
+
+  async function close() {
+    if (!dirty || (await confirm({ ...t('discard', { returnObjects: true }), danger: true }))) onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <DialogProvider>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.scrim,
+            tablet && styles.centred,
+            { backgroundColor: colors.scrim, paddingTop: insets.top + space.xxl },
+          ]}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+          <View
+            style={[
+              styles.panel,
+              tablet && styles.floating,
+              { backgroundColor: colors.card, paddingBottom: insets.bottom },
+            ]}
+          >
+            <Row style={styles.head}>
+              <Stack gap="xxs" flex>
+                <Text variant="heading" role="heading" aria-level={2}>
+                  {title}
+                </Text>
+                {note ? (
+                  <Text variant="caption" color="muted">
+                    {note}
+                  </Text>
+                ) : null}
+              </Stack>
+              <IconButton icon="close" label={t('close')} onPress={close} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+            {footer ? (
+              <Stack gap="sm" style={styles.foot}>
+                {footer}
+              </Stack>
+            ) : null}
+          </View>
+        </KeyboardAvoidingView>
+      </DialogProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center' },
+  panel: { width: '100%', flexShrink: 1, borderTopLeftRadius: radius.xxl, borderTopRightRadius: radius.xxl },
+  floating: { maxWidth: 560, marginBottom: space.xxl, borderRadius: radius.xxl },
+  head: { padding: space.lg, paddingBottom: space.sm },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  foot: { padding: space.lg, paddingTop: space.xs },
+});

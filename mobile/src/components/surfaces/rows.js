@@ -1,0 +1,98 @@
+import { formatRupees } from '@doorstep/core/money';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { Icon, IconTile } from '../basics/Icon';
+import { Row, Stack } from '../basics/layout';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import { Card } from './Card';
+
+const Note = ({ children }) =>
+  children ? (
+    <Text variant="caption" color="muted">
+      {children}
+    </Text>
+  ) : null;
+
+/** Padded for a `<Card list>`. Inside anything that has padding of its own, pass `bare`. */
+export function ListRow({ title, note, icon, tone, leading, value, trailing, bare, onPress, children, ...rest }) {
+  const Box = onPress ? Touchable : View;
+  return (
+    <Box onPress={onPress} style={[styles.row, !bare && styles.padded]} {...rest}>
+      {icon ? <IconTile icon={icon} tone={tone} size={40} /> : leading}
+      <Stack gap="xxs" flex>
+        <Text variant="strong" color={tone === 'danger' ? tone : 'text'}>
+          {title}
+        </Text>
+        <Note>{note}</Note>
+        {children}
+      </Stack>
+      {value == null ? null : (
+        <Text variant="strong" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {onPress ? <Icon name="chevron-right" color="muted" /> : null}
+    </Box>
+  );
+}
+
+/** A line of a bill. `amount` is in paise, and a negative one is shown as a saving; `value` is any other text. */
+export function AmountRow({ label, note, amount, value, total, color, strike }) {
+  const figure = value ?? (amount < 0 ? `−${formatRupees(-amount)}` : formatRupees(amount));
+  return (
+    <Row align="start" gap="md" accessible role="group" aria-label={`${label} ${figure}`}>
+      <Stack gap="none" flex>
+        <Text variant={total ? 'heading' : 'body'}>{label}</Text>
+        <Note>{note}</Note>
+      </Stack>
+      <Text
+        variant={total ? 'heading' : 'strong'}
+        color={color ?? (amount < 0 ? 'success' : 'text')}
+        strike={strike}
+        align="right"
+        style={styles.value}
+      >
+        {figure}
+      </Text>
+    </Row>
+  );
+}
+
+/** A small capital label over its value. */
+export function Fact({ label, value, note, icon, tone, flex }) {
+  return (
+    <Row gap="md" flex={flex}>
+      {icon ? <IconTile icon={icon} tone={tone} size={40} /> : null}
+      <Stack gap="xxs" flex>
+        <Text variant="overline" color="muted">
+          {label}
+        </Text>
+        <Text variant="strong" selectable>
+          {value}
+        </Text>
+        <Note>{note}</Note>
+      </Stack>
+    </Row>
+  );
+}
+
+/** A figure with its name, for a row or a grid of counts. */
+export function StatTile({ label, value, tone, onPress }) {
+  return (
+    <Card gap="xxs" pad="md" onPress={onPress} style={styles.tile}>
+      <Text variant="title" color={tone}>
+        {value}
+      </Text>
+      <Note>{label}</Note>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 44 },
+  padded: { minHeight: 60, paddingVertical: space.md, paddingHorizontal: space.lg },
+  value: { maxWidth: '55%', flexShrink: 0, fontVariant: ['tabular-nums'] },
+  tile: { flexGrow: 1 },
+});
