@@ -1,4 +1,4 @@
-/** How each booking status is drawn, everywhere. Its label is `kit:status.<status>`. */
+/** How each booking status is drawn, everywhere. Its label is `kit.status.<status>`. */
 export const statusLook = {
   requested: { icon: 'clock-outline', tone: 'warning' },
   assigned: { icon: 'account-check-outline', tone: 'accent' },

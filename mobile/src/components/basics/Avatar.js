@@ -9,7 +9,7 @@ const TONES = ['brand', 'info', 'accent', 'warning', 'success'];
 
 /** The photo covers the initial once it has loaded, so a slow or missing one never leaves a hole. */
 export function Avatar({ name, source, size = 54, verified }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const [initial = ''] = name?.trim() ?? '';
   const tone = TONES[(initial.codePointAt(0) ?? 0) % TONES.length];
@@ -27,7 +27,12 @@ export function Avatar({ name, source, size = 54, verified }) {
         {source ? <Image source={source} alt="" contentFit="cover" style={StyleSheet.absoluteFill} /> : null}
       </View>
       {verified ? (
-        <View accessible role="img" aria-label={t('verified')} style={[styles.seal, { backgroundColor: colors.card }]}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('kit.verified')}
+          style={[styles.seal, { backgroundColor: colors.card }]}
+        >
           <Icon name="check-decagram" size={Math.max(16, size / 3)} color="success" />
         </View>
       ) : null}

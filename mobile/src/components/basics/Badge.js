@@ -20,8 +20,8 @@ export function Badge({ label, tone = 'neutral', icon, large }) {
 }
 
 export function StatusChip({ status, large }) {
-  const { t } = useTranslation('kit');
-  return <Badge label={t(`status.${status}`)} large={large} {...statusLook[status]} />;
+  const { t } = useTranslation();
+  return <Badge label={t(`kit.status.${status}`)} large={large} {...statusLook[status]} />;
 }
 
 /** The red count on the corner of a bell or a tab. */

@@ -12,23 +12,23 @@ function glyph(star, value) {
 
 /** Shows a rating, or with `onChange` asks for one. */
 export function Stars({ value, onChange, size = onChange ? 48 : 16, disabled }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const draw = (star) => <Icon key={star} name={glyph(star, value ?? 0)} size={size} color="star" />;
   if (!onChange) {
     return (
-      <Row gap="none" accessible role="img" aria-label={t('rated', { value })}>
+      <Row gap="none" accessible role="img" aria-label={t('kit.rated', { value })}>
         {STARS.map(draw)}
       </Row>
     );
   }
   return (
-    <Row gap="xs" justify="center" role="radiogroup" aria-label={t('rating')}>
+    <Row gap="xs" justify="center" role="radiogroup" aria-label={t('kit.rating')}>
       {STARS.map((star) => (
         <Touchable
           key={star}
           role="radio"
           aria-checked={star === value}
-          label={t('stars', { count: star })}
+          label={t('kit.stars', { count: star })}
           disabled={disabled}
           onPress={() => onChange(star)}
         >

@@ -16,13 +16,13 @@ export function Stepper({
   hint,
   error,
 }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   return (
     <Labelled label={label} hint={hint} error={error}>
       <Row gap="xs" role="group" aria-label={name}>
         <IconButton
           icon="minus"
-          label={t('decrease', { name })}
+          label={t('kit.decrease', { name })}
           disabled={disabled || value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
@@ -31,7 +31,7 @@ export function Stepper({
         </Text>
         <IconButton
           icon="plus"
-          label={t('increase', { name })}
+          label={t('kit.increase', { name })}
           disabled={disabled || value >= max}
           onPress={() => onChange(Math.min(max, value + step))}
         />

@@ -47,9 +47,9 @@ export function Banner({
 
 /** Draws nothing without an error, so it can stand in a screen unconditionally. */
 export function ErrorBanner({ error, onRetry }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   if (!error) return null;
-  const action = onRetry && { title: t('retry'), icon: 'refresh', onPress: () => onRetry() };
+  const action = onRetry && { title: t('kit.retry'), icon: 'refresh', onPress: () => onRetry() };
   return <Banner tone="danger" message={error.message} action={action} />;
 }
 

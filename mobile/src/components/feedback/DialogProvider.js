@@ -30,7 +30,7 @@ export function DialogProvider({ children }) {
 }
 
 function Question({ title, message, icon, confirmLabel, cancelLabel, danger }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <Modal
@@ -54,13 +54,13 @@ function Question({ title, message, icon, confirmLabel, cancelLabel, danger }) {
               <Button
                 flex
                 variant="secondary"
-                title={cancelLabel ?? t('cancel')}
+                title={cancelLabel ?? t('kit.cancel')}
                 onPress={() => answerQuestion(false)}
               />
               <Button
                 flex={1.5}
                 variant={danger ? 'destructive' : 'primary'}
-                title={confirmLabel ?? t('confirm')}
+                title={confirmLabel ?? t('kit.confirm')}
                 onPress={() => answerQuestion(true)}
               />
             </Row>

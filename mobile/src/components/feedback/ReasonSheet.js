@@ -12,7 +12,7 @@ export function ReasonSheet({ visible = true, ...form }) {
 }
 
 function ReasonForm({ title, message, label, confirmLabel, danger, onSubmit, onClose, children }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const [reason, setReason] = useState('');
   const [{ busy, error }, setAttempt] = useState({});
 
@@ -44,7 +44,7 @@ function ReasonForm({ title, message, label, confirmLabel, danger, onSubmit, onC
       {message ? <Text color="muted">{message}</Text> : null}
       {children}
       <Field
-        label={label ?? t('reason')}
+        label={label ?? t('kit.reason')}
         value={reason}
         onChange={setReason}
         error={aboutReason ? error.message : undefined}

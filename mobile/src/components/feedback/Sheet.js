@@ -20,14 +20,14 @@ export function Sheet({ visible = true, ...panel }) {
 }
 
 function Panel({ title, note, footer, dirty, onClose, children }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const tablet = useIsTablet();
   const confirm = useConfirm();
 
   async function close() {
-    if (!dirty || (await confirm({ ...t('discard', { returnObjects: true }), danger: true }))) onClose();
+    if (!dirty || (await confirm({ ...t('kit.discard', { returnObjects: true }), danger: true }))) onClose();
   }
 
   return (
@@ -67,7 +67,7 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
                   </Text>
                 ) : null}
               </Stack>
-              <IconButton icon="close" label={t('close')} onPress={close} />
+              <IconButton icon="close" label={t('kit.close')} onPress={close} />
             </Row>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}

@@ -28,11 +28,11 @@ export function EmptyState({ icon = 'tray', tone = 'brand', title, message, acti
 }
 
 export function Loading({ compact }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('loading')}
+      aria-label={t('kit.loading')}
       size={compact ? 'small' : 'large'}
       color={colors.brand}
       style={compact ? styles.compact : styles.roomy}
@@ -42,18 +42,18 @@ export function Loading({ compact }) {
 
 /** Calls `children(data)` once a query has data, cached or fresh. Until then it shows why there is none. */
 export function QueryState({ query, compact, children }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const online = useOnline();
   if (query.data !== undefined) return children(query.data);
 
-  const retry = { title: t('retry'), icon: 'refresh', busy: query.isFetching, onPress: () => query.refetch() };
+  const retry = { title: t('kit.retry'), icon: 'refresh', busy: query.isFetching, onPress: () => query.refetch() };
   if (!online) {
     return (
       <EmptyState
         icon="wifi-off"
         tone="neutral"
-        title={t('notSaved.title')}
-        message={t('notSaved.message')}
+        title={t('kit.notSaved.title')}
+        message={t('kit.notSaved.message')}
         action={retry}
         compact={compact}
       />
@@ -64,7 +64,7 @@ export function QueryState({ query, compact, children }) {
       <EmptyState
         icon="cloud-alert-outline"
         tone="danger"
-        title={t('failed')}
+        title={t('kit.failed')}
         message={query.error.message}
         action={retry}
         compact={compact}

@@ -15,11 +15,11 @@ const toDate = (day) => (day ? parseISO(day) : undefined);
 
 /** `value`, `min` and `max` are calendar days, as 'YYYY-MM-DD', so no time zone can shift them. */
 export function DateField({ label, value, onChange, min, max, hint, error, disabled, flex }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const { colors, dark } = useTheme();
   const [open, setOpen] = useState(false);
   const styles = useFieldStyles({ error, focused: open, disabled });
-  const shown = value ? format(toDate(value), 'dd/MM/yyyy') : t('chooseDate');
+  const shown = value ? format(toDate(value), 'dd/MM/yyyy') : t('kit.chooseDate');
   return (
     <Labelled label={label} hint={hint} error={error} flex={flex}>
       <Touchable label={`${label}, ${shown}`} disabled={disabled} onPress={() => setOpen(!open)} style={styles.box}>

@@ -82,9 +82,9 @@ const Affix = ({ text }) => (
 );
 
 export function SearchField({ label, value, onChange, ...rest }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const clear = value ? (
-    <IconButton icon="close-circle" variant="plain" label={t('clear')} onPress={() => onChange('')} />
+    <IconButton icon="close-circle" variant="plain" label={t('kit.clear')} onPress={() => onChange('')} />
   ) : null;
   return (
     <Field

@@ -70,14 +70,14 @@ export function Frame({ header, footer, gradient, wide, onFooterHeight, children
 }
 
 function OfflineStrip() {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const { colors } = useTheme();
   if (useOnline()) return null;
   return (
     <Row role="status" justify="center" pad="sm" style={{ backgroundColor: colors.inverse }}>
       <Icon name="wifi-off" size={16} color="onInverse" />
       <Text variant="label" color="onInverse">
-        {t('noConnection')}
+        {t('kit.noConnection')}
       </Text>
     </Row>
   );

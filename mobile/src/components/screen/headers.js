@@ -18,13 +18,13 @@ function useGoBack(back) {
 
 /** A pushed screen gets a back button and a small title; a tab gets a large title. */
 export function Header({ title, subtitle, back, actions, wide }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack(back);
   if (!title && !goBack && !actions) return <View style={{ height: top + space.lg }} />;
   return (
     <Row gap="md" style={[column(wide), styles.bar, { marginTop: top }]}>
-      {goBack ? <IconButton icon="arrow-left" label={t('back')} onPress={goBack} /> : null}
+      {goBack ? <IconButton icon="arrow-left" label={t('kit.back')} onPress={goBack} /> : null}
       <Stack gap="none" flex>
         {title ? (
           <Text variant={goBack ? 'heading' : 'title'} role="heading" aria-level={1} numberOfLines={2}>

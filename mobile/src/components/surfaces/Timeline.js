@@ -17,7 +17,7 @@ export function Timeline({ steps, label }) {
 }
 
 function Step({ title, state = 'done', time, note, icon, tone = 'brand', next }) {
-  const { t } = useTranslation('kit');
+  const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { ink, tint } = tones[tone];
   const node = {
@@ -29,7 +29,7 @@ function Step({ title, state = 'done', time, note, icon, tone = 'brand', next })
   return (
     <Row role="listitem" aria-current={state === 'current' ? 'step' : undefined} align="stretch" gap="md">
       <Stack gap="none" align="center">
-        <View accessible role="img" aria-label={t(`step.${state}`)} style={[styles.node, disc]}>
+        <View accessible role="img" aria-label={t(`kit.step.${state}`)} style={[styles.node, disc]}>
           {glyph ? <Icon name={glyph} size={18} color={color} /> : null}
         </View>
         {next ? (

@@ -1,4 +1,4 @@
-import { formatRupees } from '@doorstep/core/money';
+import { formatMoney } from '@doorstep/core/money';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Icon, IconTile } from '../basics/Icon';
@@ -40,7 +40,7 @@ export function ListRow({ title, note, icon, tone, leading, value, trailing, bar
 
 /** A line of a bill. `amount` is in paise, and a negative one is shown as a saving; `value` is any other text. */
 export function AmountRow({ label, note, amount, value, total, color, strike }) {
-  const figure = value ?? (amount < 0 ? `−${formatRupees(-amount)}` : formatRupees(amount));
+  const figure = value ?? (amount < 0 ? `−${formatMoney(-amount)}` : formatMoney(amount));
   return (
     <Row align="start" gap="md" accessible role="group" aria-label={`${label} ${figure}`}>
       <Stack gap="none" flex>
