@@ -1,0 +1,19 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
+import { createQueryClient, eraseOtherCaches, persistOptionsFor } from '../services/cache';
+
+/** Gives one account its own query client and stored cache, so that no other account's data can reach it. */
+export function AccountCache({ accountId, children }) {
+  const [client] = useState(createQueryClient);
+  const [persistOptions] = useState(() => persistOptionsFor(accountId));
+
+  useEffect(() => {
+    eraseOtherCaches(accountId);
+  }, [accountId]);
+
+  return (
+    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,8 @@
+/** The server's address. A phone build has no default, so that it can never talk to the wrong one. */
+export const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+export const storagePrefix = 'doorstep.';
+export const followsLinks = true;
+
+/** A phone has no address bar to clear. */
+export function forgetLocation() {}

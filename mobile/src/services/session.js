@@ -1,0 +1,30 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { storagePrefix } from './host';
+import { secretStore } from './secret-store';
+
+/** `expired` is true after the server ended the session, so that Sign in can say why it is showing. */
+export const useSession = create(
+  persist(() => ({ token: null, user: null, expired: false }), {
+    name: `${storagePrefix}session`,
+    storage: createJSONStorage(() => secretStore),
+    partialize: ({ token, user }) => ({ token, user }),
+    skipHydration: true,
+  }),
+);
+
+let restoring;
+
+/** Reads the stored session, once. A background task starts without the app, so the API client waits for it too. */
+export function restoreSession() {
+  restoring ??= useSession.persist.rehydrate();
+  return restoring;
+}
+
+export const startSession = ({ token, user }) => useSession.setState({ token, user, expired: false });
+
+export const endSession = ({ expired = false } = {}) => useSession.setState({ token: null, user: null, expired });
+
+export function updateSessionUser(user) {
+  if (useSession.getState().user?.id === user.id) useSession.setState({ user });
+}
