@@ -1,0 +1,145 @@
+// Who should get a job, and why the others should not.
+// A mechanic is { id, verified, skills, onDuty, position: { lat, lng, at }, jobs, jobsDoneToday }, where `jobs` holds
+// their accepted jobs and live offers. A job's `asked` maps a mechanic's id to their last offer: { outcome, closedAt }.
+import { MINUTE, startOfCityDay } from '../city-time.js';
+import { roadKm } from '../geo.js';
+import { INSTANT_WAIT, dayOf, detourKm, isWaiting, nextStop, placeInPlan, planDay, stopsOf } from './day-plan.js';
+
+const POSITION_FRESH_FOR = 15 * MINUTE;
+const ASK_AGAIN_AFTER = 10 * MINUTE;
+
+/** Every consideration is priced in kilometres of driving, and the cheapest mechanic ranks first. */
+const COST_KM = {
+  perJobThatDay: 1.5,
+  lateArrival: 200,
+  perMinuteOfWait: 0.05,
+  silentPhone: 5,
+};
+// How far driving and work typically stray from their estimates, as a share of them.
+const TYPICAL_ERROR = 0.17;
+
+const REFUSED_FOR_GOOD = ['declined', 'given_back', 'taken_back'];
+
+export const hasFreshPosition = ({ position }, now) => position.at !== null && now - position.at < POSITION_FRESH_FOR;
+export const hasSkill = ({ skills }, category) => !skills || skills.includes(category);
+
+/** The reason not to ask this mechanic about this job again, or null. */
+export function wasAskedAlready(mechanic, job, now) {
+  const asked = job.asked?.get(mechanic.id);
+  if (!asked) return null;
+  if (REFUSED_FOR_GOOD.includes(asked.outcome)) return asked.outcome;
+  return asked.outcome === 'expired' && now - asked.closedAt < ASK_AGAIN_AFTER ? 'no_answer' : null;
+}
+
+function unsuitable(mechanic, job, now) {
+  if (!mechanic.verified) return 'not_verified';
+  if (!hasSkill(mechanic, job.category)) return 'lacks_skill';
+  const asked = wasAskedAlready(mechanic, job, now);
+  if (asked) return asked;
+  if (!mechanic.onDuty) return 'off_duty';
+  return job.timing === 'instant' && !hasFreshPosition(mechanic, now) ? 'location_silent' : null;
+}
+
+/** 0 to 1. It rises as the time to spare shrinks, and with the driving and work that must go to plan first. */
+function chanceOfLateness(stop) {
+  const doubt = (stop.busyMillis - stop.job.workMillis) * TYPICAL_ERROR + MINUTE;
+  return 1 / (1 + Math.exp((stop.job.arriveBy - stop.arriveAt) / doubt));
+}
+
+const isWaitingInstant = (job) => job.timing === 'instant' && isWaiting(job);
+
+/** Whether the job fits a mechanic's day: `{ reason }` if not, else its stop and what it costs. */
+export function fitInto(plan, job, now) {
+  // Once a deadline is close or past, someone who comes a little late is better than no one.
+  const latest = Math.max(job.arriveBy, now + INSTANT_WAIT);
+  if (plan.start.endAt > latest) return { reason: 'busy', until: plan.start.endAt };
+  if (job.timing === 'instant' && plan.mechanic.jobs.some(isWaitingInstant)) return { reason: 'clash' };
+
+  const { previous, after } = placeInPlan(plan, job);
+  const stop = nextStop(previous, job);
+  if (stop.arriveAt > latest) {
+    return previous.job ? { reason: 'busy', until: previous.endAt } : { reason: 'too_far', arriveAt: stop.arriveAt };
+  }
+
+  let risk = chanceOfLateness(stop);
+  let moved = stop;
+  for (const planned of after) {
+    moved = nextStop(moved, planned.job);
+    if (moved.arriveAt > Math.max(planned.job.arriveBy, planned.arriveAt)) return { reason: 'clash' };
+    risk += chanceOfLateness(moved) - chanceOfLateness(planned);
+  }
+
+  const doneThatDay = dayOf(job, now) === startOfCityDay(now) ? plan.mechanic.jobsDoneToday : 0;
+  const jobsThatDay = doneThatDay + stopsOf(plan).length;
+  const cost =
+    detourKm(previous, job.point, after[0]) +
+    risk * COST_KM.lateArrival +
+    jobsThatDay * COST_KM.perJobThatDay +
+    (job.timing === 'instant' ? ((stop.arriveAt - now) / MINUTE) * COST_KM.perMinuteOfWait : 0) +
+    (hasFreshPosition(plan.mechanic, now) ? 0 : COST_KM.silentPhone);
+  return { cost, stop, previous, next: after[0], jobsThatDay };
+}
+
+function describe({ plan: { mechanic }, fit: { cost, stop, previous, next, jobsThatDay } }) {
+  return {
+    mechanicId: mechanic.id,
+    cost,
+    distanceKm: previous.job || mechanic.position.at !== null ? roadKm(previous.point, stop.point) : null,
+    arriveAt: stop.arriveAt,
+    late: stop.arriveAt > stop.job.arriveBy,
+    busyUntil: previous.job ? previous.endAt : null,
+    freeUntil: next?.leaveAt ?? null,
+    jobsThatDay,
+  };
+}
+
+const isLate = ({ stop }) => Number(stop.arriveAt > stop.job.arriveBy);
+const byMerit = (a, b) =>
+  isLate(a.fit) - isLate(b.fit) || a.fit.cost - b.fit.cost || (a.plan.mechanic.id < b.plan.mechanic.id ? -1 : 1);
+
+/** Matches jobs against one snapshot of a city's mechanics. Each day is planned once, however many jobs ask. */
+export function createMatcher(mechanics, now) {
+  const plansByDay = new Map();
+
+  function plansFor(job) {
+    const day = dayOf(job, now);
+    if (!plansByDay.has(day)) {
+      plansByDay.set(
+        day,
+        mechanics.map((mechanic) => planDay(mechanic, now, day)),
+      );
+    }
+    return plansByDay.get(day);
+  }
+
+  function assess(plan, job) {
+    const reason = unsuitable(plan.mechanic, job, now);
+    return reason ? { reason } : fitInto(plan, job, now);
+  }
+
+  return {
+    /** Everyone: `candidates`, best first, and `ruledOut`, each with a `reason`. */
+    rank(job) {
+      const assessed = plansFor(job).map((plan) => ({ plan, fit: assess(plan, job) }));
+      const able = assessed.filter(({ fit }) => !fit.reason);
+      const unable = assessed.filter(({ fit }) => fit.reason);
+      return {
+        candidates: able.sort(byMerit).map(describe),
+        ruledOut: unable.map(({ plan, fit }) => ({ mechanicId: plan.mechanic.id, ...fit })),
+      };
+    },
+
+    /** The first candidate whose id is not in `skipped`, or null. */
+    best(job, skipped) {
+      let best = null;
+      for (const plan of plansFor(job)) {
+        if (skipped?.has(plan.mechanic.id)) continue;
+        const fit = assess(plan, job);
+        if (!fit.reason && (!best || byMerit({ plan, fit }, best) < 0)) best = { plan, fit };
+      }
+      return best && describe(best);
+    },
+
+    hasCandidate: (job) => plansFor(job).some((plan) => !assess(plan, job).reason),
+  };
+}

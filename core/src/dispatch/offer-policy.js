@@ -1,0 +1,44 @@
+// When auto-dispatch offers a job, and to whom.
+import { HOUR, MINUTE, SECOND } from '../city-time.js';
+import { byDeadline } from './day-plan.js';
+import { createMatcher } from './matcher.js';
+
+export const OFFER_LIFETIME = 120 * SECOND;
+/** After this wait with no mechanic, an Instant customer is offered a slot or a free cancellation. */
+export const INSTANT_PATIENCE = 15 * MINUTE;
+
+// A slot job is offered early while most mechanics are idle. On a busy day that would tie up the people whom
+// Instant jobs need, so it waits until the last lead.
+const EARLY_LEAD = 2 * HOUR;
+const LAST_LEAD = 30 * MINUTE;
+const QUIET_IDLE_SHARE = 0.5;
+
+const before = (lead) => (job) => (job.timing === 'slot' ? job.opensAt - lead : job.opensAt);
+
+/** The earliest that a job may be offered, and when it is offered however busy the city is. */
+export const offerFrom = before(EARLY_LEAD);
+export const offerDueAt = before(LAST_LEAD);
+
+const holdsOffer = (mechanic) => mechanic.jobs.some((job) => job.status === 'requested');
+
+/**
+ * The offers to make now, as [{ jobId, mechanicId }], for jobs that have neither a mechanic nor a live offer.
+ * A mechanic is asked one thing at a time.
+ */
+export function chooseOffers(jobs, mechanics, now) {
+  const onDuty = mechanics.filter((mechanic) => mechanic.verified && mechanic.onDuty);
+  const idle = new Set(onDuty.filter((mechanic) => !mechanic.jobs.length).map(({ id }) => id));
+  const deciding = new Set(onDuty.filter(holdsOffer).map(({ id }) => id));
+  const matcher = createMatcher(onDuty, now);
+
+  const offers = [];
+  for (const job of jobs.filter((job) => offerFrom(job) <= now).sort(byDeadline)) {
+    const isQuiet = idle.size > onDuty.length * QUIET_IDLE_SHARE;
+    const best = (isQuiet || offerDueAt(job) <= now) && matcher.best(job, deciding);
+    if (!best) continue;
+    deciding.add(best.mechanicId);
+    idle.delete(best.mechanicId);
+    offers.push({ jobId: job.id, mechanicId: best.mechanicId });
+  }
+  return offers;
+}
