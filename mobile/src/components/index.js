@@ -29,6 +29,7 @@ export {
 export { DateField } from './fields/DateField';
 export { Field, SearchField } from './fields/Field';
 export { Labelled } from './fields/Labelled';
+export { CityMap } from './map/CityMap';
 export { GradientHeader } from './screen/headers';
 export { ListScreen, PagedList } from './screen/ListScreen';
 export { Screen } from './screen/Screen';
