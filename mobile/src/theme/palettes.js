@@ -28,7 +28,14 @@ const light = {
     neutral: { ink: '#475569', tint: '#F1F5F9', line: '#E2E8F0' },
   },
   gradient: ['#0F766E', '#1D4ED8'],
-  map: { land: '#E9EEF2', area: '#F6F9F8', line: '#C5D0DB', road: '#B4C1CF', label: '#475569' },
+  map: {
+    land: '#E9EEF2',
+    area: '#FBFDFC',
+    line: '#C5D0DB',
+    road: '#B4C1CF',
+    label: '#475569',
+    districts: ['#E2F1EC', '#E5EDF8', '#EEF0E6', '#E8EDF1', '#ECEBF6'],
+  },
 };
 
 const dark = {
@@ -60,7 +67,14 @@ const dark = {
     neutral: { ink: '#CBD5E1', tint: '#1E293B', line: '#334155' },
   },
   gradient: ['#0F4C4A', '#1E3A5F'],
-  map: { land: '#0D1524', area: '#152135', line: '#2B3A52', road: '#3A4C68', label: '#A9B6C9' },
+  map: {
+    land: '#0D1524',
+    area: '#121C2E',
+    line: '#2B3A52',
+    road: '#3A4C68',
+    label: '#A9B6C9',
+    districts: ['#162F38', '#1A2A47', '#202D3A', '#1D2940', '#222848'],
+  },
 };
 
 const GLASS = { ink: '#FFFFFF', tint: 'rgba(8,20,45,0.26)', line: 'rgba(255,255,255,0.3)' };

@@ -50,20 +50,18 @@ function Question({ title, message, icon, confirmLabel, cancelLabel, danger }) {
               </Text>
               {message ? <Text color="muted">{message}</Text> : null}
             </Stack>
-            <Row align="stretch">
+            <Stack gap="sm">
               <Button
-                flex
-                variant="secondary"
-                title={cancelLabel ?? t('kit.cancel')}
-                onPress={() => answerQuestion(false)}
-              />
-              <Button
-                flex={1.5}
                 variant={danger ? 'destructive' : 'primary'}
                 title={confirmLabel ?? t('kit.confirm')}
                 onPress={() => answerQuestion(true)}
               />
-            </Row>
+              <Button
+                variant="secondary"
+                title={cancelLabel ?? t('kit.cancel')}
+                onPress={() => answerQuestion(false)}
+              />
+            </Stack>
           </Stack>
         </ScrollView>
       </View>

@@ -47,7 +47,13 @@ function Tab({ options: { title, icon, activeIcon = icon, raised, tabBarBadge },
           <CountDot count={tabBarBadge} style={styles.count} />
         </View>
       )}
-      <Text variant="tiny" color={raised ? 'brand' : ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="tiny"
+        color={raised ? 'brand' : ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touchable>
@@ -67,5 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     ...shadow.raised,
   },
+  title: { flexShrink: 0 },
   count: { top: -5, right: -10 },
 });

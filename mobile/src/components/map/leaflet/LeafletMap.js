@@ -7,7 +7,8 @@ import { drawGround } from './ground';
 import './map.css';
 import { createMarkers, drawPin } from './markers';
 
-const PADDING = [36, 36];
+// Wide enough at the sides to clear the buttons.
+const PADDING = [76, 32];
 
 /** Runs `draw(map, value)` when the value's content changes. Across Android's bridge every object arrives anew. */
 function useDrawing(map, value, draw) {

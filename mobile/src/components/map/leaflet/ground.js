@@ -1,7 +1,6 @@
 import L from 'leaflet';
+import { neighbourhoods } from './neighbourhoods';
 import { drawPlaceNames } from './place-names';
-
-const LOCALITY_METRES = 1100;
 
 /** Leaflet takes a credit as HTML, and this one is an admin's text. */
 const asHtml = (text) => Object.assign(document.createElement('span'), { textContent: text }).innerHTML;
@@ -29,15 +28,11 @@ export function drawGround(map, { area, localities, backdropUrl, tileUrl, credit
     }).addTo(ground);
 
   const drawLocalities = () => {
-    for (const locality of localities) {
-      L.circle(locality, {
-        radius: LOCALITY_METRES,
-        interactive: false,
-        stroke: false,
-        fillColor: look.line,
-        fillOpacity: 0.28,
-      }).addTo(ground);
-    }
+    neighbourhoods(localities).forEach((outline, index) => {
+      const fillColor = look.districts[index % look.districts.length];
+      L.polygon(outline, { interactive: false, color: look.area, weight: 3, fillColor, fillOpacity: 1 }).addTo(ground);
+    });
+    edge?.bringToFront();
     createGrid(look).addTo(ground);
   };
 
@@ -63,6 +58,8 @@ export function drawGround(map, { area, localities, backdropUrl, tileUrl, credit
 /** Lines are drawn as roads and polygons as districts. Returns the named places among them. */
 function drawBackdrop(backdrop, ground, look) {
   const places = [];
+  let drawn = 0;
+  const nextTint = () => look.districts[drawn++ % look.districts.length];
   const isRoad = ({ geometry }) => geometry.type.endsWith('LineString');
   L.geoJSON(backdrop, {
     interactive: false,
@@ -70,10 +67,10 @@ function drawBackdrop(backdrop, ground, look) {
     style: (feature) =>
       isRoad(feature)
         ? { color: look.road, weight: 1.75 }
-        : { color: look.line, weight: 1, fillColor: look.line, fillOpacity: 0.16 },
+        : { color: look.line, weight: 1, fillColor: nextTint(), fillOpacity: 0.7 },
   }).addTo(ground);
   for (const feature of backdrop.features) {
-    if (!feature.properties.name || isRoad(feature)) continue;
+    if (!feature.properties?.name || isRoad(feature)) continue;
     places.push({ name: feature.properties.name, ...L.geoJSON(feature).getBounds().getCenter(), minor: true });
   }
   return places;
@@ -81,7 +78,7 @@ function drawBackdrop(backdrop, ground, look) {
 
 /** A faint grid that moves with the map, so that a drag shows even where there is no name. */
 function createGrid(look) {
-  const grid = L.gridLayer({ tileSize: 64, pane: 'overlayPane', zIndex: 200, opacity: 0.35 });
+  const grid = L.gridLayer({ tileSize: 64, pane: 'overlayPane', zIndex: 200, opacity: 0.25 });
   grid.createTile = () => {
     const cell = document.createElement('div');
     cell.style.boxShadow = `inset 1px 1px 0 ${look.line}`;
