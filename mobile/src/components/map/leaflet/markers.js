@@ -21,7 +21,7 @@ const discIcon = (kind) =>
 /** Keeps one Leaflet marker per id, so that a new position slides it rather than redrawing it. */
 export function createMarkers(map) {
   const drawn = new Map();
-  const link = L.polyline([], { weight: 3, dashArray: '1 8', lineCap: 'round', interactive: false });
+  const link = L.polyline([], { weight: 3, dashArray: '1 8', lineCap: 'round', interactive: false, renderer: L.svg() });
   const relink = () => link.setLatLngs([...drawn.values()].map(({ marker }) => marker.getLatLng()));
 
   function draw({ id, lat, lng, kind, label, color }) {
