@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCities } from '../../queries/cities';
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../../services/api';
 import { useConfig } from '../../queries/config';
 import { apiUrl } from '../../services/host';
 import { radius, shadow, space, useTheme } from '../../theme';
@@ -38,7 +39,11 @@ export function CityMap({
 }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const city = useCities().data?.items.find(({ id }) => id === cityId);
+  const city = useQuery({
+    queryKey: ['cities'],
+    queryFn: () => api.get('/cities'),
+    meta: { offline: true },
+  }).data?.items.find(({ id }) => id === cityId);
   const config = useConfig().data;
   const [adrift, setAdrift] = useState(false);
   const placedByHand = useRef(null);

@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../services/api';
+import { useAction, usePagedQuery } from './base';
+
+const noticesKey = ['notices'];
+const unreadKey = [...noticesKey, 'unread'];
+
+export const useNotices = () =>
+  usePagedQuery({ queryKey: [...noticesKey, 'inbox'], url: '/notices', meta: { offline: true } });
+
+/** Not polled: each message on the PushChannel refreshes it. */
+export const useUnreadCount = () =>
+  useQuery({ queryKey: unreadKey, queryFn: () => api.get('/notices/unread') }).data?.count ?? 0;
+
+/** `mutate(id)` marks that notice and all older ones. The inbox keeps showing them as new until it is next opened. */
+export const useMarkRead = () =>
+  useAction({
+    request: (upTo) => ({ method: 'post', url: '/notices/read', data: { upTo } }),
+    invalidates: [unreadKey],
+  });
