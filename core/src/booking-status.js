@@ -37,3 +37,6 @@ export function nextMechanicStatus(booking) {
 
 /** When the booking last entered a status, or undefined. */
 export const lastStepAt = (booking, name) => booking.steps.findLast((step) => step.name === name)?.at;
+
+/** Wrong handover codes before it locks. */
+export const HANDOVER_TRIES = 5;

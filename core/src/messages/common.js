@@ -3,6 +3,11 @@ export default {
   wrong_role: { status: 403, en: 'Your account can’t do this.', hi: 'आपका खाता यह काम नहीं कर सकता।' },
   not_found: { status: 404, en: 'We couldn’t find that.', hi: 'यह हमें नहीं मिला।' },
   too_large: { status: 413, en: 'That is too large to send.', hi: 'यह भेजने के लिए बहुत बड़ा है।' },
+  file_too_large: {
+    status: 413,
+    en: 'This file is over the limit of {{megabytes}} MB.',
+    hi: 'यह फ़ाइल {{megabytes}} MB की सीमा से बड़ी है।',
+  },
   too_many_requests: {
     status: 429,
     en: 'Too many tries. Try again in {{minutes}} min.',

@@ -1,0 +1,52 @@
+import { couponCheck, newBooking, quoteRequest } from '@doorstep/core/inputs/bookings';
+import * as z from 'zod';
+import { CUSTOMER } from '../../platform/http/access.js';
+import { bookingAnswer, viewBooking } from '../bookings/view.js';
+import { book } from './book.js';
+import { priceOrder } from './quotes.js';
+
+const money = z.int();
+
+const quoteAnswer = z.object({
+  labour: money,
+  pickupFee: money,
+  discount: money,
+  rewardUsed: money,
+  total: money,
+  estimatedParts: z.array(z.object({ partId: z.string(), name: z.string(), quantity: z.number(), price: money })),
+});
+
+export default [
+  {
+    method: 'POST',
+    url: '/quotes',
+    summary: 'Price an order',
+    access: CUSTOMER,
+    body: quoteRequest,
+    answer: quoteAnswer,
+    transaction: false,
+    async handle(ctx, { body }) {
+      const { lines, parts } = await priceOrder(ctx, body);
+      return { ...lines, estimatedParts: parts };
+    },
+  },
+  {
+    method: 'POST',
+    url: '/coupons/validate',
+    summary: 'Try a coupon on an order',
+    access: CUSTOMER,
+    body: couponCheck,
+    answer: quoteAnswer.pick({ discount: true }),
+    transaction: false,
+    handle: async (ctx, { body }) => (await priceOrder(ctx, { ...body, couponCode: body.code })).lines,
+  },
+  {
+    method: 'POST',
+    url: '/bookings',
+    summary: 'Book a service',
+    access: CUSTOMER,
+    body: newBooking,
+    answer: bookingAnswer,
+    handle: async (ctx, { body }) => viewBooking(ctx, await book(ctx, body)),
+  },
+];

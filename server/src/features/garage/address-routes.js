@@ -1,0 +1,52 @@
+import { newAddress } from '@doorstep/core/inputs/bookings';
+import * as z from 'zod';
+import { insertRow, pageOf, updateRow } from '../../platform/database/rows.js';
+import { CUSTOMER } from '../../platform/http/access.js';
+import { listOf, nothing, pageQuery } from '../../platform/http/answers.js';
+import { ownAddress } from './addresses.js';
+
+const addressAnswer = z.object({
+  id: z.string(),
+  userId: z.string(),
+  label: z.string(),
+  text: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  notes: z.string().nullable(),
+});
+
+export default [
+  {
+    method: 'GET',
+    url: '/addresses',
+    summary: 'List my addresses, newest first',
+    access: CUSTOMER,
+    query: pageQuery,
+    answer: listOf(addressAnswer),
+    handle: (ctx, { query }) =>
+      pageOf(
+        ctx.db.selectFrom('addresses').selectAll().where('userId', '=', ctx.user.id).where('deletedAt', 'is', null),
+        query.cursor,
+      ),
+  },
+  {
+    method: 'POST',
+    url: '/addresses',
+    summary: 'Save an address',
+    access: CUSTOMER,
+    body: newAddress,
+    answer: addressAnswer,
+    handle: (ctx, { body }) => insertRow(ctx, 'addresses', { ...body, userId: ctx.user.id }),
+  },
+  {
+    method: 'DELETE',
+    url: '/addresses/:id',
+    summary: 'Forget an address',
+    access: CUSTOMER,
+    answer: nothing,
+    async handle(ctx, { params }) {
+      await ownAddress(ctx, params.id);
+      await updateRow(ctx, 'addresses', params.id, { deletedAt: ctx.now });
+    },
+  },
+];

@@ -1,0 +1,68 @@
+import { Mutex } from 'async-mutex';
+
+/**
+ * Lets the transactions of one turn of the event loop share one sync to disk.
+ * Each runs alone, in a savepoint, and is acknowledged only once the commit that holds it is durable.
+ */
+export class SharedCommits {
+  #writer;
+  #turn = new Mutex();
+  #durable = null;
+
+  constructor(writer) {
+    this.#writer = writer;
+  }
+
+  async begin() {
+    await this.#turn.acquire();
+    try {
+      // After a full disk SQLite drops the whole batch, and nothing may join it until it has been failed.
+      if (this.#durable && !this.#writer.connection.inTransaction) throw new Error('The database could not write');
+      this.#durable ??= this.#openBatch();
+      this.#writer.run('savepoint work');
+    } catch (error) {
+      this.#turn.release();
+      throw error;
+    }
+  }
+
+  /** Resolves once the work is on disk. */
+  keep() {
+    return this.#finish(['release work']);
+  }
+
+  /** Also waits, because a refusal may rest on another transaction in the batch. */
+  undo() {
+    return this.#finish(['rollback to work', 'release work']);
+  }
+
+  #finish(statements) {
+    try {
+      if (this.#writer.connection.inTransaction) statements.forEach((sql) => this.#writer.run(sql));
+      return this.#durable;
+    } finally {
+      this.#turn.release();
+    }
+  }
+
+  #openBatch() {
+    this.#writer.run('begin immediate');
+    const durable = new Promise(setImmediate).then(() => this.#turn.runExclusive(() => this.#commitBatch()));
+    // Each member reports a failure to its own caller.
+    durable.catch(() => {});
+    return durable;
+  }
+
+  #commitBatch() {
+    this.#durable = null;
+    try {
+      this.#writer.run('commit');
+    } finally {
+      if (this.#writer.connection.inTransaction) this.#writer.run('rollback');
+    }
+  }
+
+  async idle() {
+    await this.#durable?.catch(() => {});
+  }
+}

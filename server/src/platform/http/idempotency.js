@@ -1,0 +1,54 @@
+import { createHash } from 'node:crypto';
+import { DAY, MINUTE } from '@doorstep/core/city-time';
+import { Refusal } from '@doorstep/core/refusal';
+import { transact } from '../database/transact.js';
+import { plainHash } from '../secrets.js';
+
+class AlreadyAnswered extends Error {}
+
+const fingerprintOf = (request, file) =>
+  createHash('sha256')
+    .update(`${request.method} ${request.url}`)
+    .update(file?.bytes ?? JSON.stringify(request.body ?? {}))
+    .digest('base64url');
+
+/**
+ * Runs `work` in a transaction that also stores its answer under the request's Idempotency-Key.
+ * A repeat runs too, and is rolled back when it meets the stored key, so a first request pays for one query only.
+ */
+export async function onceOnly(ctx, { request, file }, work) {
+  const identity = { userId: ctx.user?.id ?? '', key: plainHash(request.headers['idempotency-key']) };
+  const fingerprint = fingerprintOf(request, file);
+  try {
+    return await transact(ctx, async (ctx) => {
+      const answer = await work(ctx);
+      const { numInsertedOrUpdatedRows: stored } = await ctx.db
+        .insertInto('idempotencyKeys')
+        .values({ ...identity, fingerprint, answer: JSON.stringify(answer), createdAt: ctx.now })
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst();
+      if (!stored) throw new AlreadyAnswered();
+      return answer;
+    });
+  } catch (error) {
+    if (!(error instanceof AlreadyAnswered || error instanceof Refusal)) throw error;
+    const first = await ctx.db
+      .selectFrom('idempotencyKeys')
+      .select(['fingerprint', 'answer'])
+      .where((where) => where.and(identity))
+      .executeTakeFirst();
+    if (!first) throw error;
+    if (first.fingerprint !== fingerprint) throw new Refusal('idempotency_mismatch');
+    return JSON.parse(first.answer);
+  }
+}
+
+export const idempotencySweep = {
+  name: 'forget old idempotency keys',
+  every: MINUTE,
+  run: (ctx) =>
+    ctx.db
+      .deleteFrom('idempotencyKeys')
+      .where('createdAt', '<', ctx.now - DAY)
+      .execute(),
+};

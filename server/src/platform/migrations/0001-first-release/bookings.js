@@ -1,0 +1,61 @@
+import { FLAG, ID, INTEGER, JSON_VALUE, MONEY, TEXT, TIME, optional, reference, withDefault } from '../tables.js';
+
+export default {
+  bookings: {
+    columns: {
+      id: ID,
+      reference: TEXT,
+      customerId: reference('users'),
+      carId: reference('cars'),
+      serviceId: reference('services'),
+      cityId: reference('cities'),
+      addressId: reference('addresses'),
+      mechanicId: optional(reference('users')),
+      mode: TEXT,
+      timing: TEXT,
+      slotId: optional(reference('slots')),
+      slotStart: optional(TIME),
+      slotEnd: optional(TIME),
+      status: TEXT,
+      steps: JSON_VALUE,
+      notes: optional(TEXT),
+      createdAt: TIME,
+
+      // Copies, which later edits don't touch.
+      customerName: TEXT,
+      car: JSON_VALUE,
+      service: JSON_VALUE,
+      address: JSON_VALUE,
+
+      labour: MONEY,
+      pickupFee: MONEY,
+      couponCode: optional(TEXT),
+      discount: MONEY,
+      rewardUsed: MONEY,
+      total: MONEY,
+      fee: withDefault(MONEY, 0),
+      credit: withDefault(MONEY, 0),
+      received: withDefault(MONEY, 0),
+      refunded: withDefault(MONEY, 0),
+      payMethod: TEXT,
+      paymentStatus: TEXT,
+
+      handoverCode: TEXT,
+      handoverTries: withDefault(INTEGER, 0),
+      handoverWaived: FLAG,
+      givenBack: FLAG,
+      returnPending: FLAG,
+      firstEtaAt: optional(TIME),
+      rating: optional(INTEGER),
+    },
+    checks: ['total >= 0', 'refunded <= received'],
+    indexes: [
+      { on: ['reference'], unique: true },
+      { on: ['customerId', 'id'] },
+      { on: ['carId', 'id'] },
+      { on: ['mechanicId', 'status'], where: '"mechanicId" is not null' },
+      { on: ['status', 'cityId'] },
+      { on: ['returnPending', 'mechanicId'], where: '"returnPending"' },
+    ],
+  },
+};

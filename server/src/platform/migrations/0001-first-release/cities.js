@@ -1,0 +1,30 @@
+import { DECIMAL, FLAG, ID, INTEGER, JSON_VALUE, TEXT, TIME, optional, reference, withDefault } from '../tables.js';
+
+export default {
+  cities: {
+    columns: {
+      id: ID,
+      name: TEXT,
+      active: FLAG,
+      center: JSON_VALUE,
+      radiusKm: DECIMAL,
+      autoDispatch: FLAG,
+      localities: JSON_VALUE,
+      weeklyCapacity: JSON_VALUE,
+      gstin: optional(TEXT),
+    },
+  },
+  slots: {
+    columns: {
+      id: ID,
+      cityId: reference('cities'),
+      start: TIME,
+      end: TIME,
+      capacity: INTEGER,
+      booked: withDefault(INTEGER, 0),
+      closed: FLAG,
+    },
+    checks: ['booked between 0 and capacity'],
+    indexes: [{ on: ['cityId', 'start'], unique: true }],
+  },
+};
