@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import { Refusal } from '@doorstep/core/refusal';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { featureRoutes, featureTasks } from './features/index.js';
 import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/open.js';
@@ -33,7 +33,7 @@ export async function buildApp({ settings, clock = systemClock, extraRoutes = []
 
   const app = Fastify({
     logger: { level: settings.logLevel },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT,
     frameworkErrors: sendError,
   });
