@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { describeOnBoth } from '../../../test/world.js';
+import { findRow, pageOf, updateRow } from './rows.js';
+import { transact } from './transact.js';
+
+describeOnBoth('the database', (world) => {
+  it('reads back flags, JSON, decimals and large numbers as they were written', async () => {
+    const details = {
+      active: false,
+      center: { lat: 12.9715987, lng: 77.5945627 },
+      radiusKm: 77.5945627,
+      localities: [],
+    };
+    const city = await world.make.city(details);
+    assert.deepEqual(await findRow(world.ctx(), 'cities', city.id), { ...city, ...details });
+    assert.equal((await world.make.coupon({ value: 2 ** 40 })).value, 2 ** 40);
+  });
+
+  it('keeps its neighbours’ work when one of several simultaneous transactions fails', async () => {
+    const cities = await Promise.all([1, 2, 3].map(() => world.make.city({ radiusKm: 1 })));
+    const widen = (city, index) =>
+      transact(world.ctx(), async (ctx) => {
+        await updateRow(ctx, 'cities', city.id, { radiusKm: 2 });
+        if (index === 1) throw new Error('Refused');
+      });
+    await Promise.allSettled(cities.map(widen));
+
+    const after = await Promise.all(cities.map(({ id }) => findRow(world.ctx(), 'cities', id)));
+    assert.deepEqual(
+      after.map(({ radiusKm }) => radiusKm),
+      [2, 1, 2],
+    );
+  });
+
+  it('shows a write to other readers only once it has committed', async () => {
+    const city = await world.make.city({ radiusKm: 1 });
+    const radiusSeenOutside = async () => (await findRow(world.ctx(), 'cities', city.id)).radiusKm;
+    await transact(world.ctx(), async (ctx) => {
+      await updateRow(ctx, 'cities', city.id, { radiusKm: 2 });
+      assert.equal(await radiusSeenOutside(), 1);
+    });
+    assert.equal(await radiusSeenOutside(), 2);
+  });
+
+  it('pages through every row once, newest first', async () => {
+    const made = await Promise.all(Array.from({ length: 61 }, () => world.make.service({ category: 'ac' })));
+    const query = world.db.selectFrom('services').select('id').where('category', '=', 'ac');
+    const seen = [];
+    for (let cursor; cursor !== null;) {
+      const page = await pageOf(query, cursor);
+      seen.push(...page.items.map(({ id }) => id));
+      cursor = page.next;
+    }
+    assert.deepEqual(seen, made.map(({ id }) => id).reverse());
+  });
+});
