@@ -1,9 +1,9 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AccountCache } from './src/app/AccountCache';
-import { ErrorBoundary } from './src/app/ErrorBoundary';
-import { NativeRoot } from './src/app/NativeRoot';
+import { AccountCache } from './src/root/AccountCache';
+import { ErrorBoundary } from './src/root/ErrorBoundary';
+import { NativeRoot } from './src/root/NativeRoot';
 import { DialogProvider } from './src/components';
 import { restoreLanguage } from './src/i18n';
 import { AppNavigator } from './src/navigation/AppNavigator';

@@ -3,7 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { Suspense, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBoundary } from '../app/ErrorBoundary';
+import { ErrorBoundary } from '../root/ErrorBoundary';
 import { Loading, Screen, TabBar } from '../components';
 import { useMe, useMeRefresh } from '../queries/me';
 import { useNoticeFeed } from '../queries/notice-feed';
