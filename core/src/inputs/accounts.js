@@ -20,3 +20,5 @@ export const signIn = z.object({
 export const profileChange = z
   .object({ name: personName, cityId: id, defaultCarId: id, language: z.enum(LANGUAGES) })
   .partial();
+
+export const waitlistRequest = z.object({ cityName: text(60) });

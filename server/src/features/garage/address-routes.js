@@ -22,12 +22,23 @@ export default [
     summary: 'List my addresses, newest first',
     access: CUSTOMER,
     query: pageQuery,
-    answer: listOf(addressAnswer),
-    handle: (ctx, { query }) =>
-      pageOf(
-        ctx.db.selectFrom('addresses').selectAll().where('userId', '=', ctx.user.id).where('deletedAt', 'is', null),
-        query.cursor,
-      ),
+    answer: listOf(addressAnswer.extend({ lastUsed: z.boolean() })),
+    async handle(ctx, { query }) {
+      const [{ items, next }, lastBooking] = await Promise.all([
+        pageOf(
+          ctx.db.selectFrom('addresses').selectAll().where('userId', '=', ctx.user.id).where('deletedAt', 'is', null),
+          query.cursor,
+        ),
+        ctx.db
+          .selectFrom('bookings')
+          .select('addressId')
+          .where('customerId', '=', ctx.user.id)
+          .orderBy('id', 'desc')
+          .limit(1)
+          .executeTakeFirst(),
+      ]);
+      return { items: items.map((address) => ({ ...address, lastUsed: address.id === lastBooking?.addressId })), next };
+    },
   },
   {
     method: 'POST',

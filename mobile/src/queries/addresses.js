@@ -1,0 +1,17 @@
+import { api } from '../services/api';
+import { useAction, useScreenQuery } from './base';
+
+const addressesKey = ['addresses'];
+
+export function useAddresses() {
+  return useScreenQuery({ queryKey: addressesKey, queryFn: () => api.get('/addresses'), meta: { offline: true } });
+}
+
+export function useAddAddress() {
+  return useAction({ request: (data) => ({ method: 'post', url: '/addresses', data }), invalidates: [addressesKey] });
+}
+
+/** `mutate(addressId)` */
+export function useDeleteAddress() {
+  return useAction({ request: (id) => ({ method: 'delete', url: `/addresses/${id}` }), invalidates: [addressesKey] });
+}
