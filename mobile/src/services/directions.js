@@ -1,10 +1,7 @@
 import { Linking, Platform } from 'react-native';
 
-// On a phone these open whichever maps app it has. A browser has none, so there it is a page of directions.
-const linkTo = Platform.select({
-  android: ({ lat, lng }) => `geo:${lat},${lng}?q=${lat},${lng}`,
-  ios: ({ lat, lng }) => `maps://?daddr=${lat},${lng}&dirflg=d`,
-  default: ({ lat, lng }) => `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`,
-});
-
-export const openDirections = (point) => Linking.openURL(linkTo(point));
+/** Opens whichever maps app the phone has. iOS has no handler for the standard `geo:` link. */
+export function openDirections({ lat, lng }) {
+  const pin = `${lat},${lng}`;
+  return Linking.openURL(Platform.OS === 'ios' ? `maps://?daddr=${pin}&dirflg=d` : `geo:${pin}?q=${pin}`);
+}

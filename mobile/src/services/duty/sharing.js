@@ -1,0 +1,76 @@
+// Shares a mechanic's position: precise on a job, coarse on duty, and otherwise not at all. It stores nothing,
+// so when the system starts it again after a kill, it asks the server which of those applies.
+import { coarsen, DUTY_REPORT_GAP, isReportDue } from '@doorstep/core/positions';
+import { create } from 'zustand';
+import { api } from '../api';
+import { useSession } from '../session';
+import { announceOffers } from './offer-alerts';
+import { createWatcher } from './watcher';
+
+const CHECK_IN_GAP_MS = 15_000;
+const ROUGH_METRES = 100;
+const ROUGH_WAIT_MS = 30_000;
+const OFF_DUTY = { onDuty: false, activeJobId: null };
+
+/** `mode` is 'off', 'duty' or 'job', and undefined until the server has said. `sent` is the last fix that it took. */
+export const useSharing = create(() => ({ mode: undefined, jobId: null, sent: null, failed: false }));
+
+const watcher = createWatcher(handleFix);
+let checkedInAt = 0;
+let isBusy = false;
+
+/** Starts, changes or stops the watcher to suit the mechanic's profile. `restart` is for a change of permission. */
+export async function followDuty({ onDuty, activeJobId: jobId }, { restart = false } = {}) {
+  const mode = jobId ? 'job' : onDuty ? 'duty' : 'off';
+  const before = useSharing.getState();
+  checkedInAt = Date.now();
+  if (mode !== before.mode || jobId !== before.jobId) useSharing.setState({ mode, jobId, sent: null });
+  if (mode === before.mode && !before.failed && !restart) return;
+  try {
+    await (mode === 'off' ? watcher.stop() : watcher.start(mode));
+    useSharing.setState({ failed: false });
+  } catch {
+    useSharing.setState({ failed: true });
+  }
+}
+
+async function checkIn() {
+  checkedInAt = Date.now();
+  const profile = await api.get('/mechanic/profile').catch((error) => {
+    if (error.unanswered) throw error;
+    return OFF_DUTY;
+  });
+  await followDuty(profile);
+  if (profile.onDuty) await announceOffers();
+}
+
+async function report(fix) {
+  const { mode, jobId, sent } = useSharing.getState();
+  const now = Date.now();
+  if (mode === 'job' && isReportDue(sent, fix, now)) {
+    // A fix from a cell tower is worth sending only when the satellites have been gone a while.
+    if (fix.accuracy > ROUGH_METRES && sent?.accuracy <= ROUGH_METRES && now - sent.at < ROUGH_WAIT_MS) return;
+    await api.post(`/jobs/${jobId}/location`, { lat: fix.lat, lng: fix.lng, at: new Date(fix.at).toISOString() });
+  } else if (mode === 'duty' && (!sent || Math.abs(now - sent.at) >= DUTY_REPORT_GAP)) {
+    await api.post('/mechanic/position', coarsen(fix));
+  } else return;
+  useSharing.setState({ sent: { ...fix, at: now } });
+}
+
+async function handleFix(fix) {
+  if (isBusy) return;
+  isBusy = true;
+  try {
+    if (Math.abs(Date.now() - checkedInAt) >= CHECK_IN_GAP_MS) await checkIn();
+    await report(fix);
+  } catch (error) {
+    // A refusal means that the job or the duty has ended. Without a network, the next fix simply tries again.
+    if (!error.unanswered) checkedInAt = 0;
+  } finally {
+    isBusy = false;
+  }
+}
+
+useSession.subscribe((session, before) => {
+  if (before.user?.role === 'mechanic' && session.user?.role !== 'mechanic') followDuty(OFF_DUTY);
+});
