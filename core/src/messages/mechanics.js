@@ -17,14 +17,58 @@ export default {
     en: 'That file is damaged or cut short. Try another copy.',
     hi: 'यह फ़ाइल खराब या अधूरी है। दूसरी कॉपी आज़माएँ।',
   },
-  upload_too_large: {
-    status: 413,
-    en: 'A file can be {{limit}} MB at most.',
-    hi: 'फ़ाइल ज़्यादा से ज़्यादा {{limit}} MB की हो सकती है।',
-  },
   upload_too_many_pixels: {
     en: 'A picture can be {{limit}} megapixels at most.',
     hi: 'तस्वीर ज़्यादा से ज़्यादा {{limit}} मेगापिक्सल की हो सकती है।',
   },
   upload_not_picture: { en: 'Use a picture here, not a PDF.', hi: 'यहाँ PDF नहीं, तस्वीर लगाएँ।' },
+  upload_in_use: {
+    en: 'That file is already used for something else. Upload it again.',
+    hi: 'यह फ़ाइल कहीं और इस्तेमाल हो चुकी है। इसे फिर से अपलोड करें।',
+  },
+  upload_too_many: {
+    status: 429,
+    en: 'You have uploaded too many files without using them. They are cleared after three days.',
+    hi: 'आपने बहुत सी फ़ाइलें अपलोड कीं जो इस्तेमाल नहीं हुईं। वे तीन दिन बाद हटा दी जाती हैं।',
+  },
+  application_during_job: {
+    status: 409,
+    en: 'Finish your current job before sending new documents.',
+    hi: 'नए दस्तावेज़ भेजने से पहले अपना मौजूदा काम पूरा करें।',
+  },
+  application_changed: {
+    status: 409,
+    en: 'New documents have just come in. Look at them before deciding.',
+    hi: 'अभी नए दस्तावेज़ आए हैं। फ़ैसले से पहले उन्हें देख लें।',
+  },
+  applicant_has_booking: {
+    status: 409,
+    en: 'Their own booking {{reference}} must be paid or cancelled before they can become a mechanic.',
+    hi: 'मैकेनिक बनने से पहले इनकी अपनी बुकिंग {{reference}} का भुगतान या रद्द होना ज़रूरी है।',
+  },
+  applicant_is_admin: {
+    status: 409,
+    en: 'An admin can’t also be a mechanic.',
+    hi: 'एडमिन साथ में मैकेनिक नहीं हो सकते।',
+  },
+  licence_already_expired: {
+    en: 'That date has passed. A mechanic needs a licence that still holds.',
+    hi: 'यह तारीख निकल चुकी है। मैकेनिक के पास वैध लाइसेंस होना चाहिए।',
+  },
+  off_duty: { status: 409, en: 'You are off duty.', hi: 'आप ड्यूटी पर नहीं हैं।' },
+  not_tracking: {
+    status: 409,
+    en: 'Your location is shared only from setting off until the job ends.',
+    hi: 'आपकी लोकेशन सिर्फ़ निकलने से काम खत्म होने तक साझा होती है।',
+  },
+  notice_application_approved: {
+    en: 'You are now a verified mechanic. Go on duty to get jobs.',
+    hi: 'अब आप सत्यापित मैकेनिक हैं। काम पाने के लिए ड्यूटी शुरू करें।',
+  },
+  notice_application_rejected: {
+    en: 'Your application was not approved: {{reason}}',
+    hi: 'आपका आवेदन मंज़ूर नहीं हुआ: {{reason}}',
+  },
+  notice_suspended: { en: 'Your work is suspended: {{reason}}', hi: 'आपका काम रोका गया है: {{reason}}' },
+  notice_reinstated: { en: 'Your suspension has been lifted.', hi: 'आपके काम पर लगी रोक हटा ली गई है।' },
 };

@@ -13,8 +13,12 @@ export function useUpload() {
   return useMutation({
     mutationFn: async ({ part, size }) => {
       if (size > MAX_UPLOAD_BYTES) {
-        const code = 'upload_too_large';
-        throw new ApiError({ status: 413, code, message: messageFor(code, { limit: MAX_UPLOAD_MB }, i18n.language) });
+        const code = 'file_too_large';
+        throw new ApiError({
+          status: 413,
+          code,
+          message: messageFor(code, { megabytes: MAX_UPLOAD_MB }, i18n.language),
+        });
       }
       const data = new FormData();
       data.append('file', part);

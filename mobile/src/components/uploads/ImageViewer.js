@@ -57,7 +57,13 @@ function FullScreen({ source, label, onClose }) {
   const frame = useWindowDimensions();
   const [{ adjust, panHandlers, transform }] = useState(() => createZoom(frame));
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={label} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <View style={[styles.fill, { backgroundColor: colors.page, paddingTop: top, paddingBottom: bottom }]}>
         <Row pad="lg">
           <Text variant="heading" role="heading" numberOfLines={2} flex>

@@ -2,15 +2,24 @@ import { endOfCityDay } from '@doorstep/core/city-time';
 import { Refusal } from '@doorstep/core/refusal';
 import { found, lockRow } from '../../platform/database/rows.js';
 
-/** Verified, not suspended, and with a licence that still holds today. */
-export const mayWork = (mechanic, now) =>
-  mechanic.verified === 'verified' &&
-  !mechanic.suspended &&
-  (mechanic.licenceExpiresAt === null || now <= endOfCityDay(mechanic.licenceExpiresAt));
+export const STANDINGS = ['pending', 'rejected', 'suspended', 'licence_expired', 'verified'];
+
+/** A licence holds through the whole of its last day. */
+export const hasExpired = (licenceExpiresAt, now) => licenceExpiresAt != null && now > endOfCityDay(licenceExpiresAt);
+
+export function standingOf(mechanic, now) {
+  if (mechanic.verified !== 'verified') return mechanic.verified;
+  if (mechanic.suspended) return 'suspended';
+  return hasExpired(mechanic.licenceExpiresAt, now) ? 'licence_expired' : 'verified';
+}
+
+export const mayWork = (mechanic, now) => standingOf(mechanic, now) === 'verified';
+
+export const lockMechanic = async (ctx, mechanicId) => found(await lockRow(ctx, 'mechanics', mechanicId));
 
 /** Holds the mechanic's row, so that a suspension or a second job can't cross with what follows. */
 export async function lockWorkingMechanic(ctx, mechanicId) {
-  const mechanic = found(await lockRow(ctx, 'mechanics', mechanicId));
+  const mechanic = await lockMechanic(ctx, mechanicId);
   if (!mayWork(mechanic, ctx.now)) throw new Refusal('mechanic_not_verified');
   return mechanic;
 }
