@@ -38,3 +38,7 @@ export { Card, Section } from './surfaces/Card';
 export { Gradient, HeroCard } from './surfaces/Gradient';
 export { AmountRow, Fact, ListRow, StatTile } from './surfaces/rows';
 export { Timeline } from './surfaces/Timeline';
+export { PersonAvatar } from './uploads/PersonAvatar';
+export { FormPhotoPicker, PhotoPicker } from './uploads/PhotoPicker';
+export { UploadButtons } from './uploads/UploadButtons';
+export { PhotoStrip, UploadedImage } from './uploads/UploadedImage';

@@ -7,7 +7,7 @@ import { DateField } from './DateField';
 import { Field } from './Field';
 
 /** Every control takes `value`, `onChange` and `error`, so one wrapper ties any of them to a form. */
-const bind = (Control) =>
+export const bind = (Control) =>
   function Bound({ control, name, ...rest }) {
     const { field, fieldState } = useController({ control, name });
     return <Control value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...rest} />;

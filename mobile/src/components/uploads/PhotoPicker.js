@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../basics/layout';
 import { IconButton } from '../controls/Button';
+import { bind } from '../fields/bound';
 import { Labelled } from '../fields/Labelled';
 import { UploadButtons } from './UploadButtons';
 import { UploadedImage } from './UploadedImage';
@@ -40,5 +41,7 @@ export function PhotoPicker({ label, hint, error, value = [], onChange, max = 4 
     </Labelled>
   );
 }
+
+export const FormPhotoPicker = bind(PhotoPicker);
 
 const styles = StyleSheet.create({ corner: { position: 'absolute', top: 2, right: 2 } });
