@@ -20,3 +20,8 @@ export function nextServiceDue({ last, odometerKm, now }) {
   if (daysLeft <= 0 || kmLeft <= 0) return { dueAt, dueKm, state: 'due' };
   return { dueAt, dueKm, state: daysLeft <= SOON.days || kmLeft <= SOON.km ? 'soon' : 'ok' };
 }
+
+const grouped = new Intl.NumberFormat('en-IN');
+
+/** 450000 → 4,50,000 */
+export const formatKilometres = (km) => grouped.format(km);

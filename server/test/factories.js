@@ -38,6 +38,7 @@ export function factoriesFor(app) {
       insertRow(ctx(), 'services', {
         category: 'periodic',
         name: `Service ${serial(4)}`,
+        nameKey: serial(8),
         durationMin: 90,
         pickupAllowed: true,
         active: true,

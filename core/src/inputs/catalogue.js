@@ -75,3 +75,5 @@ export const carModelEdit = carModelFields.partial();
 
 /** An admin's word on an unlisted car: the listed model that it really is, or else its class. */
 export const carReview = z.object({ carModelId: id.optional(), carClass: z.enum(CAR_CLASSES).optional() });
+
+export const searchText = freeText(200).default('');

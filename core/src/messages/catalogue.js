@@ -16,11 +16,6 @@ export default {
     en: 'Prices have changed since this preview. Nothing was imported. Choose the file again.',
     hi: 'इस झलक के बाद कीमतें बदल गई हैं। कुछ इंपोर्ट नहीं हुआ। फ़ाइल फिर से चुनें।',
   },
-  price_file_too_large: {
-    status: 413,
-    en: 'A price file can be at most 5 MB.',
-    hi: 'कीमतों की फ़ाइल ज़्यादा से ज़्यादा 5 MB की हो सकती है।',
-  },
   price_file_too_long: {
     status: 413,
     en: 'A price file can have at most 20,000 rows.',

@@ -62,6 +62,16 @@ export async function readPriceFile(bytes) {
   return { rows, ignoredColumns: header.ignored };
 }
 
+/** For a worker thread, from which a thrown Refusal would arrive as a plain error. */
+export async function readPriceFileAsData(bytes) {
+  try {
+    return { sheet: await readPriceFile(bytes) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { refusal: { code: error.code, params: error.params } };
+  }
+}
+
 async function workbookTable(bytes) {
   const sheets = await readWorkbook(Buffer.from(bytes)).catch(() => {
     throw refuse('price_file_unreadable');

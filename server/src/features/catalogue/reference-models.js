@@ -1,5 +1,10 @@
 import { listIn, readTable } from './data/read-table.js';
 
-/** The car models that a new database starts with. */
+/** The car models that every server lists. An id comes from the name, so it is the same in every database. */
 export const referenceModels = () =>
-  readTable('car-models.csv').map((row) => ({ ...row, fuels: listIn(row.fuels), aliases: listIn(row.aliases) }));
+  readTable('car-models.csv').map((row) => ({
+    ...row,
+    id: `${row.make} ${row.model}`.toLowerCase().replaceAll(' ', '-'),
+    fuels: listIn(row.fuels),
+    aliases: listIn(row.aliases),
+  }));

@@ -2,6 +2,7 @@ import { couponCheck, newBooking, quoteRequest } from '@doorstep/core/inputs/boo
 import * as z from 'zod';
 import { CUSTOMER } from '../../platform/http/access.js';
 import { bookingAnswer, viewBooking } from '../bookings/view.js';
+import { estimatedPartAnswer } from '../catalogue/answers.js';
 import { book } from './book.js';
 import { priceOrder } from './quotes.js';
 
@@ -13,7 +14,7 @@ const quoteAnswer = z.object({
   discount: money,
   rewardUsed: money,
   total: money,
-  estimatedParts: z.array(z.object({ partId: z.string(), name: z.string(), quantity: z.number(), price: money })),
+  estimatedParts: z.array(estimatedPartAnswer),
 });
 
 export default [

@@ -50,6 +50,15 @@ export default [
     handle: (ctx, { body }) => insertRow(ctx, 'addresses', { ...body, userId: ctx.user.id }),
   },
   {
+    method: 'PUT',
+    url: '/addresses/:id',
+    summary: 'Change an address. Bookings keep the one that they were made with',
+    access: CUSTOMER,
+    body: newAddress,
+    answer: addressAnswer,
+    handle: async (ctx, { params, body }) => updateRow(ctx, 'addresses', (await ownAddress(ctx, params.id)).id, body),
+  },
+  {
     method: 'DELETE',
     url: '/addresses/:id',
     summary: 'Forget an address',

@@ -1,4 +1,4 @@
-import { DECIMAL, ID, INTEGER, TEXT, TIME, optional, reference } from '../tables.js';
+import { DECIMAL, FLAG, ID, INTEGER, TEXT, TIME, optional, reference, withDefault } from '../tables.js';
 
 export default {
   cars: {
@@ -12,9 +12,19 @@ export default {
       regNo: TEXT,
       regKey: TEXT,
       carClass: TEXT,
+      // Null for an unlisted model.
+      carModelId: optional(TEXT),
+      needsReview: FLAG,
+      // The latest valid reading.
+      odometerKm: optional(INTEGER),
       deletedAt: optional(TIME),
     },
-    indexes: [{ on: ['ownerId', 'regKey'], unique: true, where: '"deletedAt" is null' }, { on: ['regKey'] }],
+    indexes: [
+      { on: ['ownerId', 'regKey'], unique: true, where: '"deletedAt" is null' },
+      { on: ['regKey'] },
+      { on: ['carModelId'] },
+      { on: ['needsReview', 'id'], where: '"needsReview"' },
+    ],
   },
   odometerReadings: {
     columns: {
@@ -24,6 +34,7 @@ export default {
       source: TEXT,
       bookingId: optional(TEXT),
       recordedAt: TIME,
+      status: withDefault(TEXT, "'valid'"),
     },
     indexes: [{ on: ['carId', 'recordedAt'] }],
   },

@@ -1,0 +1,48 @@
+import { CAR_CLASSES } from '@doorstep/core/cars';
+import { pageOf } from '../../platform/database/rows.js';
+import { newId } from '../../platform/ids.js';
+
+const ROWS_PER_STATEMENT = 500;
+
+/** Splits rows so that one statement stays under both databases' limits on parameters. */
+export const inBatches = (rows) =>
+  Array.from({ length: Math.ceil(rows.length / ROWS_PER_STATEMENT) }, (_, index) =>
+    rows.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
+  );
+
+/** Prices after an edit, in which null removes a class's price and a class left out keeps its own. */
+export const withPrices = (current, edit = {}) =>
+  Object.fromEntries(
+    CAR_CLASSES.map((carClass) => [carClass, edit[carClass] === undefined ? current[carClass] : edit[carClass]]).filter(
+      ([, price]) => price != null,
+    ),
+  );
+
+export const differences = (before, after) =>
+  CAR_CLASSES.map((carClass) => ({ carClass, from: before[carClass] ?? null, to: after[carClass] ?? null })).filter(
+    ({ from, to }) => from !== to,
+  );
+
+/** `edits` are `{ before, after }`: the prices before, and the service or part as saved. */
+export async function recordPriceChanges(ctx, { kind, via }, edits) {
+  const made = { kind, via, adminId: ctx.user.id, at: ctx.now };
+  const rows = edits.flatMap(({ before, after }) =>
+    differences(before, after.prices).map((change) => ({
+      id: newId(),
+      subjectId: after.id,
+      name: after.name,
+      ...change,
+      ...made,
+    })),
+  );
+  for (const batch of inBatches(rows)) await ctx.db.insertInto('priceChanges').values(batch).execute();
+}
+
+export function priceHistory(ctx, { subjectId, cursor }) {
+  const changes = ctx.db
+    .selectFrom('priceChanges')
+    .innerJoin('users', 'users.id', 'priceChanges.adminId')
+    .selectAll('priceChanges')
+    .select('users.name as adminName');
+  return pageOf(subjectId ? changes.where('subjectId', '=', subjectId) : changes, cursor, 'priceChanges.id');
+}

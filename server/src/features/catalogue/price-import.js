@@ -1,0 +1,89 @@
+import { CATEGORIES } from '@doorstep/core/categories';
+import { Refusal } from '@doorstep/core/refusal';
+import { newId } from '../../platform/ids.js';
+import { plainHash } from '../../platform/secrets.js';
+import { runInWorker } from '../../platform/workers.js';
+import { nameKeyOf } from './lists.js';
+import { differences, inBatches, recordPriceChanges, withPrices } from './price-history.js';
+import { SERVICE_DEFAULTS } from './services.js';
+
+const refuse = (code, params) => new Refusal(code, { field: 'file', params });
+
+export async function readUpload(file) {
+  const reader = new URL('./price-file.js', import.meta.url);
+  const { sheet, refusal } = await runInWorker(reader, 'readPriceFileAsData', file.bytes);
+  if (refusal) throw refuse(refusal.code, refusal.params);
+  return sheet;
+}
+
+/** "Periodic service", "Tyre" and "BRAKES" each name a category. */
+function categoryNamed(text) {
+  const singular = (word) => word.replace(/s$/, '');
+  const [first] = nameKeyOf(text).split(' ');
+  return CATEGORIES.find((category) => singular(category) === singular(first));
+}
+
+/** The service that a row means. An unknown name under a known category is a new service, hidden from customers. */
+function serviceFor({ row, service: name, category: categoryText }, namesakes) {
+  const category = categoryNamed(categoryText);
+  const matches = category ? namesakes.filter((service) => service.category === category) : namesakes;
+  if (matches.length === 1) return matches[0];
+
+  const categories = (namesakes.length > 0 ? namesakes.map((service) => service.category) : CATEGORIES).join(', ');
+  if (namesakes.length > 0) throw refuse('price_file_which_service', { row, service: name, categories });
+  if (!category) throw refuse('price_file_unknown_service', { row, service: name, categories });
+  return { ...SERVICE_DEFAULTS, category, name, nameKey: nameKeyOf(name), active: false };
+}
+
+function planEdits(rows, services) {
+  const byName = new Map();
+  for (const service of services) byName.set(service.nameKey, [...(byName.get(service.nameKey) ?? []), service]);
+
+  const rowOfService = new Map();
+  // A row with no prices is a heading or a note.
+  const priced = rows.filter((line) => Object.keys(line.prices).length > 0);
+  return priced.flatMap((line) => {
+    const service = serviceFor(line, byName.get(nameKeyOf(line.service)) ?? []);
+    const key = `${service.category} ${service.nameKey}`;
+    if (rowOfService.has(key)) {
+      throw refuse('price_file_service_twice', { row: line.row, service: line.service, other: rowOfService.get(key) });
+    }
+    rowOfService.set(key, line.row);
+
+    const prices = withPrices(service.prices, line.prices);
+    const changes = differences(service.prices, prices).map((change) => ({
+      service: service.name,
+      category: service.category,
+      isNew: !service.id,
+      ...change,
+    }));
+    const after = { ...service, id: service.id ?? newId(), prices, sample: false };
+    return changes.length > 0 ? [{ before: service.prices, after, changes }] : [];
+  });
+}
+
+/**
+ * Previews or applies a price file, whole or not at all. Given a preview's digest as `expected`, it applies only if
+ * the changes are still exactly those that were shown.
+ */
+export async function importPrices(ctx, { rows, ignoredColumns }, { dryRun, expected }) {
+  const query = ctx.db.selectFrom('services').selectAll().orderBy('id');
+  const edits = planEdits(rows, await (dryRun ? query : query.forNoKeyUpdate()).execute());
+  const changes = edits.flatMap((edit) => edit.changes);
+  const digest = plainHash(JSON.stringify(changes));
+  if (expected && expected !== digest) throw new Refusal('prices_moved');
+
+  if (!dryRun) {
+    for (const batch of inBatches(edits.map((edit) => edit.after))) {
+      await ctx.db
+        .insertInto('services')
+        .values(batch)
+        .onConflict((conflict) =>
+          conflict.column('id').doUpdateSet((row) => ({ prices: row.ref('excluded.prices'), sample: false })),
+        )
+        .execute();
+    }
+    await recordPriceChanges(ctx, { kind: 'service', via: 'import' }, edits);
+  }
+  return { changes, digest, rowCount: rows.length, ignoredColumns };
+}
