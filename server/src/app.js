@@ -1,21 +1,26 @@
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
+import { MINUTE } from '@doorstep/core/city-time';
 import { Refusal } from '@doorstep/core/refusal';
 import Fastify, { LogController } from 'fastify';
 import { featureRoutes, featureTasks } from './features/index.js';
 import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/open.js';
 import { sendError } from './platform/http/errors.js';
+import { addGuards } from './platform/http/guards.js';
 import { idempotencySweep } from './platform/http/idempotency.js';
 import { addRoute } from './platform/http/routes.js';
 import systemRoutes from './platform/http/system-routes.js';
 import { serveWebApp } from './platform/http/web-app.js';
+import { loggerOptions, logRequests } from './platform/logging.js';
 import { migrate } from './platform/migrations/index.js';
 import { rateLimitSweep } from './platform/rate-limits.js';
 import { loadSecret } from './platform/secrets.js';
+import { smsTasks } from './platform/sms/delivery.js';
 import { startTasks } from './platform/tasks.js';
 
 const BODY_LIMIT = 100_000;
+const UPLOAD_TIME_LIMIT = 2 * MINUTE;
 
 /** Scripts often label an empty body as JSON, which Fastify would refuse. */
 function acceptEmptyJson(app) {
@@ -32,9 +37,11 @@ export async function buildApp({ settings, clock = systemClock, extraRoutes = []
   const secret = await loadSecret(db, 'hashing');
 
   const app = Fastify({
-    logger: { level: settings.logLevel },
+    logger: loggerOptions(settings),
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT,
+    requestTimeout: UPLOAD_TIME_LIMIT,
+    trustProxy: settings.trustedProxies ?? false,
     frameworkErrors: sendError,
   });
   const newContext = (extras) => ({
@@ -52,7 +59,7 @@ export async function buildApp({ settings, clock = systemClock, extraRoutes = []
   app.decorate('clock', clock);
   app.decorate('newContext', newContext);
   app.decorate('routeList', [...systemRoutes, ...featureRoutes, ...extraRoutes]);
-  app.decorate('tasks', [idempotencySweep, rateLimitSweep, ...featureTasks]);
+  app.decorate('tasks', [idempotencySweep, rateLimitSweep, ...smsTasks, ...featureTasks]);
   app.decorate('startTasks', () => (stopTasks = startTasks(app.tasks, newContext)));
   app.decorateRequest('ctx', null);
   app.addHook('onClose', async () => {
@@ -63,6 +70,8 @@ export async function buildApp({ settings, clock = systemClock, extraRoutes = []
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
   acceptEmptyJson(app);
+  logRequests(app);
+  await addGuards(app, settings);
   await app.register(multipart);
   if (settings.webOrigin) {
     await app.register(cors, {

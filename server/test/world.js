@@ -29,7 +29,10 @@ export async function openWorld({
   ...options
 } = {}) {
   const store = await createTestDatabase(database);
-  const settings = { ...readSettings({ LOG_LEVEL: 'error', ...store.env, ...env }), ...overrides };
+  const settings = {
+    ...readSettings({ LOG_LEVEL: 'error', REQUESTS_PER_MINUTE: '0', ...store.env, ...env }),
+    ...overrides,
+  };
   const app = await buildApp({ settings, clock, ...options });
   return {
     app,

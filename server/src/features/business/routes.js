@@ -15,6 +15,7 @@ export default [
       demo: z.boolean(),
       onlinePayments: z.boolean(),
       mapTileUrl: maybeText,
+      mapCredit: maybeText,
       support: z.object({ name: maybeText, phone: maybeText, email: maybeText }),
     }),
     async handle(ctx) {
@@ -23,6 +24,7 @@ export default [
         demo: ctx.settings.demo,
         onlinePayments: takesOnlinePayments(business),
         mapTileUrl: ctx.settings.mapTileUrl,
+        mapCredit: ctx.settings.mapCredit,
         support: { name: business.name, phone: business.supportPhone, email: business.supportEmail },
       };
     },

@@ -40,7 +40,7 @@ export async function sendThroughKannel(smsSettings, message) {
   } catch {
     return { accepted: false, problem: 'unreachable' };
   }
-  if (status === 202) return { accepted: true, problem: reply.startsWith('3:') ? 'line_down' : null };
+  if (status < 300) return { accepted: true, problem: reply.startsWith('3:') ? 'line_down' : null };
   if (status === 403) return { accepted: false, problem: 'wrong_password' };
   return { accepted: false, problem: status >= 500 ? 'unreachable' : 'refused' };
 }

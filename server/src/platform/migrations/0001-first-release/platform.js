@@ -1,7 +1,8 @@
-import { ID, JSON_VALUE, TEXT, TIME, optional } from '../tables.js';
+import { ID, INTEGER, JSON_VALUE, TEXT, TIME, optional, withDefault } from '../tables.js';
 
 export default {
   secrets: { columns: { name: ID, value: TEXT } },
+  facts: { columns: { name: ID, value: JSON_VALUE } },
   business: { columns: { id: ID, details: JSON_VALUE } },
   idempotencyKeys: {
     columns: { userId: TEXT, key: TEXT, fingerprint: TEXT, answer: TEXT, createdAt: TIME },
@@ -13,8 +14,17 @@ export default {
     indexes: [{ on: ['key', 'expiresAt'] }, { on: ['expiresAt'] }],
   },
   smsOutbox: {
-    columns: { id: ID, phone: TEXT, template: TEXT, params: JSON_VALUE, expiresAt: TIME, createdAt: TIME },
-    indexes: [{ on: ['phone'] }],
+    columns: {
+      id: ID,
+      phone: TEXT,
+      template: TEXT,
+      sealedParams: TEXT,
+      attempts: withDefault(INTEGER, 0),
+      nextAttemptAt: TIME,
+      expiresAt: TIME,
+      createdAt: TIME,
+    },
+    indexes: [{ on: ['phone'] }, { on: ['nextAttemptAt'] }, { on: ['expiresAt'] }],
   },
   adminActions: {
     columns: {

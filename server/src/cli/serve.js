@@ -1,0 +1,33 @@
+import { buildApp } from '../app.js';
+import { readSettings } from '../platform/settings.js';
+import { claimDatabase } from './database.js';
+import { closeOnSignal } from './shutdown.js';
+
+async function warnOfGaps(app, { sms }) {
+  const admins = app.newContext().db.selectFrom('users').select('id').where('role', '=', 'admin');
+  if (!(await admins.limit(1).executeTakeFirst())) {
+    app.log.warn('There is no admin yet. Run: doorstep admin add PHONE NAME');
+  }
+  if (!sms.sender || !sms.entityId || !sms.templates.sign_in_code.id) {
+    app.log.warn('Indian carriers drop SMS without SMS_SENDER, SMS_DLT_ENTITY_ID and SMS_SIGN_IN_CODE_ID');
+  }
+}
+
+export async function serve() {
+  const settings = readSettings(process.env, { needed: ['SMS_GATEWAY_URL'] });
+  await claimDatabase(settings, ['service']);
+  const app = await buildApp({ settings });
+  if (settings.metrics) {
+    const { serveMetrics } = await import('../platform/metrics.js');
+    await serveMetrics(app, settings.metrics);
+  }
+  await warnOfGaps(app, settings);
+  const exitCode = closeOnSignal(app);
+  await app.listen({
+    port: settings.port,
+    host: settings.host,
+    listenTextResolver: (address) => `Doorstep is at ${address}/app/`,
+  });
+  app.startTasks();
+  return exitCode;
+}
