@@ -1,6 +1,17 @@
 // A backup is one SQLite file, whichever database it came from, so it restores into either.
-import { closeSync, copyFileSync, existsSync, fsyncSync, mkdirSync, mkdtempSync, openSync } from 'node:fs';
-import { chmodSync, renameSync, rmSync, statSync } from 'node:fs';
+import {
+  closeSync,
+  copyFileSync,
+  existsSync,
+  fsyncSync,
+  mkdirSync,
+  mkdtempSync,
+  openSync,
+  chmodSync,
+  renameSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { readFact, writeFact } from '../platform/facts.js';
 import { currentMigration, migrate } from '../platform/migrations/index.js';
