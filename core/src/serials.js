@@ -15,3 +15,5 @@ export function formatSerial(kind, year, number) {
   if (number > 999_999) return `${PREFIXES[kind]}/${year.replace('-', '')}/${number}`;
   return `${PREFIXES[kind]}/${year}/${String(number).padStart(6, '0')}`;
 }
+
+export const documentFileName = (serial) => `${serial.replaceAll('/', '-')}.pdf`;

@@ -1,12 +1,11 @@
 import { Refusal } from '@doorstep/core/refusal';
 
+export const findCoupon = (ctx, code) =>
+  ctx.db.selectFrom('coupons').selectAll().where('code', '=', code.toUpperCase()).executeTakeFirst();
+
 /** The coupon with this code, and how often the customer's number has used it. */
 export async function couponFor(ctx, code, customer) {
-  const coupon = await ctx.db
-    .selectFrom('coupons')
-    .selectAll()
-    .where('code', '=', code.toUpperCase())
-    .executeTakeFirst();
+  const coupon = await findCoupon(ctx, code);
   if (!coupon) throw new Refusal('coupon_unknown', { field: 'couponCode' });
   const { couponUses } = await ctx.db
     .selectFrom('couponUses')

@@ -1,33 +1,52 @@
-import { amountDue } from '@doorstep/core/balance';
-import { id } from '@doorstep/core/fields';
-import { Refusal } from '@doorstep/core/refusal';
+import { bankNotice, cashRecord, dispute, onlineOrder } from '@doorstep/core/inputs/payments';
 import * as z from 'zod';
-import { findRow, found, insertRow, updateRow } from '../../platform/database/rows.js';
-import { CUSTOMER, MECHANIC } from '../../platform/http/access.js';
-import { readableCode } from '../../platform/ids.js';
-import { lockBooking, saveBooking } from '../bookings/records.js';
+import { findRow, found } from '../../platform/database/rows.js';
+import { ANYONE, CUSTOMER, MECHANIC, SIGNED_IN } from '../../platform/http/access.js';
+import { lockBooking, readBooking } from '../bookings/records.js';
 import { paymentAnswer } from './booking-section.js';
-import { settle } from './settle.js';
+import { confirmCash, disputeCash, recordCash } from './cash.js';
+import { applyBankNotice, orderOnline } from './online.js';
+import { lockPayment } from './records.js';
 
 export default [
+  {
+    method: 'POST',
+    url: '/payments',
+    summary: 'Start an online payment of what is due',
+    access: CUSTOMER,
+    body: onlineOrder,
+    answer: paymentAnswer,
+    handle: async (ctx, { body }) => orderOnline(ctx, await lockBooking(ctx, body.bookingId, ['owner']), body),
+  },
+  {
+    method: 'GET',
+    url: '/payments/:id',
+    summary: 'Read a payment',
+    access: SIGNED_IN,
+    answer: paymentAnswer,
+    async handle(ctx, { params }) {
+      const payment = found(await findRow(ctx, 'payments', params.id));
+      await readBooking(ctx, payment.bookingId);
+      return payment;
+    },
+  },
+  {
+    method: 'POST',
+    url: '/bank/notices',
+    summary: 'Take the bank’s signed notice of a payment',
+    access: ANYONE,
+    body: bankNotice,
+    answer: z.object({ result: z.enum(['settled', 'held', 'failed', 'unchanged']) }),
+    handle: async (ctx, { body }) => ({ result: await applyBankNotice(ctx, body) }),
+  },
   {
     method: 'POST',
     url: '/payments/cash',
     summary: 'Record cash or UPI handed to the mechanic',
     access: MECHANIC,
-    body: z.object({ bookingId: id, method: z.enum(['cash', 'upi_to_mechanic']) }),
+    body: cashRecord,
     answer: paymentAnswer,
-    async handle(ctx, { body }) {
-      const booking = await lockBooking(ctx, body.bookingId, ['mechanic']);
-      if (booking.status !== 'completed') throw new Refusal('nothing_due');
-      return insertRow(ctx, 'payments', {
-        ...body,
-        orderRef: readableCode(16),
-        amount: amountDue(booking),
-        status: 'created',
-        createdAt: ctx.now,
-      });
-    },
+    handle: async (ctx, { body }) => recordCash(ctx, await lockBooking(ctx, body.bookingId, ['mechanic']), body.method),
   },
   {
     method: 'POST',
@@ -36,11 +55,20 @@ export default [
     access: CUSTOMER,
     answer: paymentAnswer,
     async handle(ctx, { params }) {
-      const booking = await lockBooking(ctx, found(await findRow(ctx, 'payments', params.id)).bookingId, ['owner']);
-      const payment = await findRow(ctx, 'payments', params.id);
-      if (payment.status !== 'created' || payment.method === 'online') return payment;
-      await settle(ctx, await saveBooking(ctx, booking, { received: booking.received + payment.amount }));
-      return updateRow(ctx, 'payments', payment.id, { status: 'success' });
+      const { booking, payment } = await lockPayment(ctx, params.id, ['owner']);
+      return confirmCash(ctx, booking, payment);
+    },
+  },
+  {
+    method: 'POST',
+    url: '/payments/:id/dispute',
+    summary: 'Dispute what the mechanic recorded',
+    access: CUSTOMER,
+    body: dispute,
+    answer: paymentAnswer,
+    async handle(ctx, { params, body }) {
+      const { booking, payment } = await lockPayment(ctx, params.id, ['owner']);
+      return disputeCash(ctx, booking, payment, body.reason);
     },
   },
 ];

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { sum } from '@doorstep/core/money';
 import PDFDocument from 'pdfkit';
 import { textBlock } from './text.js';
-import { closingNotes, figureColumns, lineNote, placeOfSupply, referencesOf, summaryOf, titleOf } from './wording.js';
+import { closingNotes, figureColumns, lineNote, referencesOf, summaryOf, titleOf } from './wording.js';
 
 const LEFT = 36;
 const TOP = 40;
@@ -62,7 +62,7 @@ function headingRows(doc, document) {
     row(doc, [
       { width: 233, paragraphs: to },
       { width: 150, paragraphs: [label('CAR'), strong(car.regNo), body(`${car.make} ${car.model}`)] },
-      { width: 140, align: 'right', paragraphs: [label('PLACE OF SUPPLY'), body(placeOfSupply(document))] },
+      { width: 140, align: 'right', paragraphs: [label('PLACE OF SUPPLY'), body(document.placeOfSupply)] },
     ]),
     gap,
   ];

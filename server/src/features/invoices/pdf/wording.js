@@ -1,4 +1,3 @@
-import { gstinState } from '@doorstep/core/gstin';
 import { formatMoney } from '@doorstep/core/money';
 
 const IN_INDIA = { timeZone: 'Asia/Kolkata', dateStyle: 'medium' };
@@ -21,12 +20,6 @@ export function referencesOf({ serial, issuedAt, bookingRef, against }) {
     `Booking ${bookingRef}`,
     against && `Against ${against.serial} of ${date.format(against.issuedAt)}`,
   ];
-}
-
-export function placeOfSupply({ city, supplier }) {
-  if (!supplier.gstin) return city;
-  const { name, code } = gstinState(supplier.gstin);
-  return `${city}, ${name} (${code})`;
 }
 
 export function lineNote({ approvedAt, discount, price }) {

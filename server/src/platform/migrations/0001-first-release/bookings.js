@@ -47,6 +47,7 @@ export default {
       returnPending: FLAG,
       firstEtaAt: optional(TIME),
       rating: optional(INTEGER),
+      ratingComment: optional(TEXT),
     },
     checks: ['total >= 0', 'refunded <= received'],
     indexes: [
