@@ -15,18 +15,15 @@ export const cityAnswer = z.object({
   radiusKm: z.number(),
   autoDispatch: z.boolean(),
   localities: z.array(point.extend({ name: z.string() })),
+  backdropVersion: z.string().nullable(),
+  backdropCredit: z.string().nullable(),
 });
 
 /** Seats for each weekday, Sunday first, and each slot of that day. */
 export const evenWeek = (capacity) => Array.from({ length: 7 }, () => SLOT_START_HOURS.map(() => capacity));
 
-export const createCity = (ctx, details) =>
-  insertRow(ctx, 'cities', {
-    autoDispatch: true,
-    localities: [],
-    weeklyCapacity: evenWeek(DEFAULT_CAPACITY),
-    ...details,
-  });
+export const createCity = (ctx, { autoDispatch = true, localities = [], ...details }) =>
+  insertRow(ctx, 'cities', { weeklyCapacity: evenWeek(DEFAULT_CAPACITY), ...details, autoDispatch, localities });
 
 /** The active city whose circle holds the pin. */
 export async function cityAt(ctx, pin) {
@@ -41,3 +38,11 @@ export function areaName(city, pin) {
   const nearer = (best, place) => (distanceKm(place, pin) < distanceKm(best, pin) ? place : best);
   return city.localities.length > 0 ? city.localities.reduce(nearer).name : city.name;
 }
+
+export const allCities = (ctx) => ctx.db.selectFrom('cities').selectAll().orderBy('name').execute();
+
+export const adminCityAnswer = cityAnswer.extend({
+  gstin: z.string().nullable(),
+  weeklyCapacity: z.array(z.array(z.int())),
+  closedDays: z.array(z.string()),
+});

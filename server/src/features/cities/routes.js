@@ -1,13 +1,11 @@
-import { text } from '@doorstep/core/fields';
-import { DAY } from '@doorstep/core/city-time';
-import * as z from 'zod';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+import { waitlistRequest } from '@doorstep/core/inputs/operations';
+import { findRow, found } from '../../platform/database/rows.js';
 import { ANYONE, SIGNED_IN } from '../../platform/http/access.js';
 import { listOf, nothing } from '../../platform/http/answers.js';
-import { newId } from '../../platform/ids.js';
-import { spendLimit } from '../../platform/rate-limits.js';
-import { cityAnswer } from './cities.js';
-
-const WAITLIST_JOINS = { name: 'waitlist joins', max: 10, window: DAY };
+import { allCities, cityAnswer } from './cities.js';
+import { joinWaitlist } from './waitlist.js';
 
 export default [
   {
@@ -16,22 +14,34 @@ export default [
     summary: 'List cities, served or not',
     access: ANYONE,
     answer: listOf(cityAnswer),
-    handle: async (ctx) => ({ items: await ctx.db.selectFrom('cities').selectAll().orderBy('name').execute() }),
+    handle: async (ctx) => ({ items: await allCities(ctx) }),
+  },
+  {
+    method: 'GET',
+    url: '/cities/:id/backdrop',
+    summary: 'Read the outlines drawn under a city’s map',
+    access: ANYONE,
+    produces: 'application/geo+json',
+    async handle(ctx, { params, request, reply }) {
+      const { gzipped } = found(await findRow(ctx, 'cityBackdrops', params.id));
+      // The app asks with the city's `backdropVersion` in the address, and Android's web view from no origin.
+      reply.headers({
+        'cache-control': 'public, max-age=604800',
+        'access-control-allow-origin': '*',
+        vary: 'accept-encoding',
+      });
+      if (!request.headers['accept-encoding']?.includes('gzip')) return promisify(gunzip)(gzipped);
+      reply.header('content-encoding', 'gzip');
+      return gzipped;
+    },
   },
   {
     method: 'POST',
     url: '/waitlist',
     summary: 'Ask to be told when a city opens',
     access: SIGNED_IN,
-    body: z.object({ cityName: text(60) }),
+    body: waitlistRequest,
     answer: nothing,
-    async handle(ctx, { body: { cityName } }) {
-      await spendLimit(ctx, WAITLIST_JOINS, ctx.user.id);
-      await ctx.db
-        .insertInto('cityWaitlist')
-        .values({ id: newId(), userId: ctx.user.id, cityName, cityKey: cityName.toLowerCase(), createdAt: ctx.now })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    },
+    handle: (ctx, { body }) => joinWaitlist(ctx, body.cityName),
   },
 ];

@@ -3,7 +3,7 @@ import { messageFor } from '@doorstep/core/messages';
 import * as z from 'zod';
 import { pageOf } from '../../platform/database/rows.js';
 import { SIGNED_IN } from '../../platform/http/access.js';
-import { isoTime, listOf, pageQuery } from '../../platform/http/answers.js';
+import { isoTime, listOf, nothing, pageQuery } from '../../platform/http/answers.js';
 
 const noticeAnswer = z.object({
   id: z.string(),
@@ -13,6 +13,8 @@ const noticeAnswer = z.object({
   createdAt: isoTime,
   readAt: isoTime.nullable(),
 });
+
+const unread = (ctx) => (where) => where('userId', '=', ctx.user.id).and('readAt', 'is', null);
 
 export default [
   {
@@ -34,6 +36,36 @@ export default [
         text: messageFor(`notice_${notice.kind}`, notice.params, ctx.language),
       });
       return { items: items.map(worded), next };
+    },
+  },
+  {
+    method: 'GET',
+    url: '/notices/unread',
+    summary: 'Count my unread notices',
+    access: SIGNED_IN,
+    answer: z.object({ count: z.int() }),
+    handle: (ctx) =>
+      ctx.db
+        .selectFrom('notices')
+        .select(({ fn }) => fn.countAll().as('count'))
+        .where(unread(ctx))
+        .executeTakeFirst(),
+  },
+  {
+    method: 'POST',
+    url: '/notices/read',
+    summary: 'Mark a notice and all older ones as read',
+    access: SIGNED_IN,
+    body: z.object({ upTo: id }),
+    answer: nothing,
+    transaction: false,
+    async handle(ctx, { body }) {
+      await ctx.db
+        .updateTable('notices')
+        .set({ readAt: ctx.now })
+        .where(unread(ctx))
+        .where('id', '<=', body.upTo)
+        .execute();
     },
   },
 ];

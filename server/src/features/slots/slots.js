@@ -1,6 +1,13 @@
 import { cityWeekday, DAY, HOUR, startOfCityDay } from '@doorstep/core/city-time';
 import { Refusal } from '@doorstep/core/refusal';
-import { BOOKABLE_DAYS, isSlotOpen, isSlotSelectable, SLOT_LENGTH, SLOT_START_HOURS } from '@doorstep/core/slots';
+import {
+  BOOKABLE_DAYS,
+  isClosedDay,
+  isSlotOpen,
+  isSlotSelectable,
+  SLOT_LENGTH,
+  SLOT_START_HOURS,
+} from '@doorstep/core/slots';
 import * as z from 'zod';
 import { findRow, found } from '../../platform/database/rows.js';
 import { isoTime } from '../../platform/http/answers.js';
@@ -21,7 +28,14 @@ function slotsOfDay(city, midnight) {
   const capacities = city.weeklyCapacity[cityWeekday(midnight)];
   return SLOT_START_HOURS.map((hour, index) => {
     const start = midnight + hour * HOUR;
-    return { id: newId(), cityId: city.id, start, end: start + SLOT_LENGTH, capacity: capacities[index] };
+    return {
+      id: newId(),
+      cityId: city.id,
+      start,
+      end: start + SLOT_LENGTH,
+      capacity: capacities[index],
+      closed: isClosedDay(city, midnight),
+    };
   });
 }
 

@@ -1,4 +1,16 @@
-import { DECIMAL, FLAG, ID, INTEGER, JSON_VALUE, TEXT, TIME, optional, reference, withDefault } from '../tables.js';
+import {
+  BYTES,
+  DECIMAL,
+  FLAG,
+  ID,
+  INTEGER,
+  JSON_VALUE,
+  TEXT,
+  TIME,
+  optional,
+  reference,
+  withDefault,
+} from '../tables.js';
 
 export default {
   cities: {
@@ -11,9 +23,13 @@ export default {
       autoDispatch: FLAG,
       localities: JSON_VALUE,
       weeklyCapacity: JSON_VALUE,
+      closedDays: withDefault(JSON_VALUE, "'[]'"),
       gstin: optional(TEXT),
+      backdropVersion: optional(TEXT),
+      backdropCredit: optional(TEXT),
     },
   },
+  cityBackdrops: { columns: { id: `${ID} references "cities"`, gzipped: BYTES } },
   slots: {
     columns: {
       id: ID,
@@ -23,6 +39,8 @@ export default {
       capacity: INTEGER,
       booked: withDefault(INTEGER, 0),
       closed: FLAG,
+      // An admin set this slot's capacity, so the weekly template leaves it alone.
+      adjusted: FLAG,
     },
     checks: ['booked between 0 and capacity'],
     indexes: [{ on: ['cityId', 'start'], unique: true }],

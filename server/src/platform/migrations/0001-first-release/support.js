@@ -13,4 +13,23 @@ export default {
     },
     indexes: [{ on: ['userId', 'id'] }],
   },
+  callPins: {
+    columns: { pin: ID, bookingId: reference('bookings'), callerId: reference('users'), expiresAt: TIME },
+    indexes: [{ on: ['expiresAt'] }],
+  },
+  // Problem reports and call-backs.
+  supportRequests: {
+    columns: {
+      id: ID,
+      kind: TEXT,
+      bookingId: reference('bookings'),
+      userId: reference('users'),
+      topic: optional(TEXT),
+      text: optional(TEXT),
+      createdAt: TIME,
+      resolvedAt: optional(TIME),
+      resolution: optional(TEXT),
+    },
+    indexes: [{ on: ['bookingId'] }, { on: ['userId'] }, { on: ['id'], where: '"resolvedAt" is null' }],
+  },
 };

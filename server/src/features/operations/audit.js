@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { isoTime } from '../../platform/http/answers.js';
+
+export const actionAnswer = z.object({
+  id: z.string(),
+  adminName: z.string().nullable(),
+  action: z.string(),
+  subjectId: z.string().nullable(),
+  subject: z.string().nullable(),
+  bookingId: z.string().nullable(),
+  detail: z.record(z.string(), z.unknown()),
+  reason: z.string().nullable(),
+  at: isoTime,
+});
+
+// What a subject is called, by the table that holds it.
+const SUBJECTS = { bookings: 'reference', users: 'name', cities: 'name', services: 'name', coupons: 'code' };
+
+/** Admin actions, each with who did it and what it was done to. */
+export function auditedActions(ctx) {
+  const actions = ctx.db
+    .selectFrom('adminActions')
+    .leftJoin('users as admins', 'admins.id', 'adminActions.adminId')
+    .selectAll('adminActions')
+    .select(({ fn }) => [
+      'admins.name as adminName',
+      'bookings.id as bookingId',
+      fn.coalesce(...Object.entries(SUBJECTS).map((column) => column.join('.'))).as('subject'),
+    ]);
+  return Object.keys(SUBJECTS).reduce((query, table) => query.leftJoin(table, `${table}.id`, 'subjectId'), actions);
+}

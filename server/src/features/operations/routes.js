@@ -1,0 +1,76 @@
+import { bookingSearch } from '@doorstep/core/inputs/operations';
+import * as z from 'zod';
+import { pageOf } from '../../platform/database/rows.js';
+import { ADMIN } from '../../platform/http/access.js';
+import { listOf, orNull, pageQuery } from '../../platform/http/answers.js';
+import { readBooking } from '../bookings/records.js';
+import { bookingAnswer } from '../bookings/view.js';
+import { adminRequestAnswer, requestsWithSender } from '../support/requests.js';
+import { actionAnswer, auditedActions } from './audit.js';
+import { bookingsMatching } from './search.js';
+import { figuresToday, todayAnswer } from './today.js';
+
+const SUMMARY = [
+  'id',
+  'reference',
+  'customerName',
+  'status',
+  'slotStart',
+  'slotEnd',
+  'createdAt',
+  'car',
+  'service',
+  'total',
+];
+const bookingSummary = bookingAnswer.pick(Object.fromEntries(SUMMARY.map((field) => [field, true])));
+
+export default [
+  {
+    method: 'GET',
+    url: '/admin/today',
+    summary: 'Read today’s figures for each city',
+    access: ADMIN,
+    answer: todayAnswer,
+    handle: figuresToday,
+  },
+  {
+    method: 'GET',
+    url: '/admin/bookings',
+    summary: 'Find bookings by phone number, plate or reference, newest first',
+    access: ADMIN,
+    query: bookingSearch,
+    answer: listOf(bookingSummary),
+    handle: async (ctx, { query }) => pageOf(await bookingsMatching(ctx, query.q), query.cursor),
+  },
+  {
+    method: 'GET',
+    url: '/admin/bookings/:id/story',
+    summary: 'Read what only admins see of a booking: phone numbers, requests and admin actions',
+    access: ADMIN,
+    answer: z.object({
+      customerPhone: orNull(z.string()),
+      mechanicPhone: orNull(z.string()),
+      requests: z.array(adminRequestAnswer),
+      actions: z.array(actionAnswer),
+    }),
+    async handle(ctx, { params }) {
+      const { id, customerId, mechanicId } = await readBooking(ctx, params.id);
+      const [people, requests, actions] = await Promise.all([
+        ctx.db.selectFrom('users').select(['id', 'phone']).where('id', 'in', [customerId, mechanicId]).execute(),
+        requestsWithSender(ctx).where('bookingId', '=', id).orderBy('supportRequests.id').execute(),
+        auditedActions(ctx).where('subjectId', '=', id).orderBy('adminActions.id').execute(),
+      ]);
+      const phoneOf = (userId) => people.find((person) => person.id === userId)?.phone;
+      return { customerPhone: phoneOf(customerId), mechanicPhone: phoneOf(mechanicId), requests, actions };
+    },
+  },
+  {
+    method: 'GET',
+    url: '/admin/audit',
+    summary: 'List what admins did, newest first',
+    access: ADMIN,
+    query: pageQuery,
+    answer: listOf(actionAnswer),
+    handle: (ctx, { query }) => pageOf(auditedActions(ctx), query.cursor, 'adminActions.id'),
+  },
+];
