@@ -48,8 +48,6 @@ export const typedCity = cityDetails.extend({
   radiusKm: parsedText(parseRadius, 'radius_unclear'),
 });
 
-export const waitlistRequest = z.object({ cityName: text(60) });
-
 export const slotChange = z.object({ capacity: seats });
 export const weeklyTemplate = z.object({
   weeklyCapacity: z.array(z.array(seats).length(SLOT_START_HOURS.length)).length(7),

@@ -5,6 +5,10 @@ export default {
     hi: 'पहले अक्षांश, फिर देशांतर लिखें, जैसे 12.9716, 77.5946।',
   },
   radius_unclear: { en: 'Enter a distance from 1 to 100 km.', hi: '1 से 100 कि.मी. के बीच की दूरी लिखें।' },
+  gstin_invalid: {
+    en: 'That isn’t a valid GSTIN. Check its 15 characters.',
+    hi: 'यह GSTIN सही नहीं है। इसके 15 अक्षर जाँचें।',
+  },
   date_unclear: { en: 'Choose a date.', hi: 'तारीख चुनें।' },
   date_passed: { en: 'That day has passed.', hi: 'वह दिन बीत चुका है।' },
   backdrop_unreadable: {

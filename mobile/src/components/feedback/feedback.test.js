@@ -7,7 +7,7 @@ import { DialogProvider, ListScreen, QueryState, ReasonSheet, Text } from '..';
 // The real icon waits for its font, and would redraw after each test has ended.
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 afterEach(() => act(() => onlineManager.setOnline(true)));
 

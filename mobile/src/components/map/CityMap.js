@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useQuery } from '@tanstack/react-query';
-import { api } from '../../services/api';
+import { useCities } from '../../queries/cities';
 import { useConfig } from '../../queries/config';
 import { apiUrl } from '../../services/host';
 import { radius, shadow, space, useTheme } from '../../theme';
@@ -39,11 +38,7 @@ export function CityMap({
 }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const city = useQuery({
-    queryKey: ['cities'],
-    queryFn: () => api.get('/cities'),
-    meta: { offline: true },
-  }).data?.items.find(({ id }) => id === cityId);
+  const city = useCities().data?.items.find(({ id }) => id === cityId);
   const config = useConfig().data;
   const [adrift, setAdrift] = useState(false);
   const placedByHand = useRef(null);

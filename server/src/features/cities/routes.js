@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
-import { waitlistRequest } from '@doorstep/core/inputs/operations';
+import { waitlistRequest } from '@doorstep/core/inputs/accounts';
 import { findRow, found } from '../../platform/database/rows.js';
 import { ANYONE, SIGNED_IN } from '../../platform/http/access.js';
 import { listOf, nothing } from '../../platform/http/answers.js';

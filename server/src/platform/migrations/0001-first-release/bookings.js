@@ -56,6 +56,7 @@ export default {
       { on: ['carId', 'id'] },
       { on: ['mechanicId', 'status'], where: '"mechanicId" is not null' },
       { on: ['status', 'cityId'] },
+      { on: ['slotStart', 'createdAt'] },
       { on: ['returnPending', 'mechanicId'], where: '"returnPending"' },
     ],
   },
