@@ -2,29 +2,52 @@ import * as z from 'zod';
 import { rowsByParent } from '../../platform/database/rows.js';
 import { isoTime } from '../../platform/http/answers.js';
 
-export const itemAnswer = z.object({
-  id: z.string(),
-  bookingId: z.string(),
-  kind: z.string(),
+const optionalText = z.string().nullable();
+
+export const termsAnswer = z.object({
   name: z.string(),
   price: z.int(),
   quantity: z.number(),
+  reason: optionalText,
+  priceReason: optionalText,
+  urgency: optionalText,
+  essential: z.boolean(),
+  photoIds: z.array(z.string()),
+});
+
+export const itemAnswer = termsAnswer.extend({
+  id: z.string(),
+  bookingId: z.string(),
+  choiceId: z.string(),
+  kind: z.string(),
   approval: z.string(),
   version: z.int(),
+  previous: termsAnswer.nullable(),
   notFitted: z.boolean(),
-  proposedBy: z.string().nullable(),
+  partId: optionalText,
+  brand: optionalText,
+  grade: optionalText,
+  unit: optionalText,
+  warrantyMonths: z.int().nullable(),
+  listUnitPrice: z.int().nullable(),
+  lastFitted: z.object({ at: isoTime, price: z.int(), warrantyUntil: isoTime.nullable() }).nullable(),
+  proposedBy: optionalText,
+  askedAt: isoTime.nullable(),
+  remindedAt: isoTime.nullable(),
   decidedAt: isoTime.nullable(),
+});
+
+/** An item ready for `itemAnswer`, with the terms of the version before this one. */
+export const viewItem = (item) => ({
+  ...item,
+  previous: item.history.find((entry) => entry.version === item.version - 1)?.terms ?? null,
 });
 
 export default {
   fields: { items: z.array(itemAnswer) },
   async load(ctx, bookings) {
-    const itemsOf = await rowsByParent(
-      ctx,
-      'lineItems',
-      'bookingId',
-      bookings.map(({ id }) => id),
-    );
-    return (booking) => ({ items: itemsOf(booking.id) });
+    const ids = bookings.map(({ id }) => id);
+    const itemsOf = await rowsByParent(ctx, 'lineItems', 'bookingId', ids);
+    return (booking) => ({ items: itemsOf(booking.id).map(viewItem) });
   },
 };

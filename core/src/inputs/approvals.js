@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import { freeText, id, kilometres, optionalText, paise, text, typedKilometres, typedRupees } from '../fields.js';
+import { ITEM_KINDS, MAX_PHOTOS, MAX_QUANTITY, URGENCIES } from '../items.js';
+import { FUEL_LEVELS } from '../job-sheet.js';
+import { asciiDigits } from '../typed-numbers.js';
+
+const photoIds = z.array(id).max(MAX_PHOTOS);
+
+const terms = z.object({
+  // A name made of invisible characters would put a blank line on the bill.
+  name: text(80).refine((name) => /[\p{L}\p{N}]/u.test(name), { error: 'required' }),
+  price: paise,
+  quantity: z.number().min(0.1).max(MAX_QUANTITY).multipleOf(0.1, { error: 'quantity_too_fine' }),
+  reason: optionalText(300),
+  priceReason: optionalText(300),
+  urgency: z.enum(URGENCIES).nullable(),
+  /** The booked job can't be finished without it. */
+  essential: z.boolean(),
+  photoIds,
+});
+
+export const newItem = terms.partial({ quantity: true, urgency: true, essential: true, photoIds: true }).extend({
+  kind: z.enum(ITEM_KINDS),
+  partId: id.nullish(),
+  /** A pending item that this one may be taken in place of. */
+  alternativeTo: id.nullish(),
+});
+
+/** The owner sends `approval`. The mechanic sends new terms, nothing to confirm an estimate, or `withdrawn`. */
+export const itemChange = terms.partial().extend({
+  reason: optionalText(300).optional(),
+  priceReason: optionalText(300).optional(),
+  approval: z.enum(['approved', 'declined', 'withdrawn']).optional(),
+  version: z.int().min(1),
+});
+
+export const itemForm = terms.extend({ price: typedRupees });
+
+/** What the mechanic sees of the car at a handover, at its return, or when the work is done. */
+export const carReport = z.object({
+  fuelLevel: z.literal(FUEL_LEVELS).nullish(),
+  photoIds: photoIds.default([]),
+  notes: optionalText(500),
+});
+
+export const carReturn = z.object({ odometerKm: kilometres.nullish(), report: carReport.optional() });
+
+export const checklistTick = z.object({ done: z.boolean() });
+
+export const HANDOVER_CODE = /^\d{4}$/;
+
+/** The form at either end of a job. With a dead dashboard there is no odometer or gauge to read. */
+export const carForm = ({ needsCode, needsFuel, dashboardDead }) =>
+  carReport.extend({
+    handoverCode: needsCode
+      ? freeText(20)
+          .transform((code) => asciiDigits(code).replaceAll(' ', ''))
+          .refine((code) => HANDOVER_CODE.test(code), { error: 'handover_code_required' })
+      : z.any().transform(() => undefined),
+    odometerKm: dashboardDead ? z.any().transform(() => null) : typedKilometres,
+    fuelLevel: needsFuel && !dashboardDead ? z.literal(FUEL_LEVELS) : z.any().transform(() => null),
+  });

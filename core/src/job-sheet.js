@@ -1,0 +1,16 @@
+// What the mechanic writes down about the car, beside the items.
+
+/** The fuel gauge, or an EV's charge, in percent. */
+export const FUEL_LEVELS = [0, 25, 50, 75, 100];
+
+export const inclusionsLeft = ({ checklist }) => checklist.filter((line) => !line.doneAt);
+
+/** The checklist can be ticked from the start of work until the job is completed. */
+export const isBeingWorkedOn = ({ status }) => ['in_progress', 'dropped'].includes(status);
+
+/** Kilometres driven while the car was away, or null unless both readings were taken and agree. */
+export function kilometresAway({ atHandover, atReturn }) {
+  if (atHandover?.odometerKm == null || atReturn?.odometerKm == null) return null;
+  const driven = atReturn.odometerKm - atHandover.odometerKm;
+  return driven < 0 ? null : driven;
+}
