@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { MODES, STATUSES } from '../booking-status.js';
 import { freeText, id, kilometres, latitude, longitude, optionalText, paise, text } from '../fields.js';
 import { asciiDigits } from '../typed-numbers.js';
+import { carReport } from './approvals.js';
 
 export const ADDRESS_LABELS = ['home', 'office', 'other'];
 
@@ -32,6 +33,7 @@ export const statusChange = z.object({
   status: z.enum(STATUSES),
   handoverCode: freeText(20).transform(asciiDigits).optional(),
   odometerKm: kilometres.nullish(),
+  report: carReport.optional(),
   expectedFee: paise.optional(),
   reason: optionalText(300),
   /** An admin cancelling because the customer did not turn up: the fee applies. */

@@ -110,6 +110,6 @@ export async function refuseWhileItemsPending(ctx, booking) {
 
 export async function withdrawPendingItems(ctx, booking) {
   for (const item of (await itemsOf(ctx, booking)).filter(isPending)) {
-    await recordChange(ctx, item, 'cancelled', { approval: 'withdrawn' });
+    await recordChange(ctx, item, 'lapsed', { approval: 'withdrawn' });
   }
 }

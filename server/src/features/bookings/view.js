@@ -4,13 +4,14 @@ import { cancellationTerms } from '@doorstep/core/cancellation';
 import * as z from 'zod';
 import { isoTime, orNull } from '../../platform/http/answers.js';
 import approvalsSection from '../approvals/booking-section.js';
+import jobSheetSection from '../job-sheet/booking-section.js';
 import mechanicSection from '../mechanics/booking-section.js';
 import paymentsSection from '../payments/booking-section.js';
 import { partIn } from './records.js';
 
 // A section is another feature's share of a booking's answer: its `fields`, and `load(ctx, bookings)`,
 // which reads for all of them at once and gives a function from (booking, part) to those fields.
-const SECTIONS = [approvalsSection, mechanicSection, paymentsSection];
+const SECTIONS = [approvalsSection, jobSheetSection, mechanicSection, paymentsSection];
 
 const text = z.string();
 const money = z.int();

@@ -1,3 +1,4 @@
+import { priceOfQuantity } from '@doorstep/core/items';
 import { fitting, partsById } from './parts.js';
 
 /** A service's usual parts for this car, at the price book's prices. `price` is the whole line's. */
@@ -9,5 +10,5 @@ export async function estimatedParts(ctx, service, car) {
     partId,
     quantity: quantities[car.carClass],
   }));
-  return fitting(lines, car).map((line) => ({ ...line, price: Math.round(line.unitPrice * line.quantity) }));
+  return fitting(lines, car).map((line) => ({ ...line, price: priceOfQuantity(line.unitPrice, line.quantity) }));
 }

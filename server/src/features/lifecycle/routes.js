@@ -1,13 +1,13 @@
-import { isBeforeHandover } from '@doorstep/core/booking-status';
 import { reason } from '@doorstep/core/fields';
 import { rescheduling, statusChange } from '@doorstep/core/inputs/bookings';
 import { Refusal } from '@doorstep/core/refusal';
 import * as z from 'zod';
 import { ADMIN, CUSTOMER, SIGNED_IN } from '../../platform/http/access.js';
-import { lockBooking, partIn, saveBooking } from '../bookings/records.js';
+import { lockBooking, partIn } from '../bookings/records.js';
 import { bookingAnswer, viewBooking } from '../bookings/view.js';
 import { advance } from './advance.js';
 import { cancelAsAdmin, cancelAsOwner } from './cancel.js';
+import { waiveHandover } from './handover.js';
 import { reschedule } from './reschedule.js';
 
 const MECHANIC_STEPS = ['en_route', 'arrived', 'picked_up', 'in_progress', 'dropped', 'completed'];
@@ -55,10 +55,6 @@ export default [
     access: ADMIN,
     body: z.object({ reason }),
     answer: bookingAnswer,
-    async handle(ctx, { params }) {
-      const booking = await lockBooking(ctx, params.id);
-      if (!isBeforeHandover(booking)) throw new Refusal('status_changed');
-      return viewBooking(ctx, await saveBooking(ctx, booking, { handoverWaived: true }));
-    },
+    handle: async (ctx, { params }) => viewBooking(ctx, await waiveHandover(ctx, await lockBooking(ctx, params.id))),
   },
 ];
