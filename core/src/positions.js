@@ -54,6 +54,6 @@ const isReachable = (from, to) =>
 export function steadyMarker({ shown, doubted } = {}, fix) {
   if (!shown) return { shown: fix };
   if (fix.at < shown.at) return { shown, doubted };
-  const isBelieved = isReachable(shown, fix) || (doubted && isReachable(doubted, fix));
+  const isBelieved = isReachable(shown, fix) || (doubted && distanceKm(doubted, fix) < distanceKm(shown, fix));
   return isBelieved ? { shown: fix } : { shown, doubted: fix };
 }

@@ -78,6 +78,8 @@ describe('the marker', () => {
   test('believes a jump that is still there at the next reading', () => {
     const moved = north(5000, T + 5 * SECOND);
     assert.deepEqual(shownAfter([north(0, T), moved, moved]), moved);
+    const onward = north(9000, T + 10 * SECOND);
+    assert.deepEqual(shownAfter([north(0, T), moved, onward]), onward);
   });
 });
 
