@@ -26,6 +26,7 @@ export async function openWorld({
   env,
   settings: overrides,
   clock = testClock(),
+  build = buildApp,
   ...options
 } = {}) {
   const store = await createTestDatabase(database);
@@ -33,7 +34,7 @@ export async function openWorld({
     ...readSettings({ LOG_LEVEL: 'error', REQUESTS_PER_MINUTE: '0', ...store.env, ...env }),
     ...overrides,
   };
-  const app = await buildApp({ settings, clock, ...options });
+  const app = await build({ settings, clock, ...options });
   return {
     app,
     clock,

@@ -81,7 +81,10 @@ for (const database of DATABASES) {
       const [waiting] = (await admin.get(`/admin/dispatch?cityId=${booking.cityId}`)).items;
       assert.deepEqual([waiting.id, waiting.offer], [booking.id, null]);
       const onDuty = (await admin.get('/admin/mechanics')).items.filter((mechanic) => mechanic.onDuty);
-      assert.deepEqual(onDuty.map(({ userId }) => userId), [(await signIn('mechanic')).id]);
+      assert.deepEqual(
+        onDuty.map(({ userId }) => userId),
+        [(await signIn('mechanic')).id],
+      );
     });
 
     test('its routes answer only direct loopback callers', async () => {
@@ -90,7 +93,9 @@ for (const database of DATABASES) {
         { headers: { 'x-forwarded-for': '127.0.0.1' } },
         { headers: { host: 'demo.example' } },
       ];
-      for (const { url } of world.app.routeList.filter((route) => route.method === 'GET' && /^\/demo/.test(route.url))) {
+      for (const { url } of world.app.routeList.filter(
+        (route) => route.method === 'GET' && /^\/demo/.test(route.url),
+      )) {
         for (const stranger of strangers) {
           assert.equal((await world.app.inject({ url: `${url}?phone=9000000001`, ...stranger })).statusCode, 404, url);
         }
