@@ -3,6 +3,7 @@ import { cityDate } from './city-time.js';
 import accounts from './messages/accounts.js';
 import approvals from './messages/approvals.js';
 import bookings from './messages/bookings.js';
+import business from './messages/business.js';
 import catalogue from './messages/catalogue.js';
 import common from './messages/common.js';
 import dispatch from './messages/dispatch.js';
@@ -20,6 +21,7 @@ export const MESSAGE_AREAS = [
   accounts,
   approvals,
   bookings,
+  business,
   catalogue,
   common,
   dispatch,

@@ -1,31 +1,20 @@
-import { checkInput, phone as phoneField } from '@doorstep/core/fields';
-import { personName } from '@doorstep/core/inputs/accounts';
+import { checkInput } from '@doorstep/core/fields';
+import { newAdmin } from '@doorstep/core/inputs/operations';
 import { formatPhone } from '@doorstep/core/phones';
-import { createUser, findUserByPhone } from '../features/accounts/users.js';
+import { makeAdmin } from '../features/accounts/admins.js';
 import { systemClock } from '../platform/clock.js';
-import { updateRow } from '../platform/database/rows.js';
-import { OperatorError } from '../platform/operator-error.js';
 import { loadSecret } from '../platform/secrets.js';
 import { readSettings } from '../platform/settings.js';
 import { claimDatabase, describeDatabase, withDatabase } from './database.js';
 
-function checked(label, schema, typed) {
-  const { value, refusals } = checkInput(schema, typed);
-  if (refusals) throw new OperatorError(`${label}: ${refusals[0].describe('en').message}`);
-  return value;
-}
-
-export async function addAdmin(typedPhone, typedName) {
-  const phone = checked('PHONE', phoneField, typedPhone);
-  const name = checked('NAME', personName, typedName);
+export async function addAdmin(details) {
+  const { value, refusals } = checkInput(newAdmin, details);
+  if (refusals) throw refusals[0];
   const settings = readSettings(process.env);
   await claimDatabase(settings, ['service', 'demo']);
 
-  await withDatabase(settings, async (db) => {
-    const ctx = { db, now: systemClock.now(), language: 'en', secret: await loadSecret(db, 'hashing') };
-    const user = await findUserByPhone(ctx, phone);
-    if (user) await updateRow(ctx, 'users', user.id, { role: 'admin', name });
-    else await createUser(ctx, { phone, name, role: 'admin' });
-  });
+  const { name, phone } = await withDatabase(settings, async (db) =>
+    makeAdmin({ db, now: systemClock.now(), language: 'en', secret: await loadSecret(db, 'hashing') }, value),
+  );
   console.log(`${name} is an admin in ${describeDatabase(settings)}, and signs in with ${formatPhone(phone)}.`);
 }

@@ -1,3 +1,4 @@
+import { Refusal } from '@doorstep/core/refusal';
 import { OperatorError } from '../platform/operator-error.js';
 
 const POSTGRES_FAULTS = {
@@ -14,6 +15,7 @@ const POSTGRES_FAULTS = {
 export function explainFailure(error) {
   const { code, syscall, message } = error;
   if (error instanceof OperatorError) return message;
+  if (error instanceof Refusal) return `${error.field.toUpperCase()}: ${error.describe('en').message}`;
   if (code === 'EADDRINUSE') return `Port ${error.port} is in use. Set PORT or METRICS_PORT to a free one.`;
   if (syscall === 'listen') return `Can’t listen there. Check HOST and PORT. (${message})`;
   if (POSTGRES_FAULTS[code]) return `Can’t use the database at DATABASE_URL: ${POSTGRES_FAULTS[code]}. (${message})`;

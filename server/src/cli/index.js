@@ -16,7 +16,7 @@ const COMMANDS = [
     name: 'admin add',
     operands: ['PHONE', 'NAME...'],
     about: 'Make an admin',
-    run: async ([phone, ...name]) => (await import('./admin.js')).addAdmin(phone, name.join(' ')),
+    run: async ([phone, ...name]) => (await import('./admin.js')).addAdmin({ phone, name: name.join(' ') }),
   },
   {
     name: 'backup',

@@ -1,14 +1,15 @@
 import { buildApp } from '../app.js';
+import { allAdmins } from '../features/accounts/admins.js';
 import { readSettings } from '../platform/settings.js';
+import { hasDltIds } from '../platform/sms/templates.js';
 import { claimDatabase } from './database.js';
 import { closeOnSignal } from './shutdown.js';
 
 async function warnOfGaps(app, { sms }) {
-  const admins = app.newContext().db.selectFrom('users').select('id').where('role', '=', 'admin');
-  if (!(await admins.limit(1).executeTakeFirst())) {
+  if (!(await allAdmins(app.newContext()).executeTakeFirst())) {
     app.log.warn('There is no admin yet. Run: doorstep admin add PHONE NAME');
   }
-  if (!sms.sender || !sms.entityId || !sms.templates.sign_in_code.id) {
+  if (!hasDltIds(sms)) {
     app.log.warn('Indian carriers drop SMS without SMS_SENDER, SMS_DLT_ENTITY_ID and SMS_SIGN_IN_CODE_ID');
   }
 }

@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { parsePhone } from '@doorstep/core/phones';
+import { parseCompanyPhone } from '@doorstep/core/phones';
 import * as z from 'zod';
 import { OperatorError } from './operator-error.js';
 import { placeholdersIn, SMS_TEMPLATES } from './sms/templates.js';
@@ -65,8 +65,8 @@ export const VARIABLES = z.object({
   BANK_NOTICE_SECRET: secret.optional(),
   CALL_BRIDGE_NUMBER: z
     .string()
-    .transform((typed) => parsePhone(typed) ?? typed.replace(/[\s()-]/g, ''))
-    .refine((number) => /^\+?\d{8,15}$/.test(number), { error: 'must be a phone number, such as +918040001234' })
+    .transform(parseCompanyPhone)
+    .refine(Boolean, { error: 'must be an Indian phone number, such as +918040001234' })
     .optional(),
   CALL_BRIDGE_SECRET: secret.optional(),
   MAP_TILE_URL: z

@@ -11,3 +11,6 @@ const PLACEHOLDER = /\{([^{}]*)\}/g;
 
 export const placeholdersIn = (text) => [...text.matchAll(PLACEHOLDER)].map(([, name]) => name);
 export const fillTemplate = (text, params) => text.replace(PLACEHOLDER, (_, name) => params[name]);
+
+/** Whether a sign-in code carries all that Indian carriers demand. */
+export const hasDltIds = ({ sender, entityId, templates }) => Boolean(sender && entityId && templates[SIGN_IN_CODE].id);
