@@ -17,5 +17,15 @@ export function aJob({ slot, km = 0, durationMin = 60, mode = 'doorstep', create
 
 export function aMechanic(id, { km = 0, seenAt = NOW, ...rest } = {}) {
   const position = { ...north(km), at: seenAt };
-  return { id, verified: true, onDuty: true, skills: null, position, jobs: [], jobsDoneToday: 0, ...rest };
+  return {
+    id,
+    verified: true,
+    licensedUntil: Infinity,
+    onDuty: true,
+    skills: ['periodic'],
+    position,
+    jobs: [],
+    jobsDoneToday: 0,
+    ...rest,
+  };
 }

@@ -1,11 +1,11 @@
 // Who should get a job, and why the others should not.
-// A mechanic is { id, verified, skills, onDuty, position: { lat, lng, at }, jobs, jobsDoneToday }, where `jobs` holds
-// their accepted jobs and live offers. A job's `asked` maps a mechanic's id to their last offer: { outcome, closedAt }.
+// A mechanic is { id, verified, licensedUntil, skills, onDuty, position: { lat, lng, at }, jobs, jobsDoneToday }, where
+// `jobs` holds their accepted jobs and live offers. A job's `asked` maps a mechanic's id to their last offer of it.
 import { MINUTE, startOfCityDay } from '../city-time.js';
 import { roadKm } from '../geo.js';
 import { INSTANT_WAIT, dayOf, detourKm, isWaiting, nextStop, placeInPlan, planDay, stopsOf } from './day-plan.js';
 
-const POSITION_FRESH_FOR = 15 * MINUTE;
+export const POSITION_FRESH_FOR = 15 * MINUTE;
 const ASK_AGAIN_AFTER = 10 * MINUTE;
 
 /** Every consideration is priced in kilometres of driving, and the cheapest mechanic ranks first. */
@@ -21,18 +21,19 @@ const TYPICAL_ERROR = 0.17;
 const REFUSED_FOR_GOOD = ['declined', 'given_back', 'taken_back'];
 
 export const hasFreshPosition = ({ position }, now) => position.at !== null && now - position.at < POSITION_FRESH_FOR;
-export const hasSkill = ({ skills }, category) => !skills || skills.includes(category);
+export const isClearedFor = (mechanic, job) => mechanic.verified && job.opensAt <= mechanic.licensedUntil;
+export const hasSkill = ({ skills }, category) => skills.includes(category);
 
 /** The reason not to ask this mechanic about this job again, or null. */
 export function wasAskedAlready(mechanic, job, now) {
   const asked = job.asked?.get(mechanic.id);
   if (!asked) return null;
-  if (REFUSED_FOR_GOOD.includes(asked.outcome)) return asked.outcome;
-  return asked.outcome === 'expired' && now - asked.closedAt < ASK_AGAIN_AFTER ? 'no_answer' : null;
+  if (REFUSED_FOR_GOOD.includes(asked.state)) return asked.state;
+  return asked.state === 'expired' && now - asked.closedAt < ASK_AGAIN_AFTER ? 'no_answer' : null;
 }
 
 function unsuitable(mechanic, job, now) {
-  if (!mechanic.verified) return 'not_verified';
+  if (!isClearedFor(mechanic, job)) return 'not_verified';
   if (!hasSkill(mechanic, job.category)) return 'lacks_skill';
   const asked = wasAskedAlready(mechanic, job, now);
   if (asked) return asked;
@@ -49,7 +50,7 @@ function chanceOfLateness(stop) {
 const isWaitingInstant = (job) => job.timing === 'instant' && isWaiting(job);
 
 /** Whether the job fits a mechanic's day: `{ reason }` if not, else its stop and what it costs. */
-export function fitInto(plan, job, now) {
+function fitInto(plan, job, now) {
   // Once a deadline is close or past, someone who comes a little late is better than no one.
   const latest = Math.max(job.arriveBy, now + INSTANT_WAIT);
   if (plan.start.endAt > latest) return { reason: 'busy', until: plan.start.endAt };
@@ -142,4 +143,12 @@ export function createMatcher(mechanics, now) {
 
     hasCandidate: (job) => plansFor(job).some((plan) => !assess(plan, job).reason),
   };
+}
+
+/** What an admin must knowingly overrule to offer this mechanic the job, or null. */
+export function objectionTo(mechanic, job, now) {
+  if (!hasSkill(mechanic, job.category)) return 'lacks_skill';
+  if (!mechanic.onDuty) return 'off_duty';
+  const { reason } = fitInto(planDay(mechanic, now, dayOf(job, now)), job, now);
+  return reason === 'busy' || reason === 'clash' ? 'clash' : null;
 }

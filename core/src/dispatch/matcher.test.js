@@ -26,10 +26,10 @@ test('a free mechanic beats a nearer one who would only just make it', () => {
 
 test('each mechanic who is ruled out has the reason', () => {
   const asked = new Map([
-    ['declined', { outcome: 'declined', closedAt: at(8) }],
-    ['given_back', { outcome: 'given_back', closedAt: at(8) }],
-    ['no_answer', { outcome: 'expired', closedAt: NOW - 9 * MINUTE }],
-    ['asked again', { outcome: 'expired', closedAt: NOW - 10 * MINUTE }],
+    ['declined', { state: 'declined', closedAt: at(8) }],
+    ['given_back', { state: 'given_back', closedAt: at(8) }],
+    ['no_answer', { state: 'expired', closedAt: NOW - 9 * MINUTE }],
+    ['asked again', { state: 'expired', closedAt: NOW - 10 * MINUTE }],
   ]);
   const mechanics = [
     ...[...asked.keys()].map((id) => aMechanic(id)),
@@ -88,7 +88,7 @@ const someMechanic = fc.record({
   km: fc.integer({ min: -12, max: 12 }),
   verified: fc.boolean(),
   onDuty: fc.boolean(),
-  skills: fc.constantFrom(null, ['ac']),
+  skills: fc.constantFrom(['periodic', 'ac'], ['ac']),
   jobs: fc.array(someJob, { maxLength: 3 }),
 });
 
@@ -105,7 +105,7 @@ test('offers go only to verified, skilled mechanics on duty, one each, and make 
     for (const { jobId, mechanicId } of offers) {
       const job = jobs.find(({ id }) => id === jobId);
       const mechanic = mechanics.find(({ id }) => id === mechanicId);
-      assert.ok(mechanic.verified && mechanic.onDuty && (mechanic.skills?.includes(job.category) ?? true));
+      assert.ok(mechanic.verified && mechanic.onDuty && mechanic.skills.includes(job.category));
       assert.deepEqual(lateIds({ ...mechanic, jobs: [...mechanic.jobs, job] }), lateIds(mechanic));
     }
   });

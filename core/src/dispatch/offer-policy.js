@@ -1,5 +1,6 @@
 // When auto-dispatch offers a job, and to whom.
-import { HOUR, MINUTE, SECOND } from '../city-time.js';
+import { lastStepAt } from '../booking-status.js';
+import { HOUR, MINUTE, SECOND, toMillis } from '../city-time.js';
 import { byDeadline } from './day-plan.js';
 import { createMatcher } from './matcher.js';
 
@@ -9,9 +10,10 @@ export const INSTANT_PATIENCE = 15 * MINUTE;
 
 // A slot job is offered early while most mechanics are idle. On a busy day that would tie up the people whom
 // Instant jobs need, so it waits until the last lead.
-const EARLY_LEAD = 2 * HOUR;
+export const EARLY_LEAD = 2 * HOUR;
 const LAST_LEAD = 30 * MINUTE;
 const QUIET_IDLE_SHARE = 0.5;
+const LAPSES_AFTER = 2 * HOUR;
 
 const before = (lead) => (job) => (job.timing === 'slot' ? job.opensAt - lead : job.opensAt);
 
@@ -19,7 +21,15 @@ const before = (lead) => (job) => (job.timing === 'slot' ? job.opensAt - lead : 
 export const offerFrom = before(EARLY_LEAD);
 export const offerDueAt = before(LAST_LEAD);
 
-const holdsOffer = (mechanic) => mechanic.jobs.some((job) => job.status === 'requested');
+/** Too long past its time to send someone unannounced: an admin must speak to the owner first. */
+export const hasLapsed = (job, now) => now > job.arriveBy + LAPSES_AFTER;
+
+export const isLongWait = (booking, now) =>
+  booking.timing === 'instant' &&
+  booking.status === 'requested' &&
+  now - toMillis(lastStepAt(booking, 'requested')) >= INSTANT_PATIENCE;
+
+export const holdsOffer = (mechanic) => mechanic.jobs.some((job) => job.status === 'requested');
 
 /**
  * The offers to make now, as [{ jobId, mechanicId }], for jobs that have neither a mechanic nor a live offer.
@@ -32,7 +42,7 @@ export function chooseOffers(jobs, mechanics, now) {
   const matcher = createMatcher(onDuty, now);
 
   const offers = [];
-  for (const job of jobs.filter((job) => offerFrom(job) <= now).sort(byDeadline)) {
+  for (const job of jobs.filter((job) => offerFrom(job) <= now && !hasLapsed(job, now)).sort(byDeadline)) {
     const isQuiet = idle.size > onDuty.length * QUIET_IDLE_SHARE;
     const best = (isQuiet || offerDueAt(job) <= now) && matcher.best(job, deciding);
     if (!best) continue;

@@ -1,54 +1,116 @@
+// An offer's life. Whoever changes an offer holds its booking's row, except to withdraw a mechanic's offers.
 import { UNDER_WAY_STATUSES } from '@doorstep/core/booking-status';
-import { SECOND } from '@doorstep/core/city-time';
+import { dayOf } from '@doorstep/core/dispatch/day-plan';
+import { isClearedFor, objectionTo } from '@doorstep/core/dispatch/matcher';
+import { OFFER_LIFETIME } from '@doorstep/core/dispatch/offer-policy';
+import { roadKm } from '@doorstep/core/geo';
 import { Refusal } from '@doorstep/core/refusal';
-import { found, insertRow, lockRow, updateRow } from '../../platform/database/rows.js';
+import { found, insertRow, lockRow } from '../../platform/database/rows.js';
 import { moveBooking } from '../bookings/records.js';
 import { lockWorkingMechanic } from '../mechanics/standing.js';
+import { notifyAbout } from '../notices/notices.js';
+import { isLive, offersFor, readJob, readMechanic } from './snapshot.js';
 
-const OFFER_LIFE = 120 * SECOND;
+/** Moves the offers that match `filter` to `state`, and says whether there were any. */
+export async function setOfferState(ctx, filter, state) {
+  const { numUpdatedRows } = await ctx.db
+    .updateTable('offers')
+    .set({ state, closedAt: ctx.now })
+    .where((where) => where.and(filter))
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
 
-const lastOffer = (ctx, booking) =>
-  ctx.db.selectFrom('offers').selectAll().where('bookingId', '=', booking.id).orderBy('id', 'desc').executeTakeFirst();
-const isLive = (offer, now) => offer?.state === 'open' && now < offer.expiresAt;
+export const closeOffers = (ctx, booking) => setOfferState(ctx, { bookingId: booking.id, state: 'open' }, 'withdrawn');
 
-export async function offerJob(ctx, booking, mechanicId) {
-  if (booking.status !== 'requested' || isLive(await lastOffer(ctx, booking), ctx.now))
-    throw new Refusal('already_offered');
+/** For a mechanic who is suspended or goes off duty. Their jobs return to the board. */
+export const closeOffersTo = (ctx, mechanicId) => setOfferState(ctx, { mechanicId, state: 'open' }, 'withdrawn');
+
+/** Records a passed deadline. The deadline itself is what closes an offer, whether or not this has run. */
+export const recordExpiry = (ctx, booking) =>
+  ctx.db
+    .updateTable('offers')
+    .set((set) => ({ state: 'expired', closedAt: set.ref('expiresAt') }))
+    .where((where) => where.and({ bookingId: booking.id, state: 'open' }))
+    .where('expiresAt', '<=', ctx.now)
+    .execute();
+
+export const offerRow = (ctx, job, mechanic) => ({
+  bookingId: job.id,
+  mechanicId: mechanic.id,
+  cityId: job.booking.cityId,
+  distanceKm: mechanic.position.at === null ? null : Math.round(roadKm(mechanic.position, job.point) * 10) / 10,
+  day: dayOf(job, ctx.now),
+  createdAt: ctx.now,
+  expiresAt: ctx.now + OFFER_LIFETIME,
+});
+
+/** The caller holds the rows of the booking and the mechanic, and has checked both. */
+export async function openOffer(ctx, job, mechanic, adminId) {
+  await notifyAbout(ctx, job.booking, mechanic.id, 'offer', { area: job.booking.address.area });
+  return insertRow(ctx, 'offers', { ...offerRow(ctx, job, mechanic), state: 'open', adminId });
+}
+
+/** Locks an admin's choice of mechanic. Any objection may be overruled, but never a lack of verification. */
+export async function lockChosenMechanic(ctx, job, { mechanicId, overrule }) {
   await lockWorkingMechanic(ctx, mechanicId);
-  return insertRow(ctx, 'offers', {
-    bookingId: booking.id,
-    mechanicId,
-    state: 'open',
-    expiresAt: ctx.now + OFFER_LIFE,
-    createdAt: ctx.now,
-  });
+  const mechanic = await readMechanic(ctx, mechanicId);
+  if (!isClearedFor(mechanic, job)) throw new Refusal('mechanic_not_verified');
+  const objection = mechanic.cityId === job.booking.cityId ? objectionTo(mechanic, job, ctx.now) : 'other_city';
+  if (objection && !overrule) throw new Refusal(`mechanic_${objection}`, { params: { name: mechanic.name } });
+  return mechanic;
+}
+
+/** An admin's offer. It replaces auto-dispatch's, but another admin's only if it names that one. */
+export async function offerJob(ctx, booking, choice) {
+  if (booking.status !== 'requested') throw new Refusal('already_offered');
+  await recordExpiry(ctx, booking);
+  const job = await readJob(ctx, booking);
+  if (job.offer?.adminId && job.offer.id !== choice.replaces) throw new Refusal('already_offered');
+  await closeOffers(ctx, booking);
+  return openOffer(ctx, job, await lockChosenMechanic(ctx, job, choice), ctx.user.id);
+}
+
+/** Auto-dispatch will not ask that mechanic about this job again. */
+export async function withdrawOffer(ctx, booking) {
+  await recordExpiry(ctx, booking);
+  const wasOpen = await setOfferState(ctx, { bookingId: booking.id, state: 'open' }, 'taken_back');
+  if (!wasOpen) throw new Refusal('offer_closed');
+}
+
+async function lockMyOffer(ctx, bookingId) {
+  const booking = found(await lockRow(ctx, 'bookings', bookingId));
+  const offer = found((await offersFor(ctx, booking)).findLast(({ mechanicId }) => mechanicId === ctx.user.id));
+  if (!isLive(offer, ctx.now)) throw new Refusal('offer_closed');
+  return { booking, offer };
+}
+
+async function answer(ctx, offer, state) {
+  if (!(await setOfferState(ctx, { id: offer.id, state: 'open' }, state))) throw new Refusal('offer_closed');
 }
 
 export async function acceptOffer(ctx, bookingId) {
-  const booking = found(await lockRow(ctx, 'bookings', bookingId));
-  const offer = await lastOffer(ctx, booking);
-  found(offer?.mechanicId === ctx.user.id);
-  if (!isLive(offer, ctx.now)) throw new Refusal('offer_closed');
+  const { booking, offer } = await lockMyOffer(ctx, bookingId);
   await lockWorkingMechanic(ctx, ctx.user.id);
-  await updateRow(ctx, 'offers', offer.id, { state: 'accepted' });
+  await answer(ctx, offer, 'accepted');
   return moveBooking(ctx, booking, 'assigned', { mechanicId: ctx.user.id });
 }
 
-export const closeOffers = (ctx, booking) =>
-  ctx.db
-    .updateTable('offers')
-    .set({ state: 'closed' })
-    .where('bookingId', '=', booking.id)
-    .where('state', '=', 'open')
-    .execute();
+export async function declineOffer(ctx, bookingId) {
+  const { booking, offer } = await lockMyOffer(ctx, bookingId);
+  await answer(ctx, offer, 'declined');
+  return booking;
+}
 
-/** The caller holds the mechanic's row. */
-export async function refuseWhileBusy(ctx, mechanicId) {
-  const job = await ctx.db
+export const jobUnderWay = (ctx, mechanicId) =>
+  ctx.db
     .selectFrom('bookings')
     .select('id')
     .where('mechanicId', '=', mechanicId)
     .where((where) => where('status', 'in', UNDER_WAY_STATUSES).or('returnPending', '=', true))
     .executeTakeFirst();
-  if (job) throw new Refusal('mechanic_busy');
+
+/** The caller holds the mechanic's row. */
+export async function refuseWhileBusy(ctx, mechanicId) {
+  if (await jobUnderWay(ctx, mechanicId)) throw new Refusal('mechanic_busy');
 }

@@ -1,12 +1,40 @@
 import { id } from '@doorstep/core/fields';
+import { givingBack } from '@doorstep/core/inputs/dispatch';
 import * as z from 'zod';
 import { findRow, found } from '../../platform/database/rows.js';
-import { ADMIN, MECHANIC, SIGNED_IN } from '../../platform/http/access.js';
-import { isoTime } from '../../platform/http/answers.js';
+import { MECHANIC, SIGNED_IN } from '../../platform/http/access.js';
+import { isoTime, listOf, nothing, orNull, pageQuery } from '../../platform/http/answers.js';
 import { lockBooking } from '../bookings/records.js';
-import { bookingAnswer, viewBooking } from '../bookings/view.js';
+import { bookingAnswer, carCopy, viewBooking } from '../bookings/view.js';
+import { dispatchAtOnce } from './auto-dispatch.js';
 import { instantAvailability } from './instant.js';
-import { acceptOffer, offerJob } from './offers.js';
+import { acceptOffer, declineOffer } from './offers.js';
+import { currentJobs, pastJobs } from './queue.js';
+import { giveBack } from './reassign.js';
+
+const jobAnswer = bookingAnswer
+  .pick({
+    id: true,
+    reference: true,
+    status: true,
+    mode: true,
+    timing: true,
+    slotStart: true,
+    slotEnd: true,
+    createdAt: true,
+    service: true,
+    address: true,
+    returnPending: true,
+  })
+  .extend({
+    customerName: z.string().nullable(),
+    car: carCopy.extend({ regNo: z.string().nullable() }),
+    due: z.int().nullable(),
+    parts: z.array(z.object({ id: z.string(), name: z.string(), quantity: z.number() })).default([]),
+    offer: orNull(z.object({ id: z.string(), expiresAt: isoTime, distanceKm: z.number().nullable() })),
+    arriveBy: orNull(isoTime),
+    leaveAt: orNull(isoTime),
+  });
 
 export default [
   {
@@ -23,13 +51,13 @@ export default [
     handle: async (ctx, { query }) => instantAvailability(ctx, found(await findRow(ctx, 'cities', query.cityId))),
   },
   {
-    method: 'POST',
-    url: '/admin/bookings/:id/offer',
-    summary: 'Offer a job to a mechanic',
-    access: ADMIN,
-    body: z.object({ mechanicId: id }),
-    answer: z.object({ id: z.string(), bookingId: z.string(), mechanicId: z.string(), expiresAt: isoTime }),
-    handle: async (ctx, { params, body }) => offerJob(ctx, await lockBooking(ctx, params.id), body.mechanicId),
+    method: 'GET',
+    url: '/jobs',
+    summary: 'List my offers and jobs, or my past jobs',
+    access: MECHANIC,
+    query: pageQuery.extend({ group: z.enum(['current', 'past']).default('current') }),
+    answer: listOf(jobAnswer),
+    handle: (ctx, { query }) => (query.group === 'past' ? pastJobs(ctx, query.cursor) : currentJobs(ctx)),
   },
   {
     method: 'POST',
@@ -38,5 +66,23 @@ export default [
     access: MECHANIC,
     answer: bookingAnswer,
     handle: async (ctx, { params }) => viewBooking(ctx, await acceptOffer(ctx, params.id)),
+  },
+  {
+    method: 'POST',
+    url: '/jobs/:id/decline',
+    summary: 'Decline an offer',
+    access: MECHANIC,
+    answer: nothing,
+    handle: async (ctx, { params }) => dispatchAtOnce(ctx, await declineOffer(ctx, params.id)),
+  },
+  {
+    method: 'POST',
+    url: '/jobs/:id/give-back',
+    summary: 'Give a job back, until the car is handed over',
+    access: MECHANIC,
+    body: givingBack,
+    answer: nothing,
+    handle: async (ctx, { params, body }) =>
+      giveBack(ctx, await lockBooking(ctx, params.id, ['mechanic']), body.reason),
   },
 ];

@@ -1,4 +1,4 @@
-import { ID, TEXT, TIME, reference } from '../tables.js';
+import { DECIMAL, ID, TEXT, TIME, optional, reference } from '../tables.js';
 
 export default {
   offers: {
@@ -6,10 +6,29 @@ export default {
       id: ID,
       bookingId: reference('bookings'),
       mechanicId: reference('mechanics'),
+      cityId: reference('cities'),
+      // open, then declined, expired, withdrawn or accepted. An accepted one may become given_back or taken_back.
       state: TEXT,
-      expiresAt: TIME,
+      // Null when auto-dispatch made the offer.
+      adminId: optional(reference('users')),
+      distanceKm: optional(DECIMAL),
+      // The start of the city day that the job is for.
+      day: TIME,
       createdAt: TIME,
+      expiresAt: TIME,
+      closedAt: optional(TIME),
     },
-    indexes: [{ on: ['bookingId'] }, { on: ['mechanicId', 'state'] }, { on: ['state', 'expiresAt'] }],
+    indexes: [
+      { on: ['bookingId'] },
+      { on: ['bookingId', 'state'], unique: true, where: `state = 'open'` },
+      { on: ['mechanicId', 'state'] },
+      { on: ['state', 'expiresAt'] },
+      { on: ['cityId', 'day', 'state'] },
+    ],
+  },
+  // One row for each time that an Instant customer was told of a long wait, so that it is told once.
+  longWaits: {
+    columns: { bookingId: reference('bookings'), since: TIME },
+    primaryKey: ['bookingId', 'since'],
   },
 };

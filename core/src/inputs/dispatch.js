@@ -1,0 +1,11 @@
+import * as z from 'zod';
+import { id, reason } from '../fields.js';
+
+const overrule = z.boolean().default(false);
+
+/** `replaces` names another admin's live offer that this one should withdraw. */
+export const newOffer = z.object({ mechanicId: id, overrule, replaces: id.optional() });
+export const givingBack = z.object({ reason });
+/** With `mechanicId`, the job is offered to that mechanic in the same step. */
+export const takingBack = z.object({ reason, mechanicId: id.optional(), overrule });
+export const passingOn = z.object({ reason, mechanicId: id, overrule });

@@ -1,0 +1,82 @@
+// What an admin should look at now. Each entry is { kind, job, since } and sometimes more.
+import { HANDOVER_TRIES, ON_SITE_STATUSES, isBeforeHandover, lastStepAt } from '@doorstep/core/booking-status';
+import { MINUTE } from '@doorstep/core/city-time';
+import { stopsOf } from '@doorstep/core/dispatch/day-plan';
+import { isClearedFor } from '@doorstep/core/dispatch/matcher';
+import { hasLapsed, offerDueAt } from '@doorstep/core/dispatch/offer-policy';
+
+const SILENT_AFTER = 5 * MINUTE;
+const APPROVAL_PATIENCE = 15 * MINUTE;
+
+/** Most pressing first. */
+export const ATTENTION_KINDS = [
+  'mechanic_barred',
+  'handover_locked',
+  'no_candidate',
+  'running_late',
+  'location_silent',
+  'call_back',
+  'approval_waiting',
+  'return_car',
+  'lapsed',
+];
+
+function aboutUnassigned(job, matcher, now) {
+  if (job.offer || now < offerDueAt(job)) return [];
+  if (hasLapsed(job, now)) return { kind: 'lapsed', job, since: job.arriveBy };
+  return matcher.hasCandidate(job) ? [] : { kind: 'no_candidate', job, since: offerDueAt(job) };
+}
+
+function* aboutMechanic(plan, now) {
+  const { mechanic, current } = plan;
+  for (const job of mechanic.jobs) {
+    if (!job.offer && !isClearedFor(mechanic, job)) yield { kind: 'mechanic_barred', job, since: null };
+  }
+  for (const { job, arriveAt } of stopsOf(plan)) {
+    if (['assigned', 'en_route'].includes(job.status) && arriveAt > job.arriveBy) {
+      yield { kind: 'running_late', job, since: job.arriveBy, expectedAt: arriveAt };
+    }
+  }
+  if (!current) return;
+
+  const { job } = current;
+  const { booking } = job;
+  const heardAt = Math.max(mechanic.position.at, lastStepAt(booking, 'en_route'));
+  if (now - heardAt >= SILENT_AFTER) yield { kind: 'location_silent', job, since: heardAt };
+  if (booking.returnPending) yield { kind: 'return_car', job, since: lastStepAt(booking, 'cancelled') };
+  if (isBeforeHandover(booking) && booking.handoverTries >= HANDOVER_TRIES && !booking.handoverWaived) {
+    yield { kind: 'handover_locked', job, since: lastStepAt(booking, 'arrived') };
+  }
+}
+
+/** Estimated parts are pending from the moment of booking, so the wait counts from the mechanic's arrival. */
+async function waitingApprovals(ctx, city, jobs) {
+  const pending = await ctx.db
+    .selectFrom('bookings')
+    .innerJoin('lineItems', 'lineItems.bookingId', 'bookings.id')
+    .select(['bookingId', (select) => select.fn.min('proposedAt').as('proposedAt')])
+    .where('bookings.status', 'in', ON_SITE_STATUSES)
+    .where('bookings.cityId', '=', city.id)
+    .where('approval', '=', 'pending')
+    .groupBy('bookingId')
+    .execute();
+  const proposedAt = new Map(pending.map((row) => [row.bookingId, row.proposedAt]));
+  return jobs
+    .filter((job) => proposedAt.has(job.id) && ON_SITE_STATUSES.includes(job.status))
+    .map((job) => {
+      const since = Math.max(proposedAt.get(job.id), lastStepAt(job.booking, 'arrived'));
+      return { kind: 'approval_waiting', job, since };
+    })
+    .filter(({ since }) => ctx.now - since >= APPROVAL_PATIENCE);
+}
+
+const byPressure = (a, b) => ATTENTION_KINDS.indexOf(a.kind) - ATTENTION_KINDS.indexOf(b.kind) || a.since - b.since;
+
+export async function needsAttention(ctx, { city, jobs, plans, matcher }) {
+  const approvals = await waitingApprovals(ctx, city, jobs);
+  return [
+    ...jobs.filter(({ status }) => status === 'requested').flatMap((job) => aboutUnassigned(job, matcher, ctx.now)),
+    ...plans.flatMap((plan) => [...aboutMechanic(plan, ctx.now)]),
+    ...approvals,
+  ].sort(byPressure);
+}

@@ -1,0 +1,142 @@
+import { isBeforeHandover, lastStepAt } from '@doorstep/core/booking-status';
+import { startOfCityDay } from '@doorstep/core/city-time';
+import { byDeadline, dayOf, planDay, stopsOf } from '@doorstep/core/dispatch/day-plan';
+import { createMatcher, hasFreshPosition } from '@doorstep/core/dispatch/matcher';
+import { hasLapsed, offerDueAt, offerFrom } from '@doorstep/core/dispatch/offer-policy';
+import { findRow, found, rowsByParent } from '../../platform/database/rows.js';
+import { viewBookings } from '../bookings/view.js';
+import { needsAttention } from './attention.js';
+import { asTakeover, isPassable } from './reassign.js';
+import { offersFor, readCity, toJob } from './snapshot.js';
+
+const PAGE_SIZE = 30;
+const ATTENTION_SHOWN = 100;
+const PINS_SHOWN = 200;
+
+async function readBoard(ctx, cityId) {
+  const city = found(await findRow(ctx, 'cities', cityId));
+  const { jobs, mechanics } = await readCity(ctx, city);
+  const locals = mechanics.filter((mechanic) => mechanic.cityId === city.id);
+  const names = new Map(mechanics.map(({ id, name }) => [id, name]));
+  const named = (row) => row && { ...row, mechanicName: names.get(row.mechanicId) };
+  return { city, jobs, mechanics, locals, named, matcher: createMatcher(locals, ctx.now) };
+}
+
+const isUnassigned = (job) => job.status === 'requested';
+
+const headline = ({ id, status, booking }) => ({
+  bookingId: id,
+  status,
+  mechanicId: booking.mechanicId,
+  reference: booking.reference,
+  service: booking.service.name,
+  area: booking.address.area,
+});
+
+/** A page of a city's unassigned or assigned bookings, earliest deadline first. The cursor is a count of rows. */
+export async function listBoard(ctx, { cityId, group, cursor }) {
+  const { jobs, named, matcher } = await readBoard(ctx, cityId);
+  const listed = jobs.filter((job) => isUnassigned(job) === (group === 'unassigned')).sort(byDeadline);
+  const page = listed.slice(cursor, cursor + PAGE_SIZE);
+  const rowsOf = await rowsByParent(
+    ctx,
+    'bookings',
+    'id',
+    page.map(({ id }) => id),
+  );
+  const bookings = await viewBookings(
+    ctx,
+    page.flatMap(({ id }) => rowsOf(id)),
+  );
+  const items = page.map((job, index) => ({
+    ...bookings[index],
+    arriveBy: job.arriveBy,
+    offerFrom: offerFrom(job),
+    offerDueAt: offerDueAt(job),
+    offer: named(job.offer),
+    best: isUnassigned(job) && !job.offer ? named(matcher.best(job)) : null,
+  }));
+  return { items, next: listed.length > cursor + PAGE_SIZE ? String(cursor + PAGE_SIZE) : null };
+}
+
+function stateOf({ mechanic, current }, now) {
+  if (!mechanic.verified) return 'barred';
+  if (current) return 'working';
+  if (!mechanic.onDuty) return 'off_duty';
+  return hasFreshPosition(mechanic, now) ? 'free' : 'silent';
+}
+
+function dayOnBoard(plan, now) {
+  const { id, name, photoId, position, done } = plan.mechanic;
+  const finished = done.map((booking) => {
+    const endAt = lastStepAt(booking, 'completed');
+    const arriveAt = lastStepAt(booking, 'arrived');
+    return { bookingId: booking.id, status: 'completed', leaveAt: lastStepAt(booking, 'en_route'), arriveAt, endAt };
+  });
+  const planned = stopsOf(plan).map(({ job, leaveAt, arriveAt, endAt }) => ({
+    ...headline(job),
+    leaveAt,
+    arriveAt,
+    endAt,
+    late: arriveAt > job.arriveBy && ['requested', 'assigned', 'en_route'].includes(job.status),
+  }));
+  const state = stateOf(plan, now);
+  const isShared = position.at !== null && (plan.mechanic.onDuty || plan.current);
+  return { id, name, photoId, state, position: isShared ? position : null, stops: [...finished, ...planned] };
+}
+
+/** The rest of the board: counts, what needs attention, each mechanic's day, and today's jobs for the map. */
+export async function boardOverview(ctx, cityId) {
+  const board = await readBoard(ctx, cityId);
+  const { city, jobs, mechanics, named } = board;
+  const plans = mechanics.map((mechanic) => planDay(mechanic, ctx.now));
+  const attention = await needsAttention(ctx, { ...board, plans });
+  const today = jobs.filter((job) => dayOf(job, ctx.now) === startOfCityDay(ctx.now) && !hasLapsed(job, ctx.now));
+  const unassigned = jobs.filter(isUnassigned).length;
+  return {
+    autoDispatch: city.autoDispatch,
+    counts: { unassigned, assigned: jobs.length - unassigned, attention: attention.length },
+    attention: attention.slice(0, ATTENTION_SHOWN).map(({ job, ...entry }) => named({ ...headline(job), ...entry })),
+    mechanics: plans.map((plan) => dayOnBoard(plan, ctx.now)),
+    pins: today
+      .sort(byDeadline)
+      .slice(0, PINS_SHOWN)
+      .map((job) => ({ ...headline(job), lat: job.point.lat, lng: job.point.lng })),
+  };
+}
+
+/** What an admin can do with the booking now. */
+function moveFor(booking) {
+  if (booking.status === 'requested') return 'offer';
+  if (isBeforeHandover(booking)) return 'reassign';
+  return isPassable(booking) ? 'pass' : null;
+}
+
+/** Every mechanic but the one who has the job: ranked, or with the reason that they are ruled out. */
+export async function candidatesFor(ctx, booking) {
+  const [{ locals, named }, offers] = await Promise.all([readBoard(ctx, booking.cityId), offersFor(ctx, booking)]);
+  const move = moveFor(booking);
+  const held = toJob(booking, offers, ctx.now);
+  const job = move === 'pass' ? asTakeover(held, ctx.now) : { ...held, status: 'requested' };
+
+  const holderId = booking.mechanicId ?? held.offer?.mechanicId;
+  const others = new Map(locals.filter(({ id }) => move && id !== holderId).map((mechanic) => [mechanic.id, mechanic]));
+  const { candidates, ruledOut } = createMatcher([...others.values()], ctx.now).rank(job);
+  const onAJob = ({ mechanicId }) => move === 'pass' && planDay(others.get(mechanicId), ctx.now).current;
+  const shown = (entry) => ({ ...named(entry), photoId: others.get(entry.mechanicId).photoId });
+
+  const objected = ruledOut.map((entry) => ({
+    ...shown(entry),
+    canOverrule: entry.reason !== 'not_verified' && !onAJob(entry),
+  }));
+  const working = candidates
+    .filter(onAJob)
+    .map((entry) => ({ ...shown(entry), reason: 'busy', until: entry.busyUntil, canOverrule: false }));
+  return {
+    move,
+    arriveBy: held.arriveBy,
+    offer: named(held.offer),
+    candidates: candidates.filter((entry) => !onAJob(entry)).map(shown),
+    ruledOut: [...working, ...objected],
+  };
+}

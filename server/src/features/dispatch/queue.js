@@ -1,0 +1,62 @@
+// A mechanic's own list: live offers, the job under way, the jobs to come, then finished jobs still to be paid.
+import { amountDue } from '@doorstep/core/balance';
+import { FINISHED_STATUSES, isOpen } from '@doorstep/core/booking-status';
+import { byDeadline, dayOf, isWaiting, planDay } from '@doorstep/core/dispatch/day-plan';
+import { pageOf, rowsByParent } from '../../platform/database/rows.js';
+import { readMechanic } from './snapshot.js';
+
+const NEEDED = ['pending', 'approved'];
+
+const myBookings = (ctx) => ctx.db.selectFrom('bookings').selectAll().where('mechanicId', '=', ctx.user.id);
+
+/** Until they accept, and once the job closes, a mechanic sees the area and not the owner, plate or address. */
+function seenByMechanic(ctx, booking) {
+  const isMine = booking.mechanicId === ctx.user.id;
+  const seesAddress = isMine && (isOpen(booking) || booking.returnPending);
+  return {
+    ...booking,
+    customerName: isMine ? booking.customerName : null,
+    car: { ...booking.car, regNo: isMine ? booking.car.regNo : null },
+    address: seesAddress ? booking.address : { area: booking.address.area },
+    due: isMine ? amountDue(booking) : null,
+  };
+}
+
+function leavingTimes(mechanic, now) {
+  const accepted = { ...mechanic, jobs: mechanic.jobs.filter(({ offer }) => !offer) };
+  const days = new Set(accepted.jobs.map((job) => dayOf(job, now)));
+  const stops = [...days].flatMap((day) => planDay(accepted, now, day).waiting);
+  return new Map(stops.map((stop) => [stop.job.id, stop.leaveAt]));
+}
+
+const stage = (job) => (job.offer ? 0 : isWaiting(job) ? 2 : 1);
+
+export async function currentJobs(ctx) {
+  const mechanic = await readMechanic(ctx, ctx.user.id);
+  const jobs = mechanic.jobs
+    .filter(({ offer }) => !offer || mechanic.verified)
+    .sort((a, b) => stage(a) - stage(b) || byDeadline(a, b));
+  const ids = jobs.map(({ id }) => id);
+  const [bookings, itemsOf, unpaid] = await Promise.all([
+    rowsByParent(ctx, 'bookings', 'id', ids),
+    rowsByParent(ctx, 'lineItems', 'bookingId', ids),
+    myBookings(ctx).where('status', '=', 'completed').execute(),
+  ]);
+  const leaveAt = leavingTimes(mechanic, ctx.now);
+  const open = jobs.map(({ id, offer, arriveBy }) => ({
+    ...seenByMechanic(ctx, bookings(id)[0]),
+    parts: itemsOf(id).filter((item) => item.kind === 'part' && NEEDED.includes(item.approval)),
+    offer,
+    arriveBy,
+    leaveAt: leaveAt.get(id),
+  }));
+  return { items: [...open, ...unpaid.map((booking) => seenByMechanic(ctx, booking))] };
+}
+
+export async function pastJobs(ctx, cursor) {
+  const { items, next } = await pageOf(
+    myBookings(ctx).where('status', 'in', [...FINISHED_STATUSES, 'cancelled']),
+    cursor,
+  );
+  return { items: items.map((booking) => seenByMechanic(ctx, booking)), next };
+}

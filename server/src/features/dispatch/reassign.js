@@ -1,0 +1,62 @@
+// Taking a job from its mechanic: back to the board before the handover, straight to another mechanic after it.
+import { isBeforeHandover, isUnderWay } from '@doorstep/core/booking-status';
+import { INSTANT_WAIT } from '@doorstep/core/dispatch/day-plan';
+import { Refusal } from '@doorstep/core/refusal';
+import { insertRow } from '../../platform/database/rows.js';
+import { moveBooking, saveBooking } from '../bookings/records.js';
+import { notifyAbout } from '../notices/notices.js';
+import { dispatchAtOnce } from './auto-dispatch.js';
+import { jobUnderWay, lockChosenMechanic, offerJob, offerRow, setOfferState } from './offers.js';
+import { readJob } from './snapshot.js';
+
+export const isPassable = (booking) => isUnderWay(booking) && !isBeforeHandover(booking);
+
+/** To whoever takes over a started job, it is one to reach as soon as possible. */
+export const asTakeover = (job, now) => ({
+  ...job,
+  timing: 'instant',
+  status: 'requested',
+  opensAt: now,
+  arriveBy: now + INSTANT_WAIT,
+});
+
+async function release(ctx, booking, state) {
+  await setOfferState(ctx, { bookingId: booking.id, mechanicId: booking.mechanicId, state: 'accepted' }, state);
+  await ctx.db.deleteFrom('jobPositions').where('bookingId', '=', booking.id).execute();
+}
+
+async function returnToBoard(ctx, booking, state, changes) {
+  if (isPassable(booking)) throw new Refusal('car_handed_over');
+  if (!isBeforeHandover(booking) || !booking.mechanicId) throw new Refusal('status_changed');
+  await release(ctx, booking, state);
+  const fresh = { mechanicId: null, handoverTries: 0, handoverWaived: false };
+  return moveBooking(ctx, booking, 'requested', { ...fresh, ...changes });
+}
+
+export async function giveBack(ctx, booking, reason) {
+  await dispatchAtOnce(ctx, await returnToBoard(ctx, booking, 'given_back', { reason, givenBack: true }));
+}
+
+export async function takeBack(ctx, booking, { reason, ...choice }) {
+  const returned = await returnToBoard(ctx, booking, 'taken_back', { reason });
+  await notifyAbout(ctx, booking, booking.mechanicId, 'taken_back', { reason });
+  await (choice.mechanicId ? offerJob(ctx, returned, choice) : dispatchAtOnce(ctx, returned));
+  return returned;
+}
+
+/** The status stays. There is no offer to decline, since the car can't be left with no one. */
+export async function passOn(ctx, booking, { reason, ...choice }) {
+  if (!isPassable(booking)) throw new Refusal('status_changed');
+  const job = asTakeover(await readJob(ctx, booking), ctx.now);
+  const mechanic = await lockChosenMechanic(ctx, job, choice);
+  const { name } = mechanic;
+  if (await jobUnderWay(ctx, mechanic.id)) throw new Refusal('mechanic_on_another_job', { params: { name } });
+
+  await release(ctx, booking, 'taken_back');
+  const accepted = { state: 'accepted', adminId: ctx.user.id, closedAt: ctx.now };
+  await insertRow(ctx, 'offers', { ...offerRow(ctx, job, mechanic), ...accepted });
+  await notifyAbout(ctx, booking, booking.mechanicId, 'taken_back', { reason });
+  await notifyAbout(ctx, booking, mechanic.id, 'passed_to_you', { area: booking.address.area });
+  await notifyAbout(ctx, booking, booking.customerId, 'mechanic_changed', { name });
+  return saveBooking(ctx, booking, { mechanicId: mechanic.id });
+}

@@ -1,0 +1,154 @@
+// Reads bookings, offers and mechanics into the shapes that the matcher works on, in a fixed number of queries.
+import { FINISHED_STATUSES, OPEN_STATUSES, handoverStatus, lastStepAt } from '@doorstep/core/booking-status';
+import { endOfCityDay, startOfCityDay } from '@doorstep/core/city-time';
+import { jobTimes } from '@doorstep/core/dispatch/day-plan';
+import { findRow } from '../../platform/database/rows.js';
+import { mayWork } from '../mechanics/standing.js';
+
+const JOB_COLUMNS = 'id reference mechanicId mode timing slotStart slotEnd status steps createdAt service address'
+  .split(' ')
+  .concat('returnPending', 'handoverTries', 'handoverWaived')
+  .map((column) => `bookings.${column}`);
+const MECHANIC_COLUMNS = 'id cityId verified suspended licenceExpiresAt skills photoId onDuty lat lng locatedAt'
+  .split(' ')
+  .map((column) => `mechanics.${column}`);
+
+export const isLive = (offer, now) => offer?.state === 'open' && now < offer.expiresAt;
+
+/** A booking as a job. `offers` are its offers, oldest first. */
+export function toJob(booking, offers, now) {
+  const { id, timing, mode, status, createdAt, slotStart, slotEnd, service, address } = booking;
+  const times = jobTimes({ timing, mode, createdAt, slotStart, slotEnd, durationMin: service.durationMin });
+  return {
+    id,
+    timing,
+    status,
+    category: service.category,
+    point: address,
+    opensAt: times.opensAt,
+    arriveBy: times.arriveBy,
+    workMillis: booking.returnPending ? 0 : times.workMillis,
+    workStartedAt: lastStepAt(booking, handoverStatus(mode)),
+    asked: offers.length > 0 ? new Map(offers.map((offer) => [offer.mechanicId, offer])) : null,
+    offer: offers.find((offer) => isLive(offer, now)) ?? null,
+    booking,
+  };
+}
+
+function groupBy(rows, keyOf) {
+  const groups = new Map();
+  for (const row of rows) groups.get(keyOf(row))?.push(row) ?? groups.set(keyOf(row), [row]);
+  return (key) => groups.get(key) ?? [];
+}
+
+const holderOf = (job) => job.booking.mechanicId ?? job.offer?.mechanicId;
+
+function toMechanic(row, { jobs, done = [], city }, now) {
+  const lastSeen =
+    row.locatedAt === null ? { ...city.center, at: null } : { lat: row.lat, lng: row.lng, at: row.locatedAt };
+  const tracked = jobs.map(({ booking }) => booking).find((fix) => fix.trackedId === row.id && fix.at > lastSeen.at);
+  return {
+    id: row.id,
+    name: row.name,
+    photoId: row.photoId,
+    cityId: row.cityId,
+    verified: mayWork(row, now),
+    licensedUntil: row.licenceExpiresAt === null ? Infinity : endOfCityDay(row.licenceExpiresAt),
+    skills: row.skills,
+    onDuty: row.onDuty,
+    position: tracked ? { lat: tracked.lat, lng: tracked.lng, at: tracked.at } : lastSeen,
+    jobs,
+    done,
+    jobsDoneToday: done.length,
+  };
+}
+
+const selectMechanics = (ctx) =>
+  ctx.db
+    .selectFrom('mechanics')
+    .innerJoin('users', 'users.id', 'mechanics.id')
+    .select([...MECHANIC_COLUMNS, 'users.name']);
+
+/** Open bookings and cars still to be returned, each with its latest tracked position. */
+async function readUnfinished(ctx, column, value) {
+  const bookings = ctx.db
+    .selectFrom('bookings')
+    .leftJoin('jobPositions as fix', 'fix.bookingId', 'bookings.id')
+    .select([...JOB_COLUMNS, 'fix.mechanicId as trackedId', 'fix.lat', 'fix.lng', 'fix.at'])
+    .where(`bookings.${column}`, '=', value);
+  const [open, toReturn] = await Promise.all([
+    bookings.where('status', 'in', OPEN_STATUSES).execute(),
+    bookings.where((where) => where.ref('returnPending')).execute(),
+  ]);
+  return [...open, ...toReturn];
+}
+
+/** Everything that dispatch knows about a city: `jobs` that are unfinished, and `mechanics` with theirs. */
+export async function readCity(ctx, city) {
+  const [bookings, offers, rows, finished] = await Promise.all([
+    readUnfinished(ctx, 'cityId', city.id),
+    ctx.db
+      .selectFrom('bookings')
+      .innerJoin('offers', 'offers.bookingId', 'bookings.id')
+      .selectAll('offers')
+      .where('bookings.status', '=', 'requested')
+      .where('bookings.cityId', '=', city.id)
+      .orderBy('offers.id')
+      .execute(),
+    selectMechanics(ctx).where('mechanics.cityId', '=', city.id).where('verified', '=', 'verified').execute(),
+    ctx.db
+      .selectFrom('offers')
+      .innerJoin('bookings', 'bookings.id', 'offers.bookingId')
+      .select(['bookings.id', 'bookings.mechanicId', 'bookings.steps'])
+      .where('offers.cityId', '=', city.id)
+      .where('offers.day', '=', startOfCityDay(ctx.now))
+      .where('offers.state', '=', 'accepted')
+      .execute(),
+  ]);
+  const offersOf = groupBy(offers, (offer) => offer.bookingId);
+  const jobs = bookings.map((booking) => toJob(booking, offersOf(booking.id), ctx.now));
+  const jobsOf = groupBy(jobs, holderOf);
+  const doneBy = groupBy(
+    finished.filter(({ steps }) => FINISHED_STATUSES.includes(steps.at(-1).name)),
+    (booking) => booking.mechanicId,
+  );
+
+  // Someone who was rejected since, or lent by another city, still shows for as long as they hold a job here.
+  const listed = new Set(rows.map(({ id }) => id));
+  const others = [...new Set(jobs.map(holderOf))].filter((id) => id && !listed.has(id));
+  if (others.length > 0) rows.push(...(await selectMechanics(ctx).where('mechanics.id', 'in', others).execute()));
+
+  const mechanics = rows.map((row) => toMechanic(row, { jobs: jobsOf(row.id), done: doneBy(row.id), city }, ctx.now));
+  return { jobs, mechanics };
+}
+
+/** One mechanic, with their accepted jobs and live offers in any city. */
+export async function readMechanic(ctx, mechanicId) {
+  const [row, accepted, offers] = await Promise.all([
+    selectMechanics(ctx).where('mechanics.id', '=', mechanicId).executeTakeFirstOrThrow(),
+    readUnfinished(ctx, 'mechanicId', mechanicId),
+    ctx.db.selectFrom('offers').selectAll().where('mechanicId', '=', mechanicId).where('state', '=', 'open').execute(),
+  ]);
+  const live = new Map(offers.filter((offer) => isLive(offer, ctx.now)).map((offer) => [offer.bookingId, offer]));
+  const offered =
+    live.size > 0
+      ? await ctx.db
+          .selectFrom('bookings')
+          .select(JOB_COLUMNS)
+          .where('id', 'in', [...live.keys()])
+          .execute()
+      : [];
+  const jobs = [
+    ...accepted.map((booking) => toJob(booking, [], ctx.now)),
+    ...offered
+      .filter(({ status }) => status === 'requested')
+      .map((booking) => toJob(booking, [live.get(booking.id)], ctx.now)),
+  ];
+  const city = row.locatedAt === null && (await findRow(ctx, 'cities', row.cityId));
+  return toMechanic(row, { jobs, city }, ctx.now);
+}
+
+export const offersFor = (ctx, booking) =>
+  ctx.db.selectFrom('offers').selectAll().where('bookingId', '=', booking.id).orderBy('id').execute();
+
+export const readJob = async (ctx, booking) => toJob(booking, await offersFor(ctx, booking), ctx.now);
