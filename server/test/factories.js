@@ -150,7 +150,7 @@ export function factoriesFor(app) {
       const { id, mode, handoverCode } = await make.booking(owner, details);
       const moves = {
         async assigned() {
-          await admin.post(`/admin/bookings/${id}/offer`, { mechanicId: mechanic.id });
+          await admin.post(`/admin/bookings/${id}/offer`, { mechanicId: mechanic.id, overrule: true });
           await mechanic.post(`/jobs/${id}/accept`);
         },
         async paid() {

@@ -6,6 +6,7 @@ import { carCopy, serviceCopy } from '../bookings/view.js';
 import { readBusiness, takesOnlinePayments } from '../business/business.js';
 import { areaName, cityAt } from '../cities/cities.js';
 import { spendCoupon } from '../coupons/coupons.js';
+import { dispatchAtOnce } from '../dispatch/auto-dispatch.js';
 import { instantAvailability } from '../dispatch/instant.js';
 import { ownAddress } from '../garage/addresses.js';
 import { postReward } from '../rewards/ledger.js';
@@ -58,5 +59,6 @@ export async function book(ctx, order) {
   await addEstimatedItems(ctx, booking, parts);
   if (coupon) await spendCoupon(ctx, booking, coupon, customer);
   await postReward(ctx, { userId: ctx.user.id, amount: -lines.rewardUsed, reason: 'redeem', bookingId: booking.id });
+  if (booking.timing === 'instant') await dispatchAtOnce(ctx, booking);
   return booking;
 }

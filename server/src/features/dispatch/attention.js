@@ -15,7 +15,6 @@ export const ATTENTION_KINDS = [
   'no_candidate',
   'running_late',
   'location_silent',
-  'call_back',
   'approval_waiting',
   'return_car',
   'lapsed',

@@ -2,7 +2,7 @@ import { UNDER_WAY_STATUSES, lastStepAt } from '@doorstep/core/booking-status';
 import { POSITION_FRESH_FOR } from '@doorstep/core/dispatch/matcher';
 import { INSTANT_PATIENCE, isLongWait } from '@doorstep/core/dispatch/offer-policy';
 import { isWithinCity } from '@doorstep/core/geo';
-import { isInstantHour } from '@doorstep/core/slots';
+import { isClosedDay, isInstantHour } from '@doorstep/core/slots';
 import { lockRow } from '../../platform/database/rows.js';
 import { transact } from '../../platform/database/transact.js';
 import { mayWork } from '../mechanics/standing.js';
@@ -30,7 +30,7 @@ const carToReturn = (where) =>
     .as('returningId');
 
 export async function instantAvailability(ctx, city) {
-  if (!isInstantHour(ctx.now)) return unavailable('outside_hours');
+  if (!isInstantHour(ctx.now) || isClosedDay(city, ctx.now)) return unavailable('outside_hours');
   const onDuty = await ctx.db
     .selectFrom('mechanics')
     .select(['verified', 'suspended', 'licenceExpiresAt', 'lat', 'lng', engagement, carToReturn])

@@ -20,10 +20,8 @@ export const asTakeover = (job, now) => ({
   arriveBy: now + INSTANT_WAIT,
 });
 
-async function release(ctx, booking, state) {
-  await setOfferState(ctx, { bookingId: booking.id, mechanicId: booking.mechanicId, state: 'accepted' }, state);
-  await ctx.db.deleteFrom('jobPositions').where('bookingId', '=', booking.id).execute();
-}
+const release = (ctx, booking, state) =>
+  setOfferState(ctx, { bookingId: booking.id, mechanicId: booking.mechanicId, state: 'accepted' }, state);
 
 async function returnToBoard(ctx, booking, state, changes) {
   if (isPassable(booking)) throw new Refusal('car_handed_over');

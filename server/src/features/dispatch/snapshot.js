@@ -5,13 +5,14 @@ import { jobTimes } from '@doorstep/core/dispatch/day-plan';
 import { findRow } from '../../platform/database/rows.js';
 import { mayWork } from '../mechanics/standing.js';
 
-const JOB_COLUMNS = 'id reference mechanicId mode timing slotStart slotEnd status steps createdAt service address'
-  .split(' ')
-  .concat('returnPending', 'handoverTries', 'handoverWaived')
-  .map((column) => `bookings.${column}`);
-const MECHANIC_COLUMNS = 'id cityId verified suspended licenceExpiresAt skills photoId onDuty lat lng locatedAt'
-  .split(' ')
-  .map((column) => `mechanics.${column}`);
+const JOB_COLUMNS = [
+  ...['id', 'reference', 'cityId', 'mechanicId', 'mode', 'timing', 'slotStart', 'slotEnd', 'createdAt'],
+  ...['status', 'steps', 'service', 'address', 'returnPending', 'handoverTries', 'handoverWaived'],
+];
+const MECHANIC_COLUMNS = [
+  ...['mechanics.id', 'mechanics.cityId', 'users.name', 'photoId', 'skills'],
+  ...['verified', 'suspended', 'licenceExpiresAt', 'onDuty', 'lat', 'lng', 'locatedAt'],
+];
 
 export const isLive = (offer, now) => offer?.state === 'open' && now < offer.expiresAt;
 
@@ -44,9 +45,6 @@ function groupBy(rows, keyOf) {
 const holderOf = (job) => job.booking.mechanicId ?? job.offer?.mechanicId;
 
 function toMechanic(row, { jobs, done = [], city }, now) {
-  const lastSeen =
-    row.locatedAt === null ? { ...city.center, at: null } : { lat: row.lat, lng: row.lng, at: row.locatedAt };
-  const tracked = jobs.map(({ booking }) => booking).find((fix) => fix.trackedId === row.id && fix.at > lastSeen.at);
   return {
     id: row.id,
     name: row.name,
@@ -56,7 +54,7 @@ function toMechanic(row, { jobs, done = [], city }, now) {
     licensedUntil: row.licenceExpiresAt === null ? Infinity : endOfCityDay(row.licenceExpiresAt),
     skills: row.skills,
     onDuty: row.onDuty,
-    position: tracked ? { lat: tracked.lat, lng: tracked.lng, at: tracked.at } : lastSeen,
+    position: row.locatedAt === null ? { ...city.center, at: null } : { lat: row.lat, lng: row.lng, at: row.locatedAt },
     jobs,
     done,
     jobsDoneToday: done.length,
@@ -67,15 +65,14 @@ const selectMechanics = (ctx) =>
   ctx.db
     .selectFrom('mechanics')
     .innerJoin('users', 'users.id', 'mechanics.id')
-    .select([...MECHANIC_COLUMNS, 'users.name']);
+    .select(MECHANIC_COLUMNS);
 
-/** Open bookings and cars still to be returned, each with its latest tracked position. */
+/** Open bookings and cars still to be returned. */
 async function readUnfinished(ctx, column, value) {
   const bookings = ctx.db
     .selectFrom('bookings')
-    .leftJoin('jobPositions as fix', 'fix.bookingId', 'bookings.id')
-    .select([...JOB_COLUMNS, 'fix.mechanicId as trackedId', 'fix.lat', 'fix.lng', 'fix.at'])
-    .where(`bookings.${column}`, '=', value);
+    .select(JOB_COLUMNS)
+    .where(column, '=', value);
   const [open, toReturn] = await Promise.all([
     bookings.where('status', 'in', OPEN_STATUSES).execute(),
     bookings.where((where) => where.ref('returnPending')).execute(),
