@@ -4,7 +4,12 @@ const KM_PER_DEGREE = 111.195;
 let towns = 0;
 
 export async function noticeKinds(world, user) {
-  const rows = await world.db.selectFrom('notices').select('kind').where('userId', '=', user.id).orderBy('id').execute();
+  const rows = await world.db
+    .selectFrom('notices')
+    .select('kind')
+    .where('userId', '=', user.id)
+    .orderBy('id')
+    .execute();
   return rows.map(({ kind }) => kind);
 }
 

@@ -1,12 +1,12 @@
 // What an admin should look at now. Each entry is { kind, job, since } and sometimes more.
-import { HANDOVER_TRIES, ON_SITE_STATUSES, isBeforeHandover, lastStepAt } from '@doorstep/core/booking-status';
+import { HANDOVER_TRIES, isBeforeHandover, lastStepAt } from '@doorstep/core/booking-status';
 import { MINUTE } from '@doorstep/core/city-time';
 import { stopsOf } from '@doorstep/core/dispatch/day-plan';
 import { isClearedFor } from '@doorstep/core/dispatch/matcher';
 import { hasLapsed, offerDueAt } from '@doorstep/core/dispatch/offer-policy';
+import { overdueApprovals } from '../approvals/waiting.js';
 
 const SILENT_AFTER = 5 * MINUTE;
-const APPROVAL_PATIENCE = 15 * MINUTE;
 
 /** Most pressing first. */
 export const ATTENTION_KINDS = [
@@ -48,25 +48,12 @@ function* aboutMechanic(plan, now) {
   }
 }
 
-/** Estimated parts are pending from the moment of booking, so the wait counts from the mechanic's arrival. */
 async function waitingApprovals(ctx, city, jobs) {
-  const pending = await ctx.db
-    .selectFrom('bookings')
-    .innerJoin('lineItems', 'lineItems.bookingId', 'bookings.id')
-    .select(['bookingId', (select) => select.fn.min('proposedAt').as('proposedAt')])
-    .where('bookings.status', 'in', ON_SITE_STATUSES)
-    .where('bookings.cityId', '=', city.id)
-    .where('approval', '=', 'pending')
-    .groupBy('bookingId')
-    .execute();
-  const proposedAt = new Map(pending.map((row) => [row.bookingId, row.proposedAt]));
+  const overdue = await overdueApprovals(ctx).where('bookings.cityId', '=', city.id).execute();
+  const since = new Map(overdue.map((row) => [row.bookingId, row.since]));
   return jobs
-    .filter((job) => proposedAt.has(job.id) && ON_SITE_STATUSES.includes(job.status))
-    .map((job) => {
-      const since = Math.max(proposedAt.get(job.id), lastStepAt(job.booking, 'arrived'));
-      return { kind: 'approval_waiting', job, since };
-    })
-    .filter(({ since }) => ctx.now - since >= APPROVAL_PATIENCE);
+    .filter(({ id }) => since.has(id))
+    .map((job) => ({ kind: 'approval_waiting', job, since: since.get(job.id) }));
 }
 
 const byPressure = (a, b) => ATTENTION_KINDS.indexOf(a.kind) - ATTENTION_KINDS.indexOf(b.kind) || a.since - b.since;

@@ -2,7 +2,8 @@ import { createMatcher } from '@doorstep/core/dispatch/matcher';
 import { EARLY_LEAD, chooseOffers, holdsOffer, offerFrom } from '@doorstep/core/dispatch/offer-policy';
 import { findRow, lockRow } from '../../platform/database/rows.js';
 import { transact } from '../../platform/database/transact.js';
-import { openOffer, recordExpiry } from './offers.js';
+import { recordExpiry } from './offer-state.js';
+import { openOffer } from './offers.js';
 import { readCity, readJob, readMechanic } from './snapshot.js';
 
 const needsOffer = (job) => job.status === 'requested' && !job.offer;

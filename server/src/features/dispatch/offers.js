@@ -1,5 +1,4 @@
 // An offer's life. Whoever changes an offer holds its booking's row, except to withdraw a mechanic's offers.
-import { UNDER_WAY_STATUSES } from '@doorstep/core/booking-status';
 import { dayOf } from '@doorstep/core/dispatch/day-plan';
 import { isClearedFor, objectionTo } from '@doorstep/core/dispatch/matcher';
 import { OFFER_LIFETIME } from '@doorstep/core/dispatch/offer-policy';
@@ -7,33 +6,13 @@ import { roadKm } from '@doorstep/core/geo';
 import { Refusal } from '@doorstep/core/refusal';
 import { found, insertRow, lockRow } from '../../platform/database/rows.js';
 import { moveBooking } from '../bookings/records.js';
+import { activeJobIdOf } from '../mechanics/duty.js';
 import { lockWorkingMechanic } from '../mechanics/standing.js';
 import { notifyAbout } from '../notices/notices.js';
+import { recordExpiry, setOfferState } from './offer-state.js';
 import { isLive, offersFor, readJob, readMechanic } from './snapshot.js';
 
-/** Moves the offers that match `filter` to `state`, and says whether there were any. */
-export async function setOfferState(ctx, filter, state) {
-  const { numUpdatedRows } = await ctx.db
-    .updateTable('offers')
-    .set({ state, closedAt: ctx.now })
-    .where((where) => where.and(filter))
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
-}
-
 export const closeOffers = (ctx, booking) => setOfferState(ctx, { bookingId: booking.id, state: 'open' }, 'withdrawn');
-
-/** For a mechanic who is suspended or goes off duty. Their jobs return to the board. */
-export const closeOffersTo = (ctx, mechanicId) => setOfferState(ctx, { mechanicId, state: 'open' }, 'withdrawn');
-
-/** Records a passed deadline. The deadline itself is what closes an offer, whether or not this has run. */
-export const recordExpiry = (ctx, booking) =>
-  ctx.db
-    .updateTable('offers')
-    .set((set) => ({ state: 'expired', closedAt: set.ref('expiresAt') }))
-    .where((where) => where.and({ bookingId: booking.id, state: 'open' }))
-    .where('expiresAt', '<=', ctx.now)
-    .execute();
 
 export const offerRow = (ctx, job, mechanic) => ({
   bookingId: job.id,
@@ -102,15 +81,7 @@ export async function declineOffer(ctx, bookingId) {
   return booking;
 }
 
-export const jobUnderWay = (ctx, mechanicId) =>
-  ctx.db
-    .selectFrom('bookings')
-    .select('id')
-    .where('mechanicId', '=', mechanicId)
-    .where((where) => where('status', 'in', UNDER_WAY_STATUSES).or('returnPending', '=', true))
-    .executeTakeFirst();
-
 /** The caller holds the mechanic's row. */
 export async function refuseWhileBusy(ctx, mechanicId) {
-  if (await jobUnderWay(ctx, mechanicId)) throw new Refusal('mechanic_busy');
+  if (await activeJobIdOf(ctx, mechanicId)) throw new Refusal('mechanic_busy');
 }

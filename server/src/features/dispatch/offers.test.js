@@ -57,7 +57,9 @@ describeOnBoth('offers', (world) => {
     const [inTime, tooLate] = [await offered(), await offered()];
     const restarted = await openWorld({ settings: world.settings, clock: world.clock });
     const accept = ({ mechanic, booking }) =>
-      restarted.stranger.try.post(`/jobs/${booking.id}/accept`, undefined, { authorization: `Bearer ${mechanic.token}` });
+      restarted.stranger.try.post(`/jobs/${booking.id}/accept`, undefined, {
+        authorization: `Bearer ${mechanic.token}`,
+      });
     try {
       world.clock.advance(119 * SECOND);
       assert.equal((await accept(inTime)).status, 200);

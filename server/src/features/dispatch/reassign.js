@@ -4,9 +4,11 @@ import { INSTANT_WAIT } from '@doorstep/core/dispatch/day-plan';
 import { Refusal } from '@doorstep/core/refusal';
 import { insertRow } from '../../platform/database/rows.js';
 import { moveBooking, saveBooking } from '../bookings/records.js';
+import { activeJobIdOf } from '../mechanics/duty.js';
 import { notifyAbout } from '../notices/notices.js';
 import { dispatchAtOnce } from './auto-dispatch.js';
-import { jobUnderWay, lockChosenMechanic, offerJob, offerRow, setOfferState } from './offers.js';
+import { setOfferState } from './offer-state.js';
+import { lockChosenMechanic, offerJob, offerRow } from './offers.js';
 import { readJob } from './snapshot.js';
 
 export const isPassable = (booking) => isUnderWay(booking) && !isBeforeHandover(booking);
@@ -48,7 +50,7 @@ export async function passOn(ctx, booking, { reason, ...choice }) {
   const job = asTakeover(await readJob(ctx, booking), ctx.now);
   const mechanic = await lockChosenMechanic(ctx, job, choice);
   const { name } = mechanic;
-  if (await jobUnderWay(ctx, mechanic.id)) throw new Refusal('mechanic_on_another_job', { params: { name } });
+  if (await activeJobIdOf(ctx, mechanic.id)) throw new Refusal('mechanic_on_another_job', { params: { name } });
 
   await release(ctx, booking, 'taken_back');
   const accepted = { state: 'accepted', adminId: ctx.user.id, closedAt: ctx.now };

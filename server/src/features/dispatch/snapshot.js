@@ -62,17 +62,11 @@ function toMechanic(row, { jobs, done = [], city }, now) {
 }
 
 const selectMechanics = (ctx) =>
-  ctx.db
-    .selectFrom('mechanics')
-    .innerJoin('users', 'users.id', 'mechanics.id')
-    .select(MECHANIC_COLUMNS);
+  ctx.db.selectFrom('mechanics').innerJoin('users', 'users.id', 'mechanics.id').select(MECHANIC_COLUMNS);
 
 /** Open bookings and cars still to be returned. */
 async function readUnfinished(ctx, column, value) {
-  const bookings = ctx.db
-    .selectFrom('bookings')
-    .select(JOB_COLUMNS)
-    .where(column, '=', value);
+  const bookings = ctx.db.selectFrom('bookings').select(JOB_COLUMNS).where(column, '=', value);
   const [open, toReturn] = await Promise.all([
     bookings.where('status', 'in', OPEN_STATUSES).execute(),
     bookings.where((where) => where.ref('returnPending')).execute(),

@@ -3,7 +3,7 @@ import { lockRow } from '../../platform/database/rows.js';
 import { transact } from '../../platform/database/transact.js';
 import { dispatchDueJobs } from './auto-dispatch.js';
 import { tellOfLongWaits } from './instant.js';
-import { recordExpiry } from './offers.js';
+import { recordExpiry } from './offer-state.js';
 
 async function expireOffers(ctx) {
   const overdue = await ctx.db

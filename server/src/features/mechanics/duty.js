@@ -2,6 +2,7 @@ import { UNDER_WAY_STATUSES } from '@doorstep/core/booking-status';
 import { coarsen } from '@doorstep/core/positions';
 import { Refusal } from '@doorstep/core/refusal';
 import { updateRow } from '../../platform/database/rows.js';
+import { closeOffersTo } from '../dispatch/offer-state.js';
 import { lockMechanic, mayWork } from './standing.js';
 
 export const NO_POSITION = { lat: null, lng: null, locatedAt: null, positionJobId: null };
@@ -18,6 +19,7 @@ export async function activeJobIdOf(ctx, mechanicId) {
 
 /** During a job its own precise fixes keep the position, and nothing here may blur or drop it. */
 async function saveDuty(ctx, mechanic, onDuty, point) {
+  if (!onDuty) await closeOffersTo(ctx, mechanic.id);
   const isTracked = mechanic.positionJobId && mechanic.positionJobId === (await activeJobIdOf(ctx, mechanic.id));
   const position = onDuty ? point && { ...coarsen(point), locatedAt: ctx.now, positionJobId: null } : NO_POSITION;
   return updateRow(ctx, 'mechanics', mechanic.id, { onDuty, ...(!isTracked && position) });
