@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { CAR_CLASSES, FUELS } from '../cars.js';
-import { kilometres, parsedText, time } from '../fields.js';
+import { kilometres, parsedText, time, typedKilometres } from '../fields.js';
 import { parsePlate } from '../plates.js';
+import { asciiDigits } from '../typed-numbers.js';
 import { oneLine } from './catalogue.js';
 
 const FIRST_YEAR = 1900;
@@ -22,5 +23,10 @@ const confirmCorrection = z.boolean().optional();
 export const carEdit = newCar.partial().extend({ confirmCorrection });
 
 export const newReading = z.object({ km: kilometres, recordedAt: time.nullish(), confirmCorrection });
+
+// The same inputs as a form holds them, in text.
+const typedYear = parsedText((typed) => Number(asciiDigits(typed)) || null, 'year_invalid').pipe(newCar.shape.year);
+export const carForm = newCar.extend({ year: typedYear, odometerKm: typedKilometres });
+export const readingForm = z.object({ km: typedKilometres, recordedAt: z.iso.date() });
 
 export const readingDecision = z.object({ correct: z.boolean() });

@@ -7,8 +7,13 @@ export function useAddresses() {
   return useScreenQuery({ queryKey: addressesKey, queryFn: () => api.get('/addresses'), meta: { offline: true } });
 }
 
-export function useAddAddress() {
-  return useAction({ request: (data) => ({ method: 'post', url: '/addresses', data }), invalidates: [addressesKey] });
+/** Adds an address or, given its id, changes one. */
+export function useSaveAddress(id) {
+  return useAction({
+    request: (data) =>
+      id ? { method: 'put', url: `/addresses/${id}`, data } : { method: 'post', url: '/addresses', data },
+    invalidates: [addressesKey],
+  });
 }
 
 /** `mutate(addressId)` */

@@ -4,19 +4,22 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, CityMap, ErrorBanner, FormChips, FormField, Labelled, Sheet } from '../../components';
 import { useForm } from '../../forms/useForm';
-import { useAddAddress } from '../../queries/addresses';
+import { useSaveAddress } from '../../queries/addresses';
 import { useCities } from '../../queries/cities';
 import { useMe } from '../../queries/me';
 import { useLocate } from '../../queries/position';
 import { ADDRESS_ICONS } from './address-icons';
 
-/** A new address: a pin, typed text and access notes. Mount it to open it. `onSaved` gets the address. */
-export function AddressSheet({ onSaved, onClose }) {
+/** A new or given address: a pin, typed text and access notes. Mount it to open it. `onSaved` gets the address. */
+export function AddressSheet({ address, onSaved, onClose }) {
   const { t } = useTranslation();
   const { cityId } = useMe();
   const cities = useCities().data?.items;
-  const add = useAddAddress();
-  const form = useForm(newAddress, { defaultValues: { label: 'home', text: '', notes: '', lat: null, lng: null } });
+  const saving = useSaveAddress(address?.id);
+  const { label = 'home', text = '', notes, lat: savedLat = null, lng: savedLng = null } = address ?? {};
+  const form = useForm(newAddress, {
+    defaultValues: { label, text, notes: notes ?? '', lat: savedLat, lng: savedLng },
+  });
   const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
   const pin = lat === null ? null : { lat, lng };
   const pinCity = pin && cities && cityServing(cities, pin);
@@ -27,7 +30,7 @@ export function AddressSheet({ onSaved, onClose }) {
     form.setValue('lng', point.lng);
   }
   const locate = useLocate(placePin);
-  const save = form.submit(async (values) => onSaved(await add.mutateAsync(values)));
+  const save = form.submit(async (values) => onSaved(await saving.mutateAsync(values)));
 
   function pinProblem() {
     if (isOutside) return t('booking.address.outside');
@@ -37,7 +40,7 @@ export function AddressSheet({ onSaved, onClose }) {
 
   return (
     <Sheet
-      title={t('booking.address.new')}
+      title={t(address ? 'garage.addresses.editTitle' : 'booking.address.new')}
       dirty={form.formState.isDirty}
       onClose={onClose}
       footer={

@@ -1,4 +1,4 @@
-import { OPEN_STATUSES } from '@doorstep/core/booking-status';
+import { FINISHED_STATUSES, OPEN_STATUSES } from '@doorstep/core/booking-status';
 import { id } from '@doorstep/core/fields';
 import * as z from 'zod';
 import { pageOf } from '../../platform/database/rows.js';
@@ -19,6 +19,7 @@ const owesFee = (where) =>
 const GROUPS = {
   upcoming: isUpcoming,
   past: (where) => where.not(isUpcoming(where)),
+  finished: (where) => where('status', 'in', FINISHED_STATUSES),
   // What Home shows: anything that is unfinished, unpaid or still away.
   active: (where) =>
     where.or([isUpcoming(where), where('status', '=', 'completed'), where('returnPending', '=', true), owesFee(where)]),

@@ -29,30 +29,25 @@ export const carAnswer = z.object({
   needsReview: z.boolean(),
   odometerKm: orNull(z.int()),
   pendingReading: orNull(readingAnswer),
-  nextService: orNull(z.object({ state: text, dueAt: isoTime, dueKm: z.int().nullable(), serviceId: text })),
+  nextService: orNull(z.object({ state: text, dueAt: isoTime, dueKm: z.int().nullable() })),
 });
 
 const periodicServices = (ctx, carIds) =>
   ctx.db
     .selectFrom('bookings')
     .innerJoin('services', 'services.id', 'bookings.serviceId')
-    .select(['bookings.carId', 'bookings.serviceId', 'bookings.steps'])
+    .select(['bookings.carId', 'bookings.steps'])
     .where('bookings.carId', 'in', carIds)
     .where('bookings.status', 'in', FINISHED_STATUSES)
     .where('services.category', '=', 'periodic')
     .execute();
 
 function nextServiceFor(car, services, readings, now) {
-  const [last] = services
-    .map((booking) => ({ serviceId: booking.serviceId, at: lastStepAt(booking, 'completed') }))
-    .sort((a, b) => b.at - a.at);
-  if (!last) return null;
-  const upToThen = readings.filter((reading) => reading.status === 'valid' && reading.recordedAt <= last.at);
+  if (services.length === 0) return null;
+  const at = Math.max(...services.map((booking) => lastStepAt(booking, 'completed')));
+  const upToThen = readings.filter((reading) => reading.status === 'valid' && reading.recordedAt <= at);
   const km = upToThen.length > 0 ? Math.max(...upToThen.map((reading) => reading.km)) : null;
-  return {
-    ...nextServiceDue({ last: { at: last.at, km }, odometerKm: car.odometerKm, now }),
-    serviceId: last.serviceId,
-  };
+  return nextServiceDue({ last: { at, km }, odometerKm: car.odometerKm, now });
 }
 
 /** Cars with what their logs and histories say about them, ready for `carAnswer`. */

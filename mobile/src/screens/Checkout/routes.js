@@ -1,0 +1,3 @@
+import CheckoutScreen from './CheckoutScreen';
+
+export default [{ name: 'Checkout', path: 'checkout', roles: ['customer'], screen: CheckoutScreen }];

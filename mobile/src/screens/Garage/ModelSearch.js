@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow, QueryState, SearchField, Stack, Text } from '../../components';
+import { useDebounced } from '../../forms/useDebounced';
+import { useModelSearch } from '../../queries/cars';
+import { carIcon } from './car-look';
+
+const MATCHES_SHOWN = 6;
+
+/** One box that finds a listed model. `children(typed)` is drawn under the matches. */
+export function ModelSearch({ initialText = '', onPick, error, children }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(initialText);
+  const q = useDebounced(typed.trim());
+  const matches = useModelSearch(q);
+
+  const rowFor = (model) => (
+    <ListRow
+      key={model.id}
+      icon={carIcon(model)}
+      title={`${model.make} ${model.model}`}
+      note={`${t(`garage.classes.${model.carClass}`)} · ${model.fuels.map((fuel) => t(`garage.fuels.${fuel}`)).join(', ')}`}
+      onPress={() => onPick(model)}
+    />
+  );
+
+  return (
+    <Stack>
+      <SearchField
+        autoFocus
+        label={t('garage.form.search')}
+        hint={q ? undefined : t('garage.form.searchHint')}
+        maxLength={200}
+        value={typed}
+        onChange={setTyped}
+        error={error}
+      />
+      {q ? (
+        <QueryState query={matches} compact>
+          {({ items }) =>
+            items.length > 0 ? (
+              <Card list>{items.slice(0, MATCHES_SHOWN).map(rowFor)}</Card>
+            ) : (
+              <Text color="muted">{t('garage.form.noMatch')}</Text>
+            )
+          }
+        </QueryState>
+      ) : null}
+      {children?.(q)}
+    </Stack>
+  );
+}

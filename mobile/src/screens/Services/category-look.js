@@ -1,0 +1,15 @@
+export const CATEGORY_LOOK = {
+  periodic: { icon: 'car-wrench', tone: 'brand' },
+  battery: { icon: 'car-battery', tone: 'warning' },
+  tyres: { icon: 'tire', tone: 'neutral' },
+  wipers: { icon: 'wiper', tone: 'info' },
+  ac: { icon: 'snowflake', tone: 'info' },
+  brakes: { icon: 'car-brake-alert', tone: 'accent' },
+  clutch: { icon: 'car-shift-pattern', tone: 'brand' },
+  inspection: { icon: 'clipboard-check-outline', tone: 'success' },
+  washing: { icon: 'car-wash', tone: 'info' },
+  engine: { icon: 'engine-outline', tone: 'warning' },
+  suspension: { icon: 'car-traction-control', tone: 'neutral' },
+  electrical: { icon: 'car-light-high', tone: 'accent' },
+  body: { icon: 'spray', tone: 'success' },
+};
