@@ -18,6 +18,11 @@ export default {
     en: 'Something went wrong on our side. Please try again.',
     hi: 'हमारी ओर से कुछ गड़बड़ हुई। कृपया फिर कोशिश करें।',
   },
+  unavailable: {
+    status: 503,
+    en: 'Doorstep is briefly unavailable. Please try again in a moment.',
+    hi: 'Doorstep कुछ देर के लिए उपलब्ध नहीं है। कृपया थोड़ी देर में फिर कोशिश करें।',
+  },
   unreadable_request: { en: 'We couldn’t read that request.', hi: 'हम यह अनुरोध पढ़ नहीं पाए।' },
   idempotency_mismatch: {
     en: 'This Idempotency-Key was already used for a different request.',
