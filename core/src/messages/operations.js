@@ -23,10 +23,6 @@ export default {
     en: 'Nothing in that file lies in {{name}}. Check the city, and that longitude comes first.',
     hi: 'इस फ़ाइल में कुछ भी {{name}} में नहीं आता। शहर जाँचें, और यह भी कि देशांतर पहले लिखा है।',
   },
-  capacity_below_booked: {
-    en: 'Capacity can’t go below the {{booked}} already booked.',
-    hi: 'क्षमता पहले से बुक {{booked}} से कम नहीं हो सकती।',
-  },
   last_admin: {
     status: 409,
     en: 'The only admin can’t be removed. Add another admin first.',

@@ -24,7 +24,7 @@ export default {
       createdAt: TIME,
       bytes: BYTES,
     },
-    indexes: [{ on: ['ownerId', 'purpose'] }, { on: ['createdAt'], where: '"purpose" is null' }],
+    indexes: [{ on: ['ownerId', 'purpose'] }, { on: ['bookingId'] }, { on: ['createdAt'], where: '"purpose" is null' }],
   },
   mechanics: {
     columns: {

@@ -36,6 +36,6 @@ export default {
       reason: optional(TEXT),
       at: TIME,
     },
-    indexes: [{ on: ['subjectId'] }],
+    indexes: [{ on: ['subjectId'] }, { on: ['adminId'] }],
   },
 };

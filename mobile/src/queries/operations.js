@@ -1,0 +1,31 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { api } from '../services/api';
+import { useAction, usePagedQuery, useScreenQuery } from './base';
+import { bookingKey, bookingsKey } from './bookings';
+import { meKey } from './me';
+
+const POLL_MS = 15_000;
+const adminsKey = ['operations', 'admins'];
+
+export const useToday = () =>
+  useScreenQuery({ queryKey: ['operations', 'today'], queryFn: () => api.get('/admin/today'), staleTime: 0, refetchInterval: POLL_MS });
+
+export const useBookingSearch = (q) =>
+  usePagedQuery({ queryKey: [...bookingsKey, 'search', q], url: '/admin/bookings', params: { q }, placeholderData: keepPreviousData });
+
+export const useBookingStory = (id) =>
+  useScreenQuery({ queryKey: [...bookingKey(id), 'story'], queryFn: () => api.get(`/admin/bookings/${encodeURIComponent(id)}/story`), refetchInterval: POLL_MS });
+
+export const useAuditLog = () => usePagedQuery({ queryKey: ['operations', 'audit'], url: '/admin/audit', staleTime: 0 });
+
+export const useAdmins = () => useScreenQuery({ queryKey: adminsKey, queryFn: () => api.get('/admin/admins') });
+
+export const useAddAdmin = () =>
+  useAction({ request: (data) => ({ method: 'post', url: '/admin/admins', data }), invalidates: [adminsKey] });
+
+/** `mutate({id, reason})`. An admin who removes themselves leaves the admin's screens at once. */
+export const useRemoveAdmin = () =>
+  useAction({
+    request: ({ id, reason }) => ({ method: 'post', url: `/admin/admins/${id}/remove`, data: { reason } }),
+    invalidates: [adminsKey, meKey],
+  });

@@ -1,0 +1,88 @@
+import { cityDate, startOfCityDate, toMillis } from '@doorstep/core/city-time';
+import { MAX_SEATS } from '@doorstep/core/slots';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Button, Card, ChipGroup, EmptyState, ErrorBanner, ListRow, QueryState, Screen, Stepper, Text } from '../../components';
+import { useCityTime } from '../../i18n/times';
+import { useAdminCities, useSetCapacity } from '../../queries/city-admin';
+import { useMe } from '../../queries/me';
+import { useSlots } from '../../queries/slots';
+import { ClosedDays } from './ClosedDays';
+import { TemplateSheet } from './TemplateSheet';
+
+const dateOf = (slot) => cityDate(toMillis(slot.start));
+
+export default function SlotsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const cities = useAdminCities();
+  const [chosenId, setChosenId] = useState(useMe().cityId);
+  const [editingTemplate, setEditingTemplate] = useState(false);
+
+  function draw({ items }) {
+    const city = items.find(({ id }) => id === chosenId) ?? items.find(({ active }) => active) ?? items[0];
+    if (!city) {
+      return <EmptyState icon="city-variant-outline" {...t('cities.empty', { returnObjects: true })} action={{ title: t('cities.add'), onPress: () => navigation.navigate('CityForm') }} />;
+    }
+    return (
+      <>
+        <ChipGroup scroll name={t('cities.slots.city')} options={items.map(({ id, name }) => ({ value: id, label: name }))} value={city.id} onChange={setChosenId} />
+        <Week cityId={city.id} />
+        <Button variant="tinted" icon="calendar-week-outline" title={t('cities.template.title')} onPress={() => setEditingTemplate(true)} />
+        <ClosedDays city={city} />
+        {editingTemplate ? <TemplateSheet city={city} onClose={() => setEditingTemplate(false)} /> : null}
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t('operations.tools.Slots.title')} onRefresh={cities.refetch}>
+      <QueryState query={cities}>{draw}</QueryState>
+    </Screen>
+  );
+}
+
+function Week({ cityId }) {
+  const { t } = useTranslation();
+  const when = useCityTime();
+  const slots = useSlots(cityId);
+  const [chosenDate, setChosenDate] = useState(null);
+
+  function draw({ items }) {
+    const dates = [...new Set(items.map(dateOf))];
+    const date = dates.includes(chosenDate) ? chosenDate : dates[0];
+    const day = items.filter((slot) => dateOf(slot) === date);
+    const option = (value) => ({ value, label: when.show(startOfCityDate(value), 'EEE'), note: when.show(startOfCityDate(value), 'd MMM') });
+    return (
+      <>
+        <ChipGroup scroll name={t('cities.slots.day')} options={dates.map(option)} value={date} onChange={setChosenDate} />
+        <Card list>
+          {day.map((slot) => (
+            <SlotRow key={slot.id} slot={slot} />
+          ))}
+        </Card>
+        <Text variant="caption" color="muted">
+          {t('cities.slots.note')}
+        </Text>
+      </>
+    );
+  }
+
+  return <QueryState query={slots}>{draw}</QueryState>;
+}
+
+function SlotRow({ slot }) {
+  const { t } = useTranslation();
+  const when = useCityTime();
+  const save = useSetCapacity(slot.id);
+  const hours = when.hours(slot.start, slot.end);
+  return (
+    <ListRow
+      title={hours}
+      note={t('cities.slots.booked', { booked: slot.booked, capacity: slot.capacity })}
+      trailing={<Stepper name={t('cities.slots.seats', { hours })} value={slot.capacity} min={slot.booked} max={MAX_SEATS} disabled={save.isPending} onChange={save.mutate} />}
+    >
+      {slot.closed ? <Badge tone="danger" label={t('cities.closed.badge')} /> : null}
+      <ErrorBanner error={save.error} />
+    </ListRow>
+  );
+}

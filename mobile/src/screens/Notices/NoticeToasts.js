@@ -1,0 +1,20 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { useToast } from '../../components';
+import { pushChannel } from '../../services/push-channel';
+
+/** Shows each notice as it arrives, unless the screen in front is already showing that news. */
+export function NoticeToasts() {
+  const toast = useToast();
+  const navigation = useContext(NavigationContainerRefContext);
+  useEffect(
+    () =>
+      pushChannel.onMessage(({ kind, text, bookingId }) => {
+        const { name, params } = navigation.getCurrentRoute() ?? {};
+        const inView = name === 'Notices' || (kind === 'offer' ? name === 'JobQueue' : params?.bookingId === bookingId);
+        if (!inView) toast(text, { tone: 'info' });
+      }),
+    [navigation, toast],
+  );
+  return null;
+}

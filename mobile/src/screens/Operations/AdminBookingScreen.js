@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Fact, QueryState, Row, Screen, Section, Stack, StatusChip, useIsTablet } from '../../components';
+import { useCityTime } from '../../i18n/times';
+import { useBooking } from '../../queries/bookings';
+import { useBookingStory } from '../../queries/operations';
+import { RunningBill } from '../Approvals/RunningBill';
+import { BOOKING_PANELS } from './booking-panels';
+import { BookingStory } from './BookingStory';
+import { DialButton } from './DialButton';
+import { RequestCard } from './RequestCard';
+
+export default function AdminBookingScreen({ route: { params: { bookingId } } }) {
+  const { t } = useTranslation();
+  const query = useBooking(bookingId);
+  const story = useBookingStory(bookingId);
+  const tablet = useIsTablet();
+  const Columns = tablet ? Row : Stack;
+
+  return (
+    <Screen
+      wide
+      title={query.data?.reference ?? t('operations.booking.title')}
+      subtitle={query.data?.service.name}
+      actions={query.data ? <StatusChip status={query.data.status} /> : null}
+      onRefresh={() => Promise.all([query.refetch(), story.refetch()])}
+    >
+      <QueryState query={query}>
+        {(booking) => (
+          <Columns gap="lg" align={tablet ? 'start' : undefined}>
+            <Stack gap="lg" flex={tablet}>
+              <Particulars booking={booking} phones={story.data} />
+              {story.data?.requests.map((request) => (
+                <RequestCard key={request.id} request={request} />
+              ))}
+              {BOOKING_PANELS.map((Panel, index) => (
+                <Panel key={index} booking={booking} />
+              ))}
+            </Stack>
+            <Stack gap="lg" flex={tablet}>
+              <RunningBill booking={booking} />
+              <Section title={t('operations.story.title')}>
+                <QueryState query={story} compact>
+                  {({ actions }) => <BookingStory booking={booking} actions={actions} />}
+                </QueryState>
+              </Section>
+            </Stack>
+          </Columns>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function Particulars({ booking, phones }) {
+  const { t } = useTranslation();
+  const when = useCityTime();
+  const { car, address, mechanic, slotStart, slotEnd } = booking;
+  const label = (key) => t(`operations.booking.${key}`);
+  return (
+    <Card gap="lg">
+      <Row wrap>
+        <Fact flex icon="account-outline" label={label('customer')} value={booking.customerName || t('operations.deletedAccount')} />
+        <DialButton name={booking.customerName} phone={phones?.customerPhone} />
+      </Row>
+      <Row wrap>
+        <Fact flex icon="account-wrench-outline" label={label('mechanic')} value={mechanic ? mechanic.name || t('operations.deletedAccount') : label('noMechanic')} />
+        <DialButton name={mechanic?.name} phone={phones?.mechanicPhone} />
+      </Row>
+      <Fact icon="car-outline" label={label('car')} value={`${car.make} ${car.model}`} note={car.regNo} />
+      <Fact icon="clock-outline" label={label(booking.mode)} value={slotStart ? when.slot(slotStart, slotEnd) : label('instant')} note={booking.notes} />
+      <Fact icon="map-marker-outline" label={address.area} value={address.text ?? t('operations.deletedAccount')} note={address.notes} />
+    </Card>
+  );
+}
