@@ -1,16 +1,21 @@
 import { api } from '../services/api';
 import { useAction, useScreenQuery } from './base';
 import { citiesKey } from './cities';
+import { UPLOAD_TIMEOUT_MS } from './uploads';
 
 const useCityAction = (request) => useAction({ request, invalidates: [citiesKey, ['slots'], ['operations']] });
 
-export const useAdminCities = () => useScreenQuery({ queryKey: [...citiesKey, 'admin'], queryFn: () => api.get('/admin/cities') });
+export const useAdminCities = () =>
+  useScreenQuery({ queryKey: [...citiesKey, 'admin'], queryFn: () => api.get('/admin/cities') });
 
-export const useWaitlist = () => useScreenQuery({ queryKey: [...citiesKey, 'waitlist'], queryFn: () => api.get('/admin/waitlist') });
+export const useWaitlist = () =>
+  useScreenQuery({ queryKey: [...citiesKey, 'waitlist'], queryFn: () => api.get('/admin/waitlist') });
 
 /** Without an id it adds a city. */
 export const useSaveCity = (id) =>
-  useCityAction((data) => (id ? { method: 'patch', url: `/admin/cities/${id}`, data } : { method: 'post', url: '/admin/cities', data }));
+  useCityAction((data) =>
+    id ? { method: 'patch', url: `/admin/cities/${id}`, data } : { method: 'post', url: '/admin/cities', data },
+  );
 
 /** `mutate(file)` uploads a backdrop, and `mutate(null)` removes it. */
 export const useSetBackdrop = (id) =>
@@ -19,14 +24,18 @@ export const useSetBackdrop = (id) =>
     if (!file) return { method: 'delete', url };
     const data = new FormData();
     data.append('file', file);
-    return { method: 'post', url, data };
+    return { method: 'post', url, data, timeout: UPLOAD_TIMEOUT_MS };
   });
 
-export const useSetCapacity = (slotId) => useCityAction((capacity) => ({ method: 'patch', url: `/admin/slots/${slotId}`, data: { capacity } }));
+export const useSetCapacity = (slotId) =>
+  useCityAction((capacity) => ({ method: 'patch', url: `/admin/slots/${slotId}`, data: { capacity } }));
 
-export const useSaveTemplate = (id) => useCityAction((weeklyCapacity) => ({ method: 'put', url: `/admin/cities/${id}/week`, data: { weeklyCapacity } }));
+export const useSaveTemplate = (id) =>
+  useCityAction((weeklyCapacity) => ({ method: 'put', url: `/admin/cities/${id}/week`, data: { weeklyCapacity } }));
 
 /** `mutate({date, reason})` */
-export const useCloseDay = (id) => useCityAction((data) => ({ method: 'post', url: `/admin/cities/${id}/close-day`, data }));
+export const useCloseDay = (id) =>
+  useCityAction((data) => ({ method: 'post', url: `/admin/cities/${id}/close-day`, data }));
 
-export const useReopenDay = (id) => useCityAction((date) => ({ method: 'post', url: `/admin/cities/${id}/reopen-day`, data: { date } }));
+export const useReopenDay = (id) =>
+  useCityAction((date) => ({ method: 'post', url: `/admin/cities/${id}/reopen-day`, data: { date } }));

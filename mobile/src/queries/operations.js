@@ -8,15 +8,30 @@ const POLL_MS = 15_000;
 const adminsKey = ['operations', 'admins'];
 
 export const useToday = () =>
-  useScreenQuery({ queryKey: ['operations', 'today'], queryFn: () => api.get('/admin/today'), staleTime: 0, refetchInterval: POLL_MS });
+  useScreenQuery({
+    queryKey: ['operations', 'today'],
+    queryFn: () => api.get('/admin/today'),
+    staleTime: 0,
+    refetchInterval: POLL_MS,
+  });
 
 export const useBookingSearch = (q) =>
-  usePagedQuery({ queryKey: [...bookingsKey, 'search', q], url: '/admin/bookings', params: { q }, placeholderData: keepPreviousData });
+  usePagedQuery({
+    queryKey: [...bookingsKey, 'search', q],
+    url: '/admin/bookings',
+    params: { q },
+    placeholderData: keepPreviousData,
+  });
 
 export const useBookingStory = (id) =>
-  useScreenQuery({ queryKey: [...bookingKey(id), 'story'], queryFn: () => api.get(`/admin/bookings/${encodeURIComponent(id)}/story`), refetchInterval: POLL_MS });
+  useScreenQuery({
+    queryKey: [...bookingKey(id), 'story'],
+    queryFn: () => api.get(`/admin/bookings/${encodeURIComponent(id)}/story`),
+    refetchInterval: POLL_MS,
+  });
 
-export const useAuditLog = () => usePagedQuery({ queryKey: ['operations', 'audit'], url: '/admin/audit', staleTime: 0 });
+export const useAuditLog = () =>
+  usePagedQuery({ queryKey: ['operations', 'audit'], url: '/admin/audit', staleTime: 0 });
 
 export const useAdmins = () => useScreenQuery({ queryKey: adminsKey, queryFn: () => api.get('/admin/admins') });
 

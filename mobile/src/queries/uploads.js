@@ -6,7 +6,7 @@ import { i18n } from '../i18n';
 import { api, ApiError, authHeaders } from '../services/api';
 import { apiUrl } from '../services/host';
 
-const UPLOAD_TIMEOUT_MS = 120_000;
+export const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** `mutate(picked)`, with what `pickFile` gave → `{id, type}`. */
 export function useUpload() {

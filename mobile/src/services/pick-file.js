@@ -14,9 +14,10 @@ const PICKERS = {
   },
   gallery: () => ImagePicker.launchImageLibraryAsync(PICTURE),
   document: () => getDocumentAsync({ type: [PDF_TYPE, 'image/jpeg', 'image/png'] }),
+  anyFile: () => getDocumentAsync(),
 };
 
-/** Opens the 'camera', the 'gallery' or the 'document' browser. Resolves to `{part, size}`, or null if dismissed. */
+/** Opens the 'camera', the 'gallery', or a browser for a 'document' or 'anyFile'. Gives `{part, size}`, or null if dismissed. */
 export async function pickFile(from) {
   const { canceled, assets } = await PICKERS[from]();
   if (canceled) return null;

@@ -2,7 +2,20 @@ import { formatMoney } from '@doorstep/core/money';
 import { formatPhone } from '@doorstep/core/phones';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, ChipGroup, HeroCard, IconButton, ListRow, Row, Screen, Stack, Text, useConfirm } from '../../components';
+import {
+  Avatar,
+  Button,
+  Card,
+  ChipGroup,
+  HeroCard,
+  IconButton,
+  ListRow,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useConfirm,
+} from '../../components';
 import { LANGUAGES, setLanguage } from '../../i18n';
 import { useCities } from '../../queries/cities';
 import { useMe, useSignOut, useUpdateMe } from '../../queries/me';
@@ -17,7 +30,9 @@ export default function AccountScreen({ navigation }) {
   const signOut = useSignOut();
   const city = useCities().data?.items.find(({ id }) => id === me.cityId);
   const [renaming, setRenaming] = useState(false);
-  const link = (screen, icon, more) => <ListRow icon={icon} title={t(`account.links.${screen}`)} onPress={() => navigation.navigate(screen)} {...more} />;
+  const link = (screen, icon, more) => (
+    <ListRow icon={icon} title={t(`account.links.${screen}`)} onPress={() => navigation.navigate(screen)} {...more} />
+  );
 
   async function leave() {
     if (await confirm({ ...t('account.signOut', { returnObjects: true }), icon: 'logout' })) signOut.mutate();
@@ -48,7 +63,13 @@ export default function AccountScreen({ navigation }) {
         {link('Help', 'help-circle-outline')}
         {link('Privacy', 'shield-lock-outline')}
       </Card>
-      <Button variant="secondary" icon="logout" title={t('account.signOut.confirmLabel')} busy={signOut.isPending} onPress={leave} />
+      <Button
+        variant="secondary"
+        icon="logout"
+        title={t('account.signOut.confirmLabel')}
+        busy={signOut.isPending}
+        onPress={leave}
+      />
       {renaming ? <NameSheet onClose={() => setRenaming(false)} /> : null}
     </Screen>
   );
@@ -67,8 +88,18 @@ function Preferences() {
 
   return (
     <Card gap="lg">
-      <ChipGroup label={t('account.language')} options={LANGUAGES.map(({ code, name }) => ({ value: code, label: name }))} value={i18n.language} onChange={chooseLanguage} />
-      <ChipGroup label={t('account.theme.label')} options={THEME_MODES.map((value) => ({ value, label: t(`account.theme.${value}`) }))} value={mode} onChange={setMode} />
+      <ChipGroup
+        label={t('account.language')}
+        options={LANGUAGES.map(({ code, name }) => ({ value: code, label: name }))}
+        value={i18n.language}
+        onChange={chooseLanguage}
+      />
+      <ChipGroup
+        label={t('account.theme.label')}
+        options={THEME_MODES.map((value) => ({ value, label: t(`account.theme.${value}`) }))}
+        value={mode}
+        onChange={setMode}
+      />
     </Card>
   );
 }

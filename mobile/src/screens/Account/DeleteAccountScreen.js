@@ -23,7 +23,13 @@ export default function DeleteAccountScreen() {
       footer={
         <>
           <ErrorBanner error={deletion.error} />
-          <Button large variant="destructive" title={t('account.delete.title')} busy={deletion.isPending} onPress={remove} />
+          <Button
+            large
+            variant="destructive"
+            title={t('account.delete.title')}
+            busy={deletion.isPending}
+            onPress={remove}
+          />
         </>
       }
     >

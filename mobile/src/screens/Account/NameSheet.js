@@ -10,8 +10,20 @@ export function NameSheet({ onClose }) {
   const form = useForm(profileChange, { defaultValues: { name: useMe().name } });
   const save = form.submit((values) => update.mutateAsync(values).then(onClose));
   return (
-    <Sheet title={t('account.rename')} dirty={form.formState.isDirty} onClose={onClose} footer={<Button title={t('kit.save')} busy={form.busy} onPress={save} />}>
-      <FormField control={form.control} name="name" label={t('account.name')} keypad="name" autoComplete="name" onSubmitEditing={save} />
+    <Sheet
+      title={t('account.rename')}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button title={t('kit.save')} busy={form.busy} onPress={save} />}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('account.name')}
+        keypad="name"
+        autoComplete="name"
+        onSubmitEditing={save}
+      />
       <ErrorBanner error={form.failure} />
     </Sheet>
   );

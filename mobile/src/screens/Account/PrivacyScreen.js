@@ -14,9 +14,20 @@ export default function PrivacyScreen({ navigation }) {
     <Screen title={t('account.links.Privacy')}>
       {me ? (
         <Card>
-          <Button variant="tinted" icon="download-outline" title={t('account.copy')} busy={download.isPending} onPress={() => download.mutate(COPY)} />
+          <Button
+            variant="tinted"
+            icon="download-outline"
+            title={t('account.copy')}
+            busy={download.isPending}
+            onPress={() => download.mutate(COPY)}
+          />
           <ErrorBanner error={download.error} />
-          <Button variant="danger" icon="delete-outline" title={t('account.delete.title')} onPress={() => navigation.navigate('DeleteAccount')} />
+          <Button
+            variant="danger"
+            icon="delete-outline"
+            title={t('account.delete.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </Card>
       ) : null}
       {Object.entries(t('privacy.sections', { returnObjects: true })).map(([key, { title, text }]) => (

@@ -15,17 +15,29 @@ export function BackdropSection({ city, control }) {
   }
 
   async function remove() {
-    if (await confirm({ title: t('cities.backdrop.ask'), confirmLabel: t('cities.backdrop.remove'), danger: true })) backdrop.mutate(null);
+    if (await confirm({ title: t('cities.backdrop.ask'), confirmLabel: t('cities.backdrop.remove'), danger: true }))
+      backdrop.mutate(null);
   }
 
   return (
     <Section title={t('cities.backdrop.title')} note={t('cities.backdrop.note')}>
       <Row>
-        <Button flex variant="tinted" icon="upload-outline" title={t('cities.backdrop.upload')} busy={backdrop.isPending} onPress={upload} />
-        {city.backdropVersion ? <Button variant="danger" title={t('cities.backdrop.remove')} disabled={backdrop.isPending} onPress={remove} /> : null}
+        <Button
+          flex
+          variant="tinted"
+          icon="upload-outline"
+          title={t('cities.backdrop.upload')}
+          busy={backdrop.isPending}
+          onPress={upload}
+        />
+        {city.backdropVersion ? (
+          <Button variant="danger" title={t('cities.backdrop.remove')} disabled={backdrop.isPending} onPress={remove} />
+        ) : null}
       </Row>
       <ErrorBanner error={backdrop.error} />
-      {city.backdropVersion ? <FormField control={control} name="backdropCredit" {...t('cities.backdrop.credit', { returnObjects: true })} /> : null}
+      {city.backdropVersion ? (
+        <FormField control={control} name="backdropCredit" {...t('cities.backdrop.credit', { returnObjects: true })} />
+      ) : null}
     </Section>
   );
 }

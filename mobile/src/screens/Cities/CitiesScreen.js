@@ -9,7 +9,11 @@ export default function CitiesScreen({ navigation }) {
   const edit = (params) => navigation.navigate('CityForm', params);
   const add = { icon: 'plus', title: t('cities.add'), onPress: () => edit() };
   return (
-    <Screen title={t('operations.tools.Cities.title')} onRefresh={() => Promise.all([cities.refetch(), waitlist.refetch()])} footer={cities.data?.items.length ? <Button {...add} /> : null}>
+    <Screen
+      title={t('operations.tools.Cities.title')}
+      onRefresh={() => Promise.all([cities.refetch(), waitlist.refetch()])}
+      footer={cities.data?.items.length ? <Button {...add} /> : null}
+    >
       <QueryState query={cities}>
         {({ items }) =>
           items.length === 0 ? (
@@ -23,7 +27,9 @@ export default function CitiesScreen({ navigation }) {
                   tone={active ? 'brand' : 'neutral'}
                   title={name}
                   note={t(autoDispatch ? 'cities.summaryAuto' : 'cities.summaryManual', { radiusKm })}
-                  trailing={<Badge tone={active ? 'success' : 'neutral'} label={t(active ? 'cities.open' : 'cities.notOpen')} />}
+                  trailing={
+                    <Badge tone={active ? 'success' : 'neutral'} label={t(active ? 'cities.open' : 'cities.notOpen')} />
+                  }
                   onPress={() => edit({ cityId: id })}
                 />
               ))}
@@ -39,7 +45,12 @@ export default function CitiesScreen({ navigation }) {
             ) : (
               <Card list>
                 {items.map(({ name, waiting, cityId }) => (
-                  <ListRow key={name} title={name} value={t('cities.waitlist.waiting', { count: waiting })} onPress={() => edit(cityId ? { cityId } : { name })} />
+                  <ListRow
+                    key={name}
+                    title={name}
+                    value={t('cities.waitlist.waiting', { count: waiting })}
+                    onPress={() => edit(cityId ? { cityId } : { name })}
+                  />
                 ))}
               </Card>
             )

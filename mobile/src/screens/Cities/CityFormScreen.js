@@ -1,7 +1,18 @@
 import { parseCoordinates, parseRadius, typedCity } from '@doorstep/core/inputs/operations';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, CityMap, ErrorBanner, FormField, FormSwitch, QueryState, Row, Screen, useToast } from '../../components';
+import {
+  Button,
+  Card,
+  CityMap,
+  ErrorBanner,
+  FormField,
+  FormSwitch,
+  QueryState,
+  Row,
+  Screen,
+  useToast,
+} from '../../components';
 import { useForm } from '../../forms/useForm';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useAdminCities, useSaveCity } from '../../queries/city-admin';
@@ -21,10 +32,11 @@ const asTyped = ({ name, center, radiusKm, active, autoDispatch, gstin, backdrop
   backdropCredit: backdropCredit ?? '',
 });
 
-export default function CityFormScreen({ navigation, route: { params: { cityId, name = '' } = {} } }) {
+export default function CityFormScreen({ route: { params: { cityId, name = '' } = {} } }) {
   const { t } = useTranslation();
   const cities = useAdminCities();
-  if (cities.data) return <CityForm city={cities.data.items.find(({ id }) => id === cityId) ?? { ...NEW_CITY, name }} onSaved={navigation.goBack} />;
+  if (cities.data)
+    return <CityForm city={cities.data.items.find(({ id }) => id === cityId) ?? { ...NEW_CITY, name }} />;
   return (
     <Screen title={t('operations.tools.Cities.title')}>
       <QueryState query={cities} />
@@ -32,7 +44,7 @@ export default function CityFormScreen({ navigation, route: { params: { cityId, 
   );
 }
 
-function CityForm({ city, onSaved }) {
+function CityForm({ city }) {
   const { t } = useTranslation();
   const toast = useToast();
   const saveCity = useSaveCity(city.id);
@@ -45,7 +57,7 @@ function CityForm({ city, onSaved }) {
   const save = form.submit(async (values) => {
     await saveCity.mutateAsync(values);
     toast(t('cities.saved', { name: values.name }));
-    leave(onSaved);
+    leave();
   });
 
   return (
@@ -60,8 +72,22 @@ function CityForm({ city, onSaved }) {
     >
       <FormField control={control} name="name" label={t('cities.name')} keypad="name" />
       <Row align="start" gap="md">
-        <FormField flex={2} control={control} name="center" label={t('cities.center')} placeholder="12.9716, 77.5946" hint={t('cities.centerHint')} />
-        <FormField flex control={control} name="radiusKm" label={t('cities.radius')} keypad="decimal" suffix={t('cities.km')} />
+        <FormField
+          flex={2}
+          control={control}
+          name="center"
+          label={t('cities.center')}
+          placeholder="12.9716, 77.5946"
+          hint={t('cities.centerHint')}
+        />
+        <FormField
+          flex
+          control={control}
+          name="radiusKm"
+          label={t('cities.radius')}
+          keypad="decimal"
+          suffix={t('cities.km')}
+        />
       </Row>
       <CityMap
         cityId={city.id}
@@ -69,7 +95,9 @@ function CityForm({ city, onSaved }) {
         circle={center && radiusKm ? { center, radiusKm } : undefined}
         spanKm={radiusKm ? radiusKm * 2 : undefined}
         pin={center}
-        onPinChange={(pin) => form.setValue('center', coordinatesText(pin), { shouldDirty: true, shouldValidate: true })}
+        onPinChange={(pin) =>
+          form.setValue('center', coordinatesText(pin), { shouldDirty: true, shouldValidate: true })
+        }
       />
       <Card>
         <FormSwitch control={control} name="active" {...t('cities.active', { returnObjects: true })} />

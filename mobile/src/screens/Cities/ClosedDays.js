@@ -16,14 +16,26 @@ export function ClosedDays({ city }) {
   const today = cityDate(serverNow());
   const dates = city.closedDays.filter((date) => date >= today);
   return (
-    <Section title={t('cities.closed.title')} action={{ title: t('cities.closed.add'), onPress: () => setClosing(true) }}>
+    <Section
+      title={t('cities.closed.title')}
+      action={{ title: t('cities.closed.add'), onPress: () => setClosing(true) }}
+    >
       {dates.length === 0 ? (
         <Text color="muted">{t('cities.closed.none')}</Text>
       ) : (
         <Card list>
           {dates.map((date) => {
             const day = when.show(startOfCityDate(date), 'EEE, d MMM yyyy');
-            const button = <Button small variant="tinted" title={t('cities.closed.reopen')} label={`${t('cities.closed.reopen')} ${day}`} busy={reopen.isPending && reopen.variables === date} onPress={() => reopen.mutate(date)} />;
+            const button = (
+              <Button
+                small
+                variant="tinted"
+                title={t('cities.closed.reopen')}
+                label={`${t('cities.closed.reopen')} ${day}`}
+                busy={reopen.isPending && reopen.variables === date}
+                onPress={() => reopen.mutate(date)}
+              />
+            );
             return <ListRow key={date} icon="calendar-remove-outline" tone="neutral" title={day} trailing={button} />;
           })}
         </Card>
@@ -40,7 +52,13 @@ function CloseDaySheet({ city, today, onClose }) {
   const form = useForm(closedDay, { defaultValues: { date: '', reason: '' } });
   const save = form.submit((values) => close.mutateAsync(values).then(onClose));
   return (
-    <Sheet title={t('cities.closed.add')} note={t('cities.closed.note', { name: city.name })} dirty={form.formState.isDirty} onClose={onClose} footer={<Button title={t('kit.save')} busy={form.busy} onPress={save} />}>
+    <Sheet
+      title={t('cities.closed.add')}
+      note={t('cities.closed.note', { name: city.name })}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button title={t('kit.save')} busy={form.busy} onPress={save} />}
+    >
       <FormDateField control={form.control} name="date" label={t('cities.closed.date')} min={today} />
       <FormField control={form.control} name="reason" label={t('kit.reason')} />
       <ErrorBanner error={form.failure} />

@@ -2,7 +2,19 @@ import { cityDate, startOfCityDate, toMillis } from '@doorstep/core/city-time';
 import { MAX_SEATS } from '@doorstep/core/slots';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, ChipGroup, EmptyState, ErrorBanner, ListRow, QueryState, Screen, Stepper, Text } from '../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  ChipGroup,
+  EmptyState,
+  ErrorBanner,
+  ListRow,
+  QueryState,
+  Screen,
+  Stepper,
+  Text,
+} from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useAdminCities, useSetCapacity } from '../../queries/city-admin';
 import { useMe } from '../../queries/me';
@@ -21,13 +33,30 @@ export default function SlotsScreen({ navigation }) {
   function draw({ items }) {
     const city = items.find(({ id }) => id === chosenId) ?? items.find(({ active }) => active) ?? items[0];
     if (!city) {
-      return <EmptyState icon="city-variant-outline" {...t('cities.empty', { returnObjects: true })} action={{ title: t('cities.add'), onPress: () => navigation.navigate('CityForm') }} />;
+      return (
+        <EmptyState
+          icon="city-variant-outline"
+          {...t('cities.empty', { returnObjects: true })}
+          action={{ title: t('cities.add'), onPress: () => navigation.navigate('CityForm') }}
+        />
+      );
     }
     return (
       <>
-        <ChipGroup scroll name={t('cities.slots.city')} options={items.map(({ id, name }) => ({ value: id, label: name }))} value={city.id} onChange={setChosenId} />
+        <ChipGroup
+          scroll
+          name={t('cities.slots.city')}
+          options={items.map(({ id, name }) => ({ value: id, label: name }))}
+          value={city.id}
+          onChange={setChosenId}
+        />
         <Week cityId={city.id} />
-        <Button variant="tinted" icon="calendar-week-outline" title={t('cities.template.title')} onPress={() => setEditingTemplate(true)} />
+        <Button
+          variant="tinted"
+          icon="calendar-week-outline"
+          title={t('cities.template.title')}
+          onPress={() => setEditingTemplate(true)}
+        />
         <ClosedDays city={city} />
         {editingTemplate ? <TemplateSheet city={city} onClose={() => setEditingTemplate(false)} /> : null}
       </>
@@ -51,10 +80,20 @@ function Week({ cityId }) {
     const dates = [...new Set(items.map(dateOf))];
     const date = dates.includes(chosenDate) ? chosenDate : dates[0];
     const day = items.filter((slot) => dateOf(slot) === date);
-    const option = (value) => ({ value, label: when.show(startOfCityDate(value), 'EEE'), note: when.show(startOfCityDate(value), 'd MMM') });
+    const option = (value) => ({
+      value,
+      label: when.show(startOfCityDate(value), 'EEE'),
+      note: when.show(startOfCityDate(value), 'd MMM'),
+    });
     return (
       <>
-        <ChipGroup scroll name={t('cities.slots.day')} options={dates.map(option)} value={date} onChange={setChosenDate} />
+        <ChipGroup
+          scroll
+          name={t('cities.slots.day')}
+          options={dates.map(option)}
+          value={date}
+          onChange={setChosenDate}
+        />
         <Card list>
           {day.map((slot) => (
             <SlotRow key={slot.id} slot={slot} />
@@ -79,7 +118,16 @@ function SlotRow({ slot }) {
     <ListRow
       title={hours}
       note={t('cities.slots.booked', { booked: slot.booked, capacity: slot.capacity })}
-      trailing={<Stepper name={t('cities.slots.seats', { hours })} value={slot.capacity} min={slot.booked} max={MAX_SEATS} disabled={save.isPending} onChange={save.mutate} />}
+      trailing={
+        <Stepper
+          name={t('cities.slots.seats', { hours })}
+          value={slot.capacity}
+          min={slot.booked}
+          max={MAX_SEATS}
+          disabled={save.isPending}
+          onChange={save.mutate}
+        />
+      }
     >
       {slot.closed ? <Badge tone="danger" label={t('cities.closed.badge')} /> : null}
       <ErrorBanner error={save.error} />

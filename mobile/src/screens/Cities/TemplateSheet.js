@@ -30,20 +30,42 @@ export function TemplateSheet({ city, onClose }) {
       footer={
         <>
           <ErrorBanner error={save.error} />
-          <Button title={t('kit.save')} busy={save.isPending} onPress={() => save.mutate(week, { onSuccess: onClose })} />
+          <Button
+            title={t('kit.save')}
+            busy={save.isPending}
+            onPress={() => save.mutate(week, { onSuccess: onClose })}
+          />
         </>
       }
     >
-      <ChipGroup scroll name={t('cities.slots.day')} options={MONDAY_FIRST.map((value) => ({ value, label: when.show(midnightOn(value), 'EEE') }))} value={weekday} onChange={setWeekday} />
+      <ChipGroup
+        scroll
+        name={t('cities.slots.day')}
+        options={MONDAY_FIRST.map((value) => ({ value, label: when.show(midnightOn(value), 'EEE') }))}
+        value={weekday}
+        onChange={setWeekday}
+      />
       <Stack gap="sm">
         {SLOT_START_HOURS.map((hour, index) => {
           const start = midnightOn(weekday) + hour * HOUR;
           const hours = when.hours(start, start + SLOT_LENGTH);
-          const stepper = <Stepper name={t('cities.slots.seats', { hours })} value={week[weekday][index]} max={MAX_SEATS} onChange={(seats) => setSeats(index, seats)} />;
+          const stepper = (
+            <Stepper
+              name={t('cities.slots.seats', { hours })}
+              value={week[weekday][index]}
+              max={MAX_SEATS}
+              onChange={(seats) => setSeats(index, seats)}
+            />
+          );
           return <ListRow key={hour} bare title={hours} trailing={stepper} />;
         })}
       </Stack>
-      <Button variant="ghost" icon="content-copy" title={t('cities.template.copy')} onPress={() => setWeek(week.map(() => week[weekday]))} />
+      <Button
+        variant="ghost"
+        icon="content-copy"
+        title={t('cities.template.copy')}
+        onPress={() => setWeek(week.map(() => week[weekday]))}
+      />
     </Sheet>
   );
 }

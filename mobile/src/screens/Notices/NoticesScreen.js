@@ -42,7 +42,12 @@ export default function NoticesScreen({ navigation }) {
       title={t('notices.title')}
       query={notices}
       gap="sm"
-      empty={{ icon: 'bell-outline', title: t('notices.empty.title'), message: t('notices.empty.message'), action: { title: t('notices.empty.action'), onPress: navigation.goBack } }}
+      empty={{
+        icon: 'bell-outline',
+        title: t('notices.empty.title'),
+        message: t('notices.empty.message'),
+        action: { title: t('notices.empty.action'), onPress: navigation.goBack },
+      }}
       renderItem={(notice) => (
         <Card pad="md" onPress={opener(notice, role, navigation)}>
           <Row gap="md" align="start">

@@ -9,7 +9,11 @@ import { BookingStory } from './BookingStory';
 import { DialButton } from './DialButton';
 import { RequestCard } from './RequestCard';
 
-export default function AdminBookingScreen({ route: { params: { bookingId } } }) {
+export default function AdminBookingScreen({
+  route: {
+    params: { bookingId },
+  },
+}) {
   const { t } = useTranslation();
   const query = useBooking(bookingId);
   const story = useBookingStory(bookingId);
@@ -59,16 +63,36 @@ function Particulars({ booking, phones }) {
   return (
     <Card gap="lg">
       <Row wrap>
-        <Fact flex icon="account-outline" label={label('customer')} value={booking.customerName || t('operations.deletedAccount')} />
+        <Fact
+          flex
+          icon="account-outline"
+          label={label('customer')}
+          value={booking.customerName || t('operations.deletedAccount')}
+        />
         <DialButton name={booking.customerName} phone={phones?.customerPhone} />
       </Row>
       <Row wrap>
-        <Fact flex icon="account-wrench-outline" label={label('mechanic')} value={mechanic ? mechanic.name || t('operations.deletedAccount') : label('noMechanic')} />
+        <Fact
+          flex
+          icon="account-wrench-outline"
+          label={label('mechanic')}
+          value={mechanic ? mechanic.name || t('operations.deletedAccount') : label('noMechanic')}
+        />
         <DialButton name={mechanic?.name} phone={phones?.mechanicPhone} />
       </Row>
       <Fact icon="car-outline" label={label('car')} value={`${car.make} ${car.model}`} note={car.regNo} />
-      <Fact icon="clock-outline" label={label(booking.mode)} value={slotStart ? when.slot(slotStart, slotEnd) : label('instant')} note={booking.notes} />
-      <Fact icon="map-marker-outline" label={address.area} value={address.text ?? t('operations.deletedAccount')} note={address.notes} />
+      <Fact
+        icon="clock-outline"
+        label={label(booking.mode)}
+        value={slotStart ? when.slot(slotStart, slotEnd) : label('instant')}
+        note={booking.notes}
+      />
+      <Fact
+        icon="map-marker-outline"
+        label={address.area}
+        value={address.text ?? t('operations.deletedAccount')}
+        note={address.notes}
+      />
     </Card>
   );
 }

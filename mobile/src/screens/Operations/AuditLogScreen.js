@@ -23,13 +23,19 @@ export default function AuditLogScreen({ navigation }) {
       title={t('operations.tools.AuditLog.title')}
       query={log}
       gap="sm"
-      empty={{ icon: 'history', ...t('operations.audit.empty', { returnObjects: true }), action: { title: t('operations.refresh'), onPress: () => log.refetch() } }}
+      empty={{
+        icon: 'history',
+        ...t('operations.audit.empty', { returnObjects: true }),
+        action: { title: t('operations.refresh'), onPress: () => log.refetch() },
+      }}
       renderItem={({ action, subject, bookingId, adminName, at, reason, detail }) => (
         <Card gap="xxs" onPress={bookingId ? () => navigation.navigate('AdminBooking', { bookingId }) : undefined}>
           <Text variant="strong">{subject ? `${action}: ${subject}` : action}</Text>
           {reason ? <Text>“{reason}”</Text> : null}
           <Text variant="caption" color="muted">
-            {[`${adminName || t('operations.deletedAccount')} · ${when.dayTime(at)}`, particulars(detail)].filter(Boolean).join('\n')}
+            {[`${adminName || t('operations.deletedAccount')} · ${when.dayTime(at)}`, particulars(detail)]
+              .filter(Boolean)
+              .join('\n')}
           </Text>
         </Card>
       )}

@@ -11,11 +11,19 @@ const PAYMENT_TONES = { success: 'success', failed: 'danger' };
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 function eventsOf({ steps, items, payments }, actions, t) {
-  const item = (kind, { name, price }) => ({ title: t(`operations.story.${kind}`), note: joined(name, formatMoney(price)), icon: 'cog-outline' });
+  const item = (kind, { name, price }) => ({
+    title: t(`operations.story.${kind}`),
+    note: joined(name, formatMoney(price)),
+    icon: 'cog-outline',
+  });
   return [
     ...steps.map(({ name, at, reason }) => ({ at, title: t(`kit.status.${name}`), note: reason, ...statusLook[name] })),
-    ...items.filter(({ askedAt }) => askedAt).map((line) => ({ ...item('asked', line), at: line.askedAt, tone: 'accent' })),
-    ...items.filter(({ decidedAt }) => decidedAt).map((line) => ({ ...item(line.approval, line), at: line.decidedAt, tone: DECISIONS[line.approval] })),
+    ...items
+      .filter(({ askedAt }) => askedAt)
+      .map((line) => ({ ...item('asked', line), at: line.askedAt, tone: 'accent' })),
+    ...items
+      .filter(({ decidedAt }) => decidedAt)
+      .map((line) => ({ ...item(line.approval, line), at: line.decidedAt, tone: DECISIONS[line.approval] })),
     ...payments.map(({ createdAt, method, amount, status }) => ({
       at: createdAt,
       title: t(`operations.story.methods.${method}`),
@@ -23,7 +31,13 @@ function eventsOf({ steps, items, payments }, actions, t) {
       icon: 'currency-inr',
       tone: PAYMENT_TONES[status] ?? 'warning',
     })),
-    ...actions.map(({ at, action, adminName, reason }) => ({ at, title: action, note: joined(adminName, reason), icon: 'shield-account-outline', tone: 'neutral' })),
+    ...actions.map(({ at, action, adminName, reason }) => ({
+      at,
+      title: action,
+      note: joined(adminName, reason),
+      icon: 'shield-account-outline',
+      tone: 'neutral',
+    })),
   ].sort((a, b) => toMillis(a.at) - toMillis(b.at));
 }
 
@@ -31,7 +45,10 @@ function eventsOf({ steps, items, payments }, actions, t) {
 export function BookingStory({ booking, actions }) {
   const { t } = useTranslation();
   const when = useCityTime();
-  const steps = eventsOf(booking, actions, t).map(({ at, note, ...event }) => ({ ...event, note: joined(when.dayTime(at), note) }));
+  const steps = eventsOf(booking, actions, t).map(({ at, note, ...event }) => ({
+    ...event,
+    note: joined(when.dayTime(at), note),
+  }));
   return (
     <Card>
       <Timeline label={t('operations.story.title')} steps={steps} />

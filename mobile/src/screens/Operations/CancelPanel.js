@@ -12,7 +12,12 @@ export function CancelPanel({ booking }) {
   if (!isCancellable(booking)) return null;
   return (
     <>
-      <Button variant="danger" icon="close-circle-outline" title={t('operations.cancel.title')} onPress={() => setAsking(true)} />
+      <Button
+        variant="danger"
+        icon="close-circle-outline"
+        title={t('operations.cancel.title')}
+        onPress={() => setAsking(true)}
+      />
       {asking ? <CancelSheet booking={booking} onClose={() => setAsking(false)} /> : null}
     </>
   );
@@ -23,9 +28,20 @@ function CancelSheet({ booking, onClose }) {
   const change = useChangeStatus(booking.id);
   const [noShow, setNoShow] = useState(false);
   return (
-    <ReasonSheet danger title={t('operations.cancel.title')} message={t('operations.cancel.message')} onSubmit={(reason) => change.mutateAsync({ status: 'cancelled', reason, noShow })} onClose={onClose}>
+    <ReasonSheet
+      danger
+      title={t('operations.cancel.title')}
+      message={t('operations.cancel.message')}
+      onSubmit={(reason) => change.mutateAsync({ status: 'cancelled', reason, noShow })}
+      onClose={onClose}
+    >
       {booking.status === 'arrived' ? (
-        <Checkbox label={t('operations.cancel.noShow')} note={t('operations.cancel.noShowNote', { fee: formatMoney(CANCELLATION_FEE) })} value={noShow} onChange={setNoShow} />
+        <Checkbox
+          label={t('operations.cancel.noShow')}
+          note={t('operations.cancel.noShowNote', { fee: formatMoney(CANCELLATION_FEE) })}
+          value={noShow}
+          onChange={setNoShow}
+        />
       ) : null}
     </ReasonSheet>
   );

@@ -8,5 +8,13 @@ export function DialButton({ name, phone }) {
   const { t } = useTranslation();
   if (!phone) return null;
   const title = formatPhone(phone);
-  return <Button small variant="tinted" title={title} label={t('operations.dial', { name, phone: title })} onPress={() => Linking.openURL(`tel:${phone}`)} />;
+  return (
+    <Button
+      small
+      variant="tinted"
+      title={title}
+      label={t('operations.dial', { name, phone: title })}
+      onPress={() => Linking.openURL(`tel:${phone}`)}
+    />
+  );
 }

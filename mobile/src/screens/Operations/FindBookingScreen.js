@@ -13,8 +13,14 @@ export default function FindBookingScreen({ navigation }) {
   const sought = useDebounced(typed.trim());
   const bookings = useBookingSearch(sought);
   const empty = sought
-    ? { ...t('operations.find.noMatch', { returnObjects: true }), action: { title: t('operations.find.showAll'), onPress: () => setTyped('') } }
-    : { title: t('operations.find.none'), action: { title: t('operations.refresh'), onPress: () => bookings.refetch() } };
+    ? {
+        ...t('operations.find.noMatch', { returnObjects: true }),
+        action: { title: t('operations.find.showAll'), onPress: () => setTyped('') },
+      }
+    : {
+        title: t('operations.find.none'),
+        action: { title: t('operations.refresh'), onPress: () => bookings.refetch() },
+      };
 
   return (
     <ListScreen
@@ -37,7 +43,9 @@ export default function FindBookingScreen({ navigation }) {
             <Text variant="strong">{formatMoney(total)}</Text>
           </Row>
           <Text variant="caption" color="muted">
-            {[customerName, car.regNo, slotStart ? when.slot(slotStart, slotEnd) : when.dayTime(createdAt)].filter(Boolean).join(' · ')}
+            {[customerName, car.regNo, slotStart ? when.slot(slotStart, slotEnd) : when.dayTime(createdAt)]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Card>
       )}

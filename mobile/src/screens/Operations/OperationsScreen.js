@@ -1,7 +1,20 @@
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, EmptyState, Grid, ListRow, QueryState, Row, Screen, Section, Stack, Text } from '../../components';
+import {
+  Badge,
+  Card,
+  EmptyState,
+  Grid,
+  ListRow,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../components';
 import { useToday } from '../../queries/operations';
+import { SetupAlerts } from '../Setup/SetupAlerts';
 import { TOOLS } from './tools';
 
 const STAGES = { waiting: 'warning', assigned: 'accent', underWay: 'info', finished: 'success', cancelled: 'danger' };
@@ -12,6 +25,7 @@ export default function OperationsScreen({ navigation }) {
   const open = today.data?.openRequests;
   return (
     <Screen wide title={t('operations.title')} onRefresh={today.refetch}>
+      <SetupAlerts />
       <Grid minWidth={300} gap="sm">
         {TOOLS.map(({ screen, icon }) => (
           <Card key={screen} flex pad="md" onPress={() => navigation.navigate(screen)}>
@@ -19,7 +33,11 @@ export default function OperationsScreen({ navigation }) {
               bare
               icon={icon}
               {...t(`operations.tools.${screen}`, { returnObjects: true })}
-              trailing={screen === 'Requests' && open ? <Badge tone="warning" label={t('operations.requests.count', { count: open })} /> : null}
+              trailing={
+                screen === 'Requests' && open ? (
+                  <Badge tone="warning" label={t('operations.requests.count', { count: open })} />
+                ) : null
+              }
             />
           </Card>
         ))}
@@ -34,7 +52,12 @@ export default function OperationsScreen({ navigation }) {
                 ))}
               </Grid>
             ) : (
-              <EmptyState compact icon="city-variant-outline" title={t('operations.today.noCity')} action={{ title: t('operations.tools.Cities.title'), onPress: () => navigation.navigate('Cities') }} />
+              <EmptyState
+                compact
+                icon="city-variant-outline"
+                title={t('operations.today.noCity')}
+                action={{ title: t('operations.tools.Cities.title'), onPress: () => navigation.navigate('Cities') }}
+              />
             )
           }
         </QueryState>

@@ -6,7 +6,10 @@ import { useResolveRequest } from '../../queries/support';
 import { Resolution } from '../Support/Resolution';
 import { DialButton } from './DialButton';
 
-const LOOKS = { problem: { icon: 'message-alert-outline', tone: 'warning' }, callback: { icon: 'phone-incoming-outline', tone: 'info' } };
+const LOOKS = {
+  problem: { icon: 'message-alert-outline', tone: 'warning' },
+  callback: { icon: 'phone-incoming-outline', tone: 'info' },
+};
 
 /** A problem report or a call-back. With `onOpen`, its heading leads to the booking. */
 export function RequestCard({ request, onOpen }) {
@@ -19,7 +22,13 @@ export function RequestCard({ request, onOpen }) {
   const sender = name ? t(`operations.requests.from.${role}`, { name }) : t('operations.deletedAccount');
   return (
     <Card>
-      <ListRow bare {...LOOKS[kind]} title={topic ? t(`support.topics.${topic}`) : wording.name} note={[sender, reference, when.ago(request.createdAt)].join(' · ')} onPress={onOpen} />
+      <ListRow
+        bare
+        {...LOOKS[kind]}
+        title={topic ? t(`support.topics.${topic}`) : wording.name}
+        note={[sender, reference, when.ago(request.createdAt)].join(' · ')}
+        onPress={onOpen}
+      />
       {text ? <Text selectable>{text}</Text> : null}
       <Resolution request={request} />
       {request.resolvedAt ? null : (
@@ -28,7 +37,14 @@ export function RequestCard({ request, onOpen }) {
           <Button small flex title={wording.action} onPress={() => setResolving(true)} />
         </Row>
       )}
-      <ReasonSheet visible={resolving} title={wording.action} message={text} label={wording.label} onSubmit={resolve.mutateAsync} onClose={() => setResolving(false)} />
+      <ReasonSheet
+        visible={resolving}
+        title={wording.action}
+        message={text}
+        label={wording.label}
+        onSubmit={resolve.mutateAsync}
+        onClose={() => setResolving(false)}
+      />
     </Card>
   );
 }

@@ -13,9 +13,25 @@ export default function RequestsScreen({ navigation }) {
     <ListScreen
       title={t('operations.tools.Requests.title')}
       query={requests}
-      top={<ChipGroup name={t('operations.requests.show')} options={['open', 'resolved'].map((value) => ({ value, label: t(`operations.requests.${value}.name`) }))} value={state} onChange={setState} />}
-      empty={{ icon: 'check-all', title: t(`operations.requests.${state}.none`), action: { title: t(`operations.requests.${other}.show`), onPress: () => setState(other) } }}
-      renderItem={(request) => <RequestCard request={request} onOpen={() => navigation.navigate('AdminBooking', { bookingId: request.bookingId })} />}
+      top={
+        <ChipGroup
+          name={t('operations.requests.show')}
+          options={['open', 'resolved'].map((value) => ({ value, label: t(`operations.requests.${value}.name`) }))}
+          value={state}
+          onChange={setState}
+        />
+      }
+      empty={{
+        icon: 'check-all',
+        title: t(`operations.requests.${state}.none`),
+        action: { title: t(`operations.requests.${other}.show`), onPress: () => setState(other) },
+      }}
+      renderItem={(request) => (
+        <RequestCard
+          request={request}
+          onOpen={() => navigation.navigate('AdminBooking', { bookingId: request.bookingId })}
+        />
+      )}
     />
   );
 }

@@ -4,6 +4,7 @@ export const TOOLS = [
   { screen: 'Requests', icon: 'message-alert-outline' },
   { screen: 'Slots', icon: 'calendar-clock-outline' },
   { screen: 'Cities', icon: 'city-variant-outline' },
+  { screen: 'Setup', icon: 'domain' },
   { screen: 'AuditLog', icon: 'history' },
   { screen: 'Admins', icon: 'shield-account-outline' },
   { screen: 'Account', icon: 'account-outline' },

@@ -14,8 +14,8 @@ export default function HelpScreen() {
   const [search, setSearch] = useState('');
   const audience = useMe()?.role === 'mechanic' ? 'mechanic' : 'customer';
   const words = search.toLowerCase().split(/\s+/);
-  const entries = Object.entries(t(`faq.${audience}`, { returnObjects: true, ...FEES })).filter(([, { question, answer }]) =>
-    words.every((word) => `${question} ${answer}`.toLowerCase().includes(word)),
+  const entries = Object.entries(t(`faq.${audience}`, { returnObjects: true, ...FEES })).filter(
+    ([, { question, answer }]) => words.every((word) => `${question} ${answer}`.toLowerCase().includes(word)),
   );
 
   return (
@@ -28,7 +28,12 @@ export default function HelpScreen() {
           ))}
         </Card>
       ) : (
-        <EmptyState compact icon="magnify" title={t('support.help.noMatch')} action={{ title: t('support.help.showAll'), onPress: () => setSearch('') }} />
+        <EmptyState
+          compact
+          icon="magnify"
+          title={t('support.help.noMatch')}
+          action={{ title: t('support.help.showAll'), onPress: () => setSearch('') }}
+        />
       )}
       <OperatorContact title={t('support.help.contact')} />
     </Screen>

@@ -11,8 +11,22 @@ export function OperatorContact({ title }) {
   return (
     <Section title={title} note={name}>
       <Card list>
-        {phone ? <ListRow icon="phone-outline" title={t('support.help.phone')} note={phone} onPress={() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`)} /> : null}
-        {email ? <ListRow icon="email-outline" title={t('support.help.email')} note={email} onPress={() => Linking.openURL(`mailto:${email}`)} /> : null}
+        {phone ? (
+          <ListRow
+            icon="phone-outline"
+            title={t('support.help.phone')}
+            note={phone}
+            onPress={() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+          />
+        ) : null}
+        {email ? (
+          <ListRow
+            icon="email-outline"
+            title={t('support.help.email')}
+            note={email}
+            onPress={() => Linking.openURL(`mailto:${email}`)}
+          />
+        ) : null}
       </Card>
     </Section>
   );

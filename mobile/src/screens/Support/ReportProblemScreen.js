@@ -1,6 +1,19 @@
 import { PROBLEM_TOPICS, problemReport } from '@doorstep/core/inputs/support';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, ErrorBanner, FormChips, FormField, QueryState, Row, Screen, Section, Text, useToast } from '../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  ErrorBanner,
+  FormChips,
+  FormField,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Text,
+  useToast,
+} from '../../components';
 import { useForm } from '../../forms/useForm';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useCityTime } from '../../i18n/times';
@@ -8,7 +21,11 @@ import { useBooking } from '../../queries/bookings';
 import { useMyReports, useReportProblem } from '../../queries/support';
 import { Resolution } from './Resolution';
 
-export default function ReportProblemScreen({ route: { params: { bookingId } } }) {
+export default function ReportProblemScreen({
+  route: {
+    params: { bookingId },
+  },
+}) {
   const { t } = useTranslation();
   const toast = useToast();
   const booking = useBooking(bookingId).data;
@@ -35,8 +52,19 @@ export default function ReportProblemScreen({ route: { params: { bookingId } } }
         </>
       }
     >
-      <FormChips control={form.control} name="topic" label={t('support.report.topic')} options={PROBLEM_TOPICS.map((value) => ({ value, label: t(`support.topics.${value}`) }))} />
-      <FormField control={form.control} name="text" label={t('support.report.text')} hint={t('support.report.hint')} multiline />
+      <FormChips
+        control={form.control}
+        name="topic"
+        label={t('support.report.topic')}
+        options={PROBLEM_TOPICS.map((value) => ({ value, label: t(`support.topics.${value}`) }))}
+      />
+      <FormField
+        control={form.control}
+        name="text"
+        label={t('support.report.text')}
+        hint={t('support.report.hint')}
+        multiline
+      />
       <QueryState query={reports} compact>
         {() =>
           reports.items.length > 0 ? (

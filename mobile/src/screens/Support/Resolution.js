@@ -5,5 +5,7 @@ import { useCityTime } from '../../i18n/times';
 export function Resolution({ request: { resolvedAt, resolution } }) {
   const { t } = useTranslation();
   const when = useCityTime();
-  return resolvedAt ? <Banner tone="success" title={t('support.resolved', { when: when.dayTime(resolvedAt) })} message={resolution} /> : null;
+  return resolvedAt ? (
+    <Banner tone="success" title={t('support.resolved', { when: when.dayTime(resolvedAt) })} message={resolution} />
+  ) : null;
 }
