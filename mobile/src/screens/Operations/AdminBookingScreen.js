@@ -3,7 +3,6 @@ import { Card, Fact, QueryState, Row, Screen, Section, Stack, StatusChip, useIsT
 import { useCityTime } from '../../i18n/times';
 import { useBooking } from '../../queries/bookings';
 import { useBookingStory } from '../../queries/operations';
-import { RunningBill } from '../Approvals/RunningBill';
 import { BOOKING_PANELS } from './booking-panels';
 import { BookingStory } from './BookingStory';
 import { DialButton } from './DialButton';
@@ -41,7 +40,6 @@ export default function AdminBookingScreen({
               ))}
             </Stack>
             <Stack gap="lg" flex={tablet}>
-              <RunningBill booking={booking} />
               <Section title={t('operations.story.title')}>
                 <QueryState query={story} compact>
                   {({ actions }) => <BookingStory booking={booking} actions={actions} />}
