@@ -1,4 +1,4 @@
-import { lastStepAt } from './booking-status.js';
+import { isBeforeHandover, lastStepAt } from './booking-status.js';
 import { HOUR, MINUTE } from './city-time.js';
 
 export const CANCELLATION_FEE = 99_00;
@@ -25,3 +25,6 @@ export function cancellationTerms(booking, now) {
   const waiver = isLate ? operatorFault(booking, now) : null;
   return { fee: isLate && !waiver ? CANCELLATION_FEE : 0, waiver };
 }
+
+/** A booking can be moved while the owner still has the car and cancelling would be free. */
+export const isReschedulable = (booking, cancellationFee) => isBeforeHandover(booking) && cancellationFee === 0;

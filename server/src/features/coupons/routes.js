@@ -1,4 +1,5 @@
 import { startOfCityDay } from '@doorstep/core/city-time';
+import { reason } from '@doorstep/core/fields';
 import { newCoupon } from '@doorstep/core/inputs/payments';
 import { Refusal } from '@doorstep/core/refusal';
 import * as z from 'zod';
@@ -76,6 +77,7 @@ export default [
     method: 'POST',
     url: '/admin/coupons/:id/expire',
     summary: 'Expire a coupon',
+    body: z.object({ reason }),
     access: ADMIN,
     answer: couponAnswer,
     handle: async (ctx, { params }) => found(await updateRow(ctx, 'coupons', params.id, { active: false })),

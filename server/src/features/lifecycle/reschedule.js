@@ -1,5 +1,4 @@
-import { isBeforeHandover } from '@doorstep/core/booking-status';
-import { cancellationTerms } from '@doorstep/core/cancellation';
+import { cancellationTerms, isReschedulable } from '@doorstep/core/cancellation';
 import { Refusal } from '@doorstep/core/refusal';
 import { moveBooking, saveBooking } from '../bookings/records.js';
 import { closeOffers } from '../dispatch/offers.js';
@@ -8,7 +7,7 @@ import { releaseSeat, takeSeat } from '../slots/slots.js';
 
 /** Swaps seats and keeps the price. An Instant booking becomes a slot booking this way too. */
 export async function reschedule(ctx, booking, slotId) {
-  if (!isBeforeHandover(booking) || cancellationTerms(booking, ctx.now).fee > 0) {
+  if (!isReschedulable(booking, cancellationTerms(booking, ctx.now).fee)) {
     throw new Refusal('too_late_to_reschedule');
   }
   if (slotId === booking.slotId) return booking;

@@ -1,0 +1,166 @@
+import { cityDate } from '@doorstep/core/city-time';
+import { formatMoney } from '@doorstep/core/money';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AmountRow,
+  Button,
+  Card,
+  ChipGroup,
+  DateField,
+  ListRow,
+  ListScreen,
+  Row,
+  SearchField,
+  Text,
+} from '../../components';
+import { useCityTime } from '../../i18n/times';
+import { useMoneyList, useQueueSizes } from '../../queries/money';
+import { serverNow } from '../../services/server-clock';
+import { METHOD_ICONS, PaymentBadge } from '../Pay/history';
+import { PaymentAction, RefundAction } from './actions';
+import { ExportSheet } from './ExportSheet';
+import { SheetButton } from './SheetButton';
+
+const LISTS = {
+  matches: 'bank-check',
+  disputes: 'scale-balance',
+  refunds: 'cash-refund',
+  collections: 'cash-multiple',
+};
+
+function Matter({ matter, icon, detail, badge, action, navigation }) {
+  const { t } = useTranslation();
+  const times = useCityTime();
+  return (
+    <Card>
+      <ListRow
+        bare
+        icon={icon}
+        title={matter.customerName}
+        note={`${matter.bookingReference} · ${times.dayTime(matter.createdAt)}`}
+        value={formatMoney(matter.amount)}
+      />
+      <Text variant="caption" selectable>
+        {detail}
+      </Text>
+      <Row wrap justify="between">
+        <Row>{badge}</Row>
+        <Row>
+          <Button
+            small
+            variant="ghost"
+            title={t('money.booking')}
+            label={t('money.openBooking', { reference: matter.bookingReference })}
+            onPress={() => navigation.navigate('AdminBooking', { bookingId: matter.bookingId })}
+          />
+          {action}
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+function PaymentMatter({ item: payment, navigation }) {
+  const { t } = useTranslation();
+  const { method, orderRef, bankReference, disputeReason, mechanicName: name } = payment;
+  const detail =
+    method === 'online'
+      ? t(bankReference ? 'money.detail.held' : 'money.detail.order', { orderRef, bankReference })
+      : t(disputeReason ? 'money.detail.disputed' : 'money.detail.silent', { name, disputeReason });
+  return (
+    <Matter
+      matter={payment}
+      icon={METHOD_ICONS[method]}
+      detail={detail}
+      badge={<PaymentBadge payment={payment} />}
+      action={<PaymentAction payment={payment} />}
+      navigation={navigation}
+    />
+  );
+}
+
+function RefundMatter({ item: refund, navigation }) {
+  const { t } = useTranslation();
+  return (
+    <Matter
+      matter={refund}
+      icon="cash-refund"
+      detail={refund.reason ?? t('money.detail.excess')}
+      action={<RefundAction refund={refund} />}
+      navigation={navigation}
+    />
+  );
+}
+
+function Collection({ item: { name, jobs, cash, upi, unconfirmed } }) {
+  const { t } = useTranslation();
+  return (
+    <Card gap="sm">
+      <ListRow
+        bare
+        icon="account-wrench-outline"
+        title={name}
+        note={t('money.collected.jobs', { count: jobs })}
+        value={formatMoney(cash + upi)}
+      />
+      <AmountRow label={t('pay.method.cash')} amount={cash} />
+      <AmountRow label={t('pay.method.upi_to_mechanic')} amount={upi} />
+      {unconfirmed > 0 ? (
+        <AmountRow label={t('money.collected.unconfirmed')} amount={unconfirmed} color="warning" />
+      ) : null}
+    </Card>
+  );
+}
+
+const ROWS = { matches: PaymentMatter, disputes: PaymentMatter, refunds: RefundMatter, collections: Collection };
+
+export default function MoneyScreen({ navigation }) {
+  const { t } = useTranslation();
+  const today = cityDate(serverNow());
+  const [list, setList] = useState('matches');
+  const [q, setQ] = useState('');
+  const [date, setDate] = useState(today);
+  const sizes = useQueueSizes().data;
+  const query = useMoneyList(list, { matches: { q }, collections: { date: date || today } }[list]);
+
+  const Item = ROWS[list];
+  const emptyKey = `money.empty.${list === 'matches' && q.trim() ? 'search' : list}`;
+  const options = Object.keys(LISTS).map((value) => ({
+    value,
+    label: [t(`money.lists.${value}`), sizes?.[value]].filter(Boolean).join(' · '),
+  }));
+  const top = (
+    <>
+      <Row wrap>
+        <Button
+          small
+          variant="secondary"
+          icon="ticket-percent-outline"
+          title={t('money.coupons.title')}
+          onPress={() => navigation.navigate('Coupons')}
+        />
+        <SheetButton
+          variant="secondary"
+          icon="tray-arrow-down"
+          title={t('money.export.title')}
+          sheet={(close) => <ExportSheet onClose={close} />}
+        />
+      </Row>
+      <ChipGroup name={t('money.show')} options={options} value={list} onChange={setList} />
+      {list === 'matches' ? <SearchField label={t('money.search')} value={q} onChange={setQ} maxLength={60} /> : null}
+      {list === 'collections' ? <DateField label={t('money.day')} value={date} onChange={setDate} max={today} /> : null}
+    </>
+  );
+
+  return (
+    <ListScreen
+      title={t('money.title')}
+      back={false}
+      query={query}
+      top={top}
+      renderItem={(item) => <Item item={item} navigation={navigation} />}
+      empty={{ icon: LISTS[list], title: t(`${emptyKey}.title`), message: t(`${emptyKey}.note`) }}
+    />
+  );
+}

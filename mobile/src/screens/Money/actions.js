@@ -1,0 +1,100 @@
+// What an admin can do to one payment or refund. The Money tab and a booking's own page share these.
+import { bankMatchForm, disputeDecision, refundTransfer } from '@doorstep/core/inputs/payments';
+import { formatMoney, rupeesText } from '@doorstep/core/money';
+import { isHeld, isReceived } from '@doorstep/core/payments';
+import { useTranslation } from 'react-i18next';
+import { Banner, FormChoices, FormField } from '../../components';
+import { useForm } from '../../forms/useForm';
+import { useDecideCash, useMatchPayment, useRecordTransfer } from '../../queries/money';
+import { FormSheet } from './FormSheet';
+import { SheetButton } from './SheetButton';
+
+function MatchSheet({ payment, onClose }) {
+  const { t } = useTranslation();
+  const match = useMatchPayment(payment);
+  const defaultValues = { bankReference: payment.bankReference ?? '', amount: rupeesText(payment.amount) };
+  const form = useForm(bankMatchForm, { defaultValues });
+  const field = { control: form.control, disabled: isHeld(payment) };
+  return (
+    <FormSheet
+      form={form}
+      send={match.mutateAsync}
+      title={t('money.match.title')}
+      note={payment.orderRef}
+      onClose={onClose}
+    >
+      <Banner message={t(isHeld(payment) ? 'money.match.held' : 'money.match.note')} />
+      <FormField {...field} name="bankReference" label={t('money.match.reference')} keypad="code" />
+      <FormField {...field} name="amount" label={t('money.match.amount')} keypad="decimal" prefix="₹" />
+    </FormSheet>
+  );
+}
+
+function DecisionSheet({ payment, onClose }) {
+  const { t } = useTranslation();
+  const decide = useDecideCash(payment);
+  const form = useForm(disputeDecision, { defaultValues: { received: null, reason: '' } });
+  const amount = formatMoney(payment.amount);
+  const options = [true, false].map((value) => ({
+    value,
+    title: t(`money.decide.${value}.title`),
+    note: t(`money.decide.${value}.note`, { amount }),
+  }));
+  return (
+    <FormSheet
+      form={form}
+      send={decide.mutateAsync}
+      title={t('money.decide.title')}
+      action={t('money.decide.save')}
+      onClose={onClose}
+    >
+      {payment.disputeReason ? <Banner title={t('money.decide.said')} message={payment.disputeReason} /> : null}
+      <FormChoices control={form.control} name="received" label={t('money.decide.ask', { amount })} options={options} />
+      <FormField control={form.control} name="reason" label={t('kit.reason')} multiline />
+    </FormSheet>
+  );
+}
+
+function TransferSheet({ refund, onClose }) {
+  const { t } = useTranslation();
+  const transfer = useRecordTransfer(refund);
+  const form = useForm(refundTransfer, { defaultValues: { reference: '' } });
+  return (
+    <FormSheet form={form} send={transfer.mutateAsync} title={t('money.transfer.title')} onClose={onClose}>
+      <Banner message={t('money.transfer.note', { amount: formatMoney(refund.amount) })} />
+      <FormField
+        control={form.control}
+        name="reference"
+        label={t('money.transfer.reference')}
+        hint={t('money.transfer.hint')}
+      />
+    </FormSheet>
+  );
+}
+
+export function PaymentAction({ payment }) {
+  const { t } = useTranslation();
+  if (payment.method === 'online' && !isReceived(payment)) {
+    return (
+      <SheetButton title={t('money.match.open')} sheet={(close) => <MatchSheet payment={payment} onClose={close} />} />
+    );
+  }
+  if (payment.status !== 'created') return null;
+  return (
+    <SheetButton
+      title={t('money.decide.open')}
+      sheet={(close) => <DecisionSheet payment={payment} onClose={close} />}
+    />
+  );
+}
+
+export function RefundAction({ refund }) {
+  const { t } = useTranslation();
+  if (refund.transferredAt) return null;
+  return (
+    <SheetButton
+      title={t('money.transfer.open')}
+      sheet={(close) => <TransferSheet refund={refund} onClose={close} />}
+    />
+  );
+}

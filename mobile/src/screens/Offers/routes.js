@@ -1,0 +1,3 @@
+import OffersScreen from './OffersScreen';
+
+export default [{ name: 'Offers', path: 'offers', roles: ['customer'], screen: OffersScreen }];

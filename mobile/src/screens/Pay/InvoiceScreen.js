@@ -1,0 +1,134 @@
+import { amountOwed } from '@doorstep/core/balance';
+import { isFinished, isOpen } from '@doorstep/core/booking-status';
+import { formatMoney } from '@doorstep/core/money';
+import { awaitsConfirmation, isHeld, isInvoiced, isReceived } from '@doorstep/core/payments';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Card, ErrorBanner, HeroCard, QueryState, Screen, Section } from '../../components';
+import { useBooking } from '../../queries/bookings';
+import { useConfig } from '../../queries/config';
+import { useStartPayment } from '../../queries/payments';
+import { Bill } from './Bill';
+import { CashConfirmation } from './CashConfirmation';
+import { DocumentRow, PaymentRow, RefundRow } from './history';
+import { PendingOrder } from './PendingOrder';
+import { RatingCard } from './RatingCard';
+
+/** The figure at the top, and the key of the words around it. */
+function headline(booking, takesOnline) {
+  const cancelled = booking.status === 'cancelled';
+  if (booking.due > 0) {
+    const ways = takesOnline ? 'either' : 'mechanic';
+    return { kind: cancelled ? 'fee' : isOpen(booking) ? 'soFar' : 'due', amount: booking.due, ways };
+  }
+  if (booking.paymentStatus === 'refunded') return { kind: 'refund', amount: booking.refunded };
+  if (booking.received === 0) return { kind: 'nothing', amount: 0 };
+  return { kind: isOpen(booking) ? 'prepaid' : 'paid', amount: amountOwed(booking) };
+}
+
+/** Where the latest attempt to pay online stands: `pending`, `held`, `failed` or null. */
+function attemptOn({ payments, due }) {
+  const order = payments.findLast(({ method }) => method === 'online');
+  if (!order || isReceived(order)) return { state: null };
+  if (isHeld(order)) return { state: 'held', order };
+  if (order.amount > due) return { state: null };
+  return { state: order.status === 'failed' ? 'failed' : 'pending', order };
+}
+
+function Invoice({ booking, onRefresh, navigation }) {
+  const { t } = useTranslation();
+  const takesOnline = Boolean(useConfig().data?.onlinePayments);
+  const start = useStartPayment();
+  const pay = (retry) => start.mutate({ bookingId: booking.id, retry });
+
+  const { kind, amount, ways } = headline(booking, takesOnline);
+  const { state, order } = attemptOn(booking);
+  const cash = booking.payments.find(awaitsConfirmation);
+  const received = booking.payments.filter(isReceived);
+  const mayPay = takesOnline && booking.due > 0 && state !== 'pending' && (!cash || cash.disputeReason);
+
+  const footer = (
+    <>
+      <ErrorBanner error={start.error} />
+      {mayPay ? (
+        <Button
+          large
+          icon="qrcode"
+          title={t(state === 'failed' ? 'pay.online.retry' : 'pay.online.start', { amount: formatMoney(booking.due) })}
+          busy={start.isPending}
+          onPress={() => pay(false)}
+        />
+      ) : null}
+      {isOpen(booking) ? (
+        <Button
+          variant={booking.due > 0 ? 'ghost' : 'primary'}
+          title={t(booking.due > 0 && state !== 'pending' ? 'pay.later' : 'pay.track')}
+          onPress={() => navigation.popTo('LiveTracking', { bookingId: booking.id })}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <Screen
+      onRefresh={onRefresh}
+      title={t(isInvoiced(booking) ? 'pay.title' : 'pay.billTitle')}
+      subtitle={`${booking.reference} · ${booking.car.model}`}
+      footer={mayPay || start.error || isOpen(booking) ? footer : null}
+    >
+      <HeroCard
+        icon={booking.due > 0 ? 'receipt-text-outline' : 'check-decagram-outline'}
+        label={t(`pay.headline.${kind}.label`)}
+        value={formatMoney(amount)}
+        note={t(`pay.headline.${kind}.${ways ?? 'note'}`)}
+      />
+      {cash ? <CashConfirmation payment={cash} /> : null}
+      {state === 'pending' ? (
+        <PendingOrder
+          key={order.id}
+          order={order}
+          due={booking.due}
+          retrying={start.isPending}
+          onRetry={() => pay(true)}
+        />
+      ) : null}
+      {state === 'failed' ? (
+        <Banner tone="danger" title={t('pay.online.failed')} message={t('pay.online.failedNote')} />
+      ) : null}
+      {state === 'held' ? (
+        <Banner tone="warning" message={t('pay.online.held', { amount: formatMoney(order.amount) })} />
+      ) : null}
+      <Bill booking={booking} />
+      {received.length > 0 ? (
+        <Section title={t('pay.payments')}>
+          <Card list>
+            {received.map((payment) => (
+              <PaymentRow key={payment.id} payment={payment} />
+            ))}
+            {booking.refunds.map((refund) => (
+              <RefundRow key={refund.id} refund={refund} />
+            ))}
+          </Card>
+        </Section>
+      ) : null}
+      {booking.invoices.length > 0 ? (
+        <Card list>
+          {booking.invoices.map((document) => (
+            <DocumentRow key={document.id} document={document} />
+          ))}
+        </Card>
+      ) : null}
+      {isFinished(booking) ? <RatingCard booking={booking} /> : null}
+    </Screen>
+  );
+}
+
+export default function InvoiceScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useBooking(route.params.bookingId);
+  if (query.data) return <Invoice booking={query.data} onRefresh={query.refetch} navigation={navigation} />;
+  return (
+    <Screen title={t('pay.title')}>
+      <QueryState query={query} />
+    </Screen>
+  );
+}

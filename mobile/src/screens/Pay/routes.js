@@ -1,0 +1,3 @@
+import InvoiceScreen from './InvoiceScreen';
+
+export default [{ name: 'Invoice', path: 'bookings/:bookingId/invoice', roles: ['customer'], screen: InvoiceScreen }];
