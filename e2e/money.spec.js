@@ -96,11 +96,16 @@ test('an owner reschedules, and is never charged a fee that they were not shown'
 
   await page.goto(`bookings/${booking.id}/cancel`);
   await expect(text(page, 'Cancelling is free')).toBeVisible();
-  world.clock.set(Date.parse(booking.slotStart));
+  // The free period ends while the request is on its way.
+  await page.route('**/status', (route) => {
+    world.clock.set(Date.parse(booking.slotStart));
+    return route.continue();
+  });
   await button(page, 'Cancel for free').click();
   await expect(line(page, 'You pay ₹99')).toBeVisible();
   await shots(page, 'cancel-fee');
   await button(page, 'Cancel for ₹99').click();
+  await button(page, 'Accept the ₹99 fee').click();
   await expect(text(page, 'The ₹99 fee is due')).toBeVisible();
 });
 
@@ -158,7 +163,16 @@ test('an admin matches a payment, refunds part of it, records the transfer and e
   await button(page, 'Match payment').click();
   await expect(text(page, 'No payments to match')).toBeVisible();
 
-  await admin.post(`/admin/bookings/${booking.id}/refund`, { amount: 200_00, reason: 'Wash was missed' });
+  await page.goto(`admin/bookings/${booking.id}`);
+  await button(page, /^Refund$/).click();
+  await page.getByLabel('Amount to refund').fill('2,000');
+  await page.getByLabel('Reason').fill('The wash was missed');
+  await button(page, 'Give a refund').click();
+  await expect(text(page, 'At most ₹1,500 can be refunded')).toBeVisible();
+  await page.getByLabel('Amount to refund').fill('200');
+  await button(page, 'Give a refund').click();
+  await expect(button(page, /Download PDF: Credit note/)).toBeVisible();
+  await shots(page, 'admin-booking', { height: 1400 });
 
   await page.goto('admin/money');
   await page.getByRole('radio', { name: 'Refunds owed · 1' }).click();

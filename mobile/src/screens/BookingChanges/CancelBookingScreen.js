@@ -15,6 +15,7 @@ import {
   ErrorBanner,
   QueryState,
   Screen,
+  useConfirm,
 } from '../../components';
 import { goToTab } from '../../navigation/tabs';
 import { useBooking, useChangeStatus } from '../../queries/bookings';
@@ -53,12 +54,23 @@ function Terms({ booking }) {
 
 function Cancellation({ booking, navigation }) {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const change = useChangeStatus(booking.id);
   const [reason, setReason] = useState(null);
 
   const fee = booking.cancellationFee;
-  const cancel = () =>
+  const amount = formatMoney(fee);
+
+  // A refresh can bring in the fee just as the button is pressed, so a fee always takes a second, separate yes.
+  async function cancel() {
+    const question = {
+      title: t('changes.cancel.askFee', { amount }),
+      confirmLabel: t('changes.cancel.acceptFee', { amount }),
+      cancelLabel: t('changes.cancel.keep'),
+    };
+    if (fee > 0 && !(await confirm({ ...question, danger: true }))) return;
     change.mutate({ status: 'cancelled', expectedFee: fee, reason: reason && t(`changes.cancel.reasons.${reason}`) });
+  }
 
   const footer = (
     <>
@@ -66,7 +78,7 @@ function Cancellation({ booking, navigation }) {
       <Button
         large
         variant="destructive"
-        title={t(fee > 0 ? 'changes.cancel.confirmFee' : 'changes.cancel.confirm', { amount: formatMoney(fee) })}
+        title={t(fee > 0 ? 'changes.cancel.confirmFee' : 'changes.cancel.confirm', { amount })}
         busy={change.isPending || change.isSuccess}
         onPress={cancel}
       />

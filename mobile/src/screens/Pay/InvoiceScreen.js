@@ -118,6 +118,12 @@ function Invoice({ booking, onRefresh, navigation }) {
         </Card>
       ) : null}
       {isFinished(booking) ? <RatingCard booking={booking} /> : null}
+      <Button
+        variant="ghost"
+        icon="message-alert-outline"
+        title={t('pay.report')}
+        onPress={() => navigation.navigate('ReportProblem', { bookingId: booking.id })}
+      />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { radius } from '../../theme';
 // Black on white with a quiet border, in dark mode too, because scanners expect it.
 function QrCode({ text, label }) {
   const uri = useMemo(() => `data:image/svg+xml;base64,${btoa(renderSVG(text, { border: 4, ecc: 'M' }))}`, [text]);
-  return <Image source={{ uri }} alt={label} style={styles.code} />;
+  return <Image source={{ uri }} accessible accessibilityLabel={label} style={styles.code} />;
 }
 
 function SimulatedBank({ order }) {
