@@ -49,14 +49,21 @@ export const checklistTick = z.object({ done: z.boolean() });
 
 export const HANDOVER_CODE = /^\d{4}$/;
 
-/** The form at either end of a job. With a dead dashboard there is no odometer or gauge to read. */
-export const carForm = ({ needsCode, needsFuel, dashboardDead }) =>
-  carReport.extend({
-    handoverCode: needsCode
-      ? freeText(20)
-          .transform((code) => asciiDigits(code).replaceAll(' ', ''))
-          .refine((code) => HANDOVER_CODE.test(code), { error: 'handover_code_required' })
-      : z.any().transform(() => undefined),
-    odometerKm: dashboardDead ? z.any().transform(() => null) : typedKilometres,
-    fuelLevel: needsFuel && !dashboardDead ? z.literal(FUEL_LEVELS) : z.any().transform(() => null),
-  });
+const typedCode = freeText(20)
+  .transform((code) => asciiDigits(code).replaceAll(' ', ''))
+  .refine((code) => HANDOVER_CODE.test(code), { error: 'handover_code_required' });
+
+/** The form at either end of a job. A dead dashboard has no odometer or gauge to read, and the job goes on. */
+export function carForm({ needsCode, needsFuel }) {
+  const always = carReport.omit({ fuelLevel: true }).extend(needsCode ? { handoverCode: typedCode } : {});
+  const dials = { odometerKm: typedKilometres, ...(needsFuel && { fuelLevel: z.literal(FUEL_LEVELS) }) };
+  return z.discriminatedUnion('dashboardDead', [
+    always.extend({ dashboardDead: z.literal(false), ...dials }),
+    always.extend({ dashboardDead: z.literal(true) }),
+  ]);
+}
+
+/** The odometer is a second chance here, for a dashboard that the job brought back to life. */
+export const completionForm = carReport.extend({
+  odometerKm: z.preprocess((typed) => typed.trim() || null, typedKilometres.nullable()),
+});

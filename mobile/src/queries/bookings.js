@@ -1,4 +1,5 @@
 import { isUnderWay } from '@doorstep/core/booking-status';
+import { useQueryClient } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { useAction, usePagedQuery, useScreenQuery } from './base';
 
@@ -19,6 +20,12 @@ export function useBooking(id) {
     refetchInterval: ({ state }) => Boolean(state.data && canStillChange(state.data)) && POLL_MS,
     meta: { offline: true },
   });
+}
+
+/** For a write that answers with the booking: the screen shows the result at once, ahead of the next poll. */
+export function useKeepBooking() {
+  const queryClient = useQueryClient();
+  return (booking) => queryClient.setQueryData(bookingKey(booking.id), booking);
 }
 
 /** The customer's bookings, newest first. `filter` becomes the query string. */
@@ -42,6 +49,7 @@ export function useCreateBooking() {
 /** `mutate({status, handoverCode?, odometerKm?, expectedFee?, reason?})` → the booking. */
 export function useChangeStatus(id) {
   return useAction({
+    onSuccess: useKeepBooking(),
     request: (data) => ({ method: 'patch', url: `/bookings/${id}/status`, data }),
     invalidates: [bookingsKey, ['jobs'], ['slots'], ['rewards'], ['me']],
   });
