@@ -39,6 +39,11 @@ export default defineConfig([
     rules: { eqeqeq: ['error', 'smart'] },
   },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  // Only `npm run bench` installs the baseline's packages.
+  {
+    files: ['bench/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^(express|sequelize|jsonwebtoken|undici)$'] }] },
+  },
   { files: ['mobile/**/*.js'], extends: [expo] },
   { files: ['mobile/*.js', 'mobile/{scripts,test}/**'], languageOptions: { globals: globals.node } },
   {
