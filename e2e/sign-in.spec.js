@@ -1,7 +1,12 @@
 import { MINUTE } from '@doorstep/core/city-time';
+import { loadSampleCatalogue } from '../server/src/features/catalogue/sample-catalogue.js';
+import { CENTER } from '../server/test/factories.js';
 import { codeSentTo, expect, shots, signIn, test } from './support/index.js';
 
 const PHONE = '098765-43210';
+const JAIPUR = { lat: 26.9124, lng: 75.7873 };
+
+const at = ({ lat, lng }) => ({ permissions: ['geolocation'], geolocation: { latitude: lat, longitude: lng } });
 
 async function askForCode(page, phone = PHONE) {
   await page.getByLabel('Mobile number').fill(phone);
@@ -57,3 +62,44 @@ test('a session survives a reload, and each pane has its own', async ({ world, o
   await page.goto('?pane=other');
   await expect(page.getByLabel('Mobile number')).toBeVisible();
 });
+
+test(
+  'check 1: a new user lands on Home with the "Add your car" prompt',
+  { tag: '@acceptance' },
+  async ({ world, open }) => {
+    await world.make.defaultCity();
+    await loadSampleCatalogue(world.ctx(), { active: true });
+    const page = await open(null, '', at(CENTER));
+    await signIn(page, world, { phone: PHONE, name: 'Nisha Menon' });
+    await page.getByRole('button', { name: 'Use my location' }).click();
+
+    await expect(page.getByRole('heading', { name: 'Hi, Nisha' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Bengaluru. Change city' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Add your car' })).toBeVisible();
+    await shots(page, 'home-new');
+  },
+);
+
+test(
+  'check 2: an unsupported city shows "Not yet in your city", and nothing can be booked',
+  { tag: '@acceptance' },
+  async ({ world, open }) => {
+    await world.make.city({ name: 'Jaipur', active: false, center: JAIPUR });
+    const user = await world.make.user({ cityId: null });
+    const page = await open(user, '', at(JAIPUR));
+    await expect(page.getByRole('button', { name: 'Bengaluru' })).toBeVisible();
+    await shots(page, 'city-check');
+    await page.getByRole('button', { name: 'Jaipur' }).click();
+    await expect(page.getByRole('heading', { name: 'Not yet in your city' })).toBeVisible();
+    await shots(page, 'city-not-served');
+    await page.getByRole('button', { name: 'Notify me' }).click();
+    await expect(page.getByText("We'll tell you when we open in Jaipur.")).toBeVisible();
+    expect(await world.db.selectFrom('cityWaitlist').select('userId').execute()).toEqual([{ userId: user.id }]);
+
+    await page.getByRole('tab', { name: 'Book', exact: true }).click();
+    await expect(page).toHaveURL(/\/city$/);
+    await page.getByRole('button', { name: 'Use my location' }).click();
+    await expect(page.getByRole('textbox', { name: 'City name' })).toHaveValue('Jaipur');
+    expect((await user.get('/me')).cityId).toBeNull();
+  },
+);

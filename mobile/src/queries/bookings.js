@@ -4,6 +4,7 @@ import { api } from '../services/api';
 import { useAction, usePagedQuery, useScreenQuery } from './base';
 
 const POLL_MS = 5000;
+const LIST_POLL_MS = 30_000;
 
 /** Invalidating `bookingsKey` refreshes every list and every booking. */
 export const bookingsKey = ['bookings'];
@@ -12,11 +13,23 @@ export const bookingKey = (id) => [...bookingsKey, 'one', id];
 const canStillChange = (booking) =>
   !['paid', 'cancelled'].includes(booking.status) || booking.due > 0 || isUnderWay(booking);
 
+/** A list holds whole bookings, so one that was never opened still opens at once, and offline. */
+function listed(queryClient, id) {
+  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: [...bookingsKey, 'list'] })) {
+    const booking = state.data?.pages?.flatMap((page) => page.items).find((item) => item.id === id);
+    if (booking) return booking;
+  }
+  return undefined;
+}
+
 /** One booking, as its owner, its mechanic or an admin may see it. It is polled while it can still change. */
 export function useBooking(id) {
+  const queryClient = useQueryClient();
   return useScreenQuery({
     queryKey: bookingKey(id),
     queryFn: () => api.get(`/bookings/${encodeURIComponent(id)}`),
+    initialData: () => listed(queryClient, id),
+    initialDataUpdatedAt: 0,
     refetchInterval: ({ state }) => Boolean(state.data && canStillChange(state.data)) && POLL_MS,
     meta: { offline: true },
   });
@@ -28,12 +41,14 @@ export function useKeepBooking() {
   return (booking) => queryClient.setQueryData(bookingKey(booking.id), booking);
 }
 
-/** The customer's bookings, newest first. `filter` becomes the query string. */
+/** The customer's bookings, newest first. `filter` is `{group?: 'upcoming' | 'past' | 'active', carId?}`. */
 export function useBookings(filter = {}) {
   return usePagedQuery({
     queryKey: [...bookingsKey, 'list', filter],
     url: '/bookings',
     params: filter,
+    // Notices refresh the lists as things happen. This catches whatever has no notice.
+    refetchInterval: ({ state }) => Boolean(state.data?.pages[0].items.some(canStillChange)) && LIST_POLL_MS,
     meta: { offline: true },
   });
 }
@@ -42,7 +57,8 @@ export function useBookings(filter = {}) {
 export function useCreateBooking() {
   return useAction({
     request: (data) => ({ method: 'post', url: '/bookings', data }),
-    invalidates: [bookingsKey, ['slots'], ['rewards'], ['me']],
+    onSuccess: useKeepBooking(),
+    invalidates: [bookingsKey, ['slots'], ['addresses'], ['rewards'], ['me']],
   });
 }
 

@@ -1,7 +1,7 @@
 import { cityDate, toMillis } from '@doorstep/core/city-time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Chip, ChipGroup, Grid, Labelled, Stack } from '../../components';
+import { Banner, Chip, ChipGroup, Divider, Grid, Labelled, Stack } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { serverNow } from '../../services/server-clock';
 
@@ -39,8 +39,9 @@ export function SlotPicker({ slots, value, onChange, error }) {
   return (
     <Labelled error={error} hint={t(firstOpen ? 'booking.slots.hint' : 'booking.slots.none')}>
       <ChipGroup scroll name={t('booking.slots.day')} options={days} value={day} onChange={setBrowsedDay} />
+      <Divider />
       <Stack role="radiogroup" aria-label={t('booking.slots.window')}>
-        <Grid minWidth={140} gap="sm">
+        <Grid minWidth={156} gap="sm">
           {ahead
             .filter((slot) => dayOf(slot) === day)
             .map((slot) => (

@@ -1,6 +1,97 @@
-import { GradientHeader, Screen } from '../../components';
+import { formatMoney } from '@doorstep/core/money';
+import { REFERRAL_REWARD } from '@doorstep/core/payments';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, GradientHeader, ListRow, QueryState, Screen, SearchField, Section } from '../../components';
+import { useDebounced } from '../../forms/useDebounced';
+import { useBookings } from '../../queries/bookings';
+import { useChosenCar } from '../../queries/cars';
+import { useCities } from '../../queries/cities';
 import { useMe } from '../../queries/me';
+import { useServices } from '../../queries/services';
+import { byUrgency } from '../Bookings/attention';
+import { BookingCard } from '../Bookings/BookingCard';
+import CityCheckScreen from '../CityCheck/CityCheckScreen';
+import { NoticeBell } from '../Notices/NoticeBell';
+import { Categories, SearchResults, Symptoms } from './FindService';
+import { MyCar } from './MyCar';
 
-export default function HomeScreen() {
-  return <Screen header={<GradientHeader title={useMe()?.name} />} />;
+const BOOKINGS_SHOWN = 2;
+
+export default function HomeScreen(props) {
+  return useMe().cityId ? <Home {...props} /> : <CityCheckScreen {...props} />;
+}
+
+function Home({ navigation }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const city = useCities().data?.items.find(({ id }) => id === me.cityId);
+  const { cars, car } = useChosenCar();
+  // The default car's id is known before the garage loads, so prices need not wait for it.
+  const carId = car?.id ?? me.defaultCarId ?? undefined;
+  const services = useServices(carId);
+  const active = useBookings({ group: 'active' });
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim());
+  const bookings = [...(active.items ?? [])].sort(byUrgency);
+
+  const header = (
+    <GradientHeader
+      title={t('home.hello', { name: me.name.split(' ')[0] })}
+      actions={
+        <>
+          <Button
+            small
+            variant="tinted"
+            icon="map-marker"
+            title={city?.name ?? t('city.title')}
+            label={t('home.changeCity', { city: city?.name })}
+            onPress={() => navigation.navigate('CityCheck')}
+          />
+          <NoticeBell />
+        </>
+      }
+    >
+      <SearchField label={t('services.search')} value={typed} onChange={setTyped} maxLength={200} />
+    </GradientHeader>
+  );
+
+  if (typed.trim() && q) {
+    return (
+      <Screen header={header} gap="sm">
+        <SearchResults q={q} carId={carId} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} onRefresh={() => Promise.all([cars, services, active].map((query) => query.refetch()))}>
+      {bookings.slice(0, BOOKINGS_SHOWN).map((booking) => (
+        <BookingCard key={booking.id} booking={booking} />
+      ))}
+      {bookings.length > BOOKINGS_SHOWN ? (
+        <Button small variant="ghost" title={t('home.allBookings')} onPress={() => navigation.navigate('Bookings')} />
+      ) : null}
+      {cars.data ? <MyCar car={car} /> : null}
+      <Section
+        title={t('home.services')}
+        action={{ title: t('home.seeAll'), onPress: () => navigation.navigate('Services') }}
+      >
+        <QueryState query={services} compact>
+          {({ items }) => <Categories services={items} />}
+        </QueryState>
+      </Section>
+      <Symptoms onPick={setTyped} />
+      <Card list tone="accent">
+        <ListRow
+          icon="gift-outline"
+          tone="accent"
+          title={t('home.invite', { reward: formatMoney(REFERRAL_REWARD) })}
+          note={
+            me.rewardBalance > 0 ? t('home.balance', { balance: formatMoney(me.rewardBalance) }) : t('home.inviteNote')
+          }
+          onPress={() => navigation.navigate('Offers')}
+        />
+      </Card>
+    </Screen>
+  );
 }

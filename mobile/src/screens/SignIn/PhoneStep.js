@@ -1,6 +1,7 @@
 import { codeRequest } from '@doorstep/core/inputs/accounts';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ErrorBanner, FormField, Stack } from '../../components';
+import { Banner, Button, ErrorBanner, FormField, Row, Stack } from '../../components';
 import { useForm } from '../../forms/useForm';
 import { useSession } from '../../services/session';
 
@@ -8,6 +9,7 @@ const DIAL_CODE = '+91';
 
 export function PhoneStep({ phone = '', onSend }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const expired = useSession((session) => session.expired);
   const form = useForm(codeRequest, { defaultValues: { phone: phone.replace(DIAL_CODE, '') } });
   const send = form.submit((values) => onSend(values.phone));
@@ -27,6 +29,10 @@ export function PhoneStep({ phone = '', onSend }) {
       />
       <ErrorBanner error={form.failure} onRetry={form.failure?.unanswered && send} />
       <Button large title={t('signIn.phone.send')} busy={form.busy} onPress={send} />
+      <Row justify="center">
+        <Button small variant="ghost" title={t('signIn.privacy')} onPress={() => navigation.navigate('Privacy')} />
+        <Button small variant="ghost" title={t('signIn.help')} onPress={() => navigation.navigate('Help')} />
+      </Row>
     </Stack>
   );
 }

@@ -1,0 +1,57 @@
+import { amountOwed } from '@doorstep/core/balance';
+import { formatMoney } from '@doorstep/core/money';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Icon, IconTile, Row, Stack, StatusChip, Text, Touchable } from '../../components';
+import { CATEGORY_LOOK } from '../Services/category-look';
+import { isPaymentDue, waitingItems } from './attention';
+import { useWhen } from './useWhen';
+
+/** A booking at a glance, with a button for whatever it needs from its owner. `children` are further actions. */
+export function BookingCard({ booking, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const when = useWhen();
+  const { id: bookingId, car, service, status } = booking;
+  const waiting = waitingItems(booking).length;
+  const isDue = isPaymentDue(booking);
+  const amount = amountOwed(booking);
+  const track = () => navigation.navigate('LiveTracking', { bookingId });
+
+  return (
+    <Card tone={waiting ? 'accent' : isDue ? 'warning' : undefined}>
+      <Touchable onPress={track}>
+        <Stack>
+          <Row gap="md">
+            <IconTile {...CATEGORY_LOOK[service.category]} size={48} />
+            <Stack gap="xxs" flex>
+              <Text variant="subheading">{service.name}</Text>
+              <Text variant="caption" color="muted">{`${car.model} · ${car.regNo}`}</Text>
+              <Text variant="caption">{when(booking)}</Text>
+            </Stack>
+            <Icon name="chevron-right" color="muted" />
+          </Row>
+          <Row justify="between" wrap>
+            <StatusChip status={status} />
+            {status === 'cancelled' && amount === 0 ? null : (
+              <Text variant="subheading">
+                {status === 'cancelled' ? t('bookings.fee', { fee: formatMoney(amount) }) : formatMoney(amount)}
+              </Text>
+            )}
+          </Row>
+        </Stack>
+      </Touchable>
+      {waiting ? (
+        <Button icon="alert-decagram" title={t('bookings.review', { count: waiting })} onPress={track} />
+      ) : null}
+      {isDue ? (
+        <Button
+          icon="wallet-outline"
+          title={t('bookings.payDue', { due: formatMoney(booking.due) })}
+          onPress={() => navigation.navigate('Invoice', { bookingId })}
+        />
+      ) : null}
+      {children}
+    </Card>
+  );
+}

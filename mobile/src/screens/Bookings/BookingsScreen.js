@@ -1,0 +1,72 @@
+import { isCancellable, isFinished, isOpen } from '@doorstep/core/booking-status';
+import { isReschedulable } from '@doorstep/core/cancellation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ChipGroup, ListScreen, Row } from '../../components';
+import { useBookings } from '../../queries/bookings';
+import { useMe } from '../../queries/me';
+import { byUrgency } from './attention';
+import { BookingCard } from './BookingCard';
+
+export default function BookingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { cityId } = useMe();
+  const [group, setGroup] = useState('upcoming');
+  // Both load at once, so that either opens offline.
+  const groups = { upcoming: useBookings({ group: 'upcoming' }), past: useBookings({ group: 'past' }) };
+  const query = groups[group];
+
+  return (
+    <ListScreen
+      title={t('bookings.title')}
+      query={query}
+      items={group === 'upcoming' && query.items ? [...query.items].sort(byUrgency) : undefined}
+      top={
+        <ChipGroup
+          name={t('bookings.show')}
+          value={group}
+          onChange={setGroup}
+          options={Object.keys(groups).map((value) => ({ value, label: t(`bookings.${value}.title`) }))}
+        />
+      }
+      renderItem={(booking) => (
+        <BookingCard booking={booking}>
+          <Actions booking={booking} navigation={navigation} />
+        </BookingCard>
+      )}
+      empty={{
+        icon: 'clipboard-text-outline',
+        title: t(`bookings.${group}.none`),
+        message: t(`bookings.${group}.noneNote`),
+        action: { title: t('bookings.book'), onPress: () => navigation.navigate(cityId ? 'Services' : 'CityCheck') },
+      }}
+    />
+  );
+}
+
+function Actions({ booking, navigation }) {
+  const { t } = useTranslation();
+  const { id: bookingId, serviceId, carId } = booking;
+  const actions = [
+    isReschedulable(booking, booking.cancellationFee) && ['reschedule', 'Reschedule', { bookingId }],
+    isCancellable(booking) && ['cancel', 'CancelBooking', { bookingId }],
+    isFinished(booking) && booking.due <= 0 && ['invoice', 'Invoice', { bookingId }],
+    !isOpen(booking) && ['again', 'ServiceDetail', { serviceId, carId }],
+  ].filter(Boolean);
+  if (actions.length === 0) return null;
+
+  return (
+    <Row>
+      {actions.map(([name, screen, params]) => (
+        <Button
+          key={name}
+          small
+          flex
+          variant={name === 'cancel' ? 'danger' : 'secondary'}
+          title={t(`bookings.actions.${name}`)}
+          onPress={() => navigation.navigate(screen, params)}
+        />
+      ))}
+    </Row>
+  );
+}
