@@ -51,10 +51,13 @@ export function AddressSheet({ address, onSaved, onClose }) {
       }
     >
       <Labelled hint={t(pin ? 'booking.address.pinPlaced' : 'booking.address.pinHint')} error={pinProblem()}>
+        {/* A tap on the whole city is only roughly right, so the first pin opens a closer map around it. */}
         <CityMap
+          key={pin ? 'street' : 'city'}
+          spanKm={pin ? 1.5 : 14}
           cityId={pinCity?.id ?? cityId}
           label={t('booking.address.map')}
-          height={220}
+          height={240}
           pin={pin}
           onPinChange={placePin}
         />

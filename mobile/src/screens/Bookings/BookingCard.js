@@ -1,5 +1,6 @@
 import { amountOwed } from '@doorstep/core/balance';
 import { formatMoney } from '@doorstep/core/money';
+import { awaitsConfirmation } from '@doorstep/core/payments';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Icon, IconTile, Row, Stack, StatusChip, Text, Touchable } from '../../components';
@@ -15,6 +16,7 @@ export function BookingCard({ booking, children }) {
   const { id: bookingId, car, service, status } = booking;
   const waiting = waitingItems(booking).length;
   const isDue = isPaymentDue(booking);
+  const recorded = booking.payments.find(awaitsConfirmation);
   const amount = amountOwed(booking);
   const track = () => navigation.navigate('LiveTracking', { bookingId });
 
@@ -47,7 +49,11 @@ export function BookingCard({ booking, children }) {
       {isDue ? (
         <Button
           icon="wallet-outline"
-          title={t('bookings.payDue', { due: formatMoney(booking.due) })}
+          title={
+            recorded
+              ? t('bookings.confirmPaid', { amount: formatMoney(recorded.amount) })
+              : t('bookings.payDue', { due: formatMoney(booking.due) })
+          }
           onPress={() => navigation.navigate('Invoice', { bookingId })}
         />
       ) : null}
