@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const cutFonts = require('./scripts/cut-fonts');
+
+module.exports = cutFonts().then((cutFiles) => {
+  const config = getDefaultConfig(__dirname);
+  config.resolver.assetExts.push('woff2');
+
+  // A release gets the cut-down fonts. Development keeps the whole ones, so that a new icon shows without a restart.
+  config.resolver.resolveRequest = (context, name, platform) => {
+    const found = context.resolveRequest(context, name, platform);
+    const cut = !context.dev && cutFiles.get(found.filePath ?? found.filePaths?.[0]);
+    if (!cut) return found;
+    const path = platform === 'web' ? cut.web : cut.native;
+    return found.filePaths ? { ...found, filePaths: [path] } : { ...found, filePath: path };
+  };
+  return config;
+});
