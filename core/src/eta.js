@@ -2,18 +2,20 @@ import { MINUTE, SECOND } from './city-time.js';
 import { distanceKm, travelMillis } from './geo.js';
 
 /** Past this age a position says too little about where the mechanic is now. */
-export const STALE_AFTER = 90 * SECOND;
+const STALE_AFTER = 90 * SECOND;
 const NEARBY_KM = 0.15;
 // With no routes and no traffic data one figure would be a false promise, and delays outrun gains.
 const QUICKEST = 0.8;
 const SLOWEST = 1.3;
+
+export const isStale = (position, now) => !position || now - position.at > STALE_AFTER;
 
 /**
  * How long until the mechanic reaches `destination`, as one of
  * { kind: 'unknown' } (no fresh position), { kind: 'nearby' } and { kind: 'range', from, to } in minutes.
  */
 export function estimateArrival(position, destination, now) {
-  if (!position || now - position.at > STALE_AFTER) return { kind: 'unknown' };
+  if (isStale(position, now)) return { kind: 'unknown' };
   if (distanceKm(position, destination) <= NEARBY_KM) return { kind: 'nearby' };
 
   const minutes = travelMillis(position, destination) / MINUTE;

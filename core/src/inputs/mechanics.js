@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { CATEGORIES } from '../categories.js';
-import { id, latitude, longitude, optionalText, point, reason, time } from '../fields.js';
+import { id, latitude, longitude, optionalText, point, reason, text, time } from '../fields.js';
 
 const skills = z
   .array(z.enum(CATEGORIES))
@@ -25,6 +25,9 @@ export const decision = z
     appliedAt: time.nullish(),
   })
   .refine((given) => given.verified === 'verified' || given.reason, { path: ['reason'], error: 'required' });
+
+/** An admin's form always asks for the expiry, and sends the date as it was chosen. */
+export const approvalForm = z.object({ licenceExpiresAt: text(10) });
 
 export const suspension = z.object({ suspended: z.boolean(), reason });
 

@@ -1,11 +1,15 @@
 // Shares a mechanic's position: precise on a job, coarse on duty, and otherwise not at all. It stores nothing,
 // so when the system starts it again after a kill, it asks the server which of those applies.
 import { coarsen, DUTY_REPORT_GAP, isReportDue } from '@doorstep/core/positions';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { api } from '../api';
+import { serverNow } from '../server-clock';
 import { useSession } from '../session';
 import { announceOffers } from './offer-alerts';
 import { createWatcher } from './watcher';
+
+export { worksInBackground } from './watcher';
 
 const CHECK_IN_GAP_MS = 15_000;
 const ROUGH_METRES = 100;
@@ -19,13 +23,18 @@ const watcher = createWatcher(handleFix);
 let checkedInAt = 0;
 let isBusy = false;
 
-/** Starts, changes or stops the watcher to suit the mechanic's profile. `restart` is for a change of permission. */
-export async function followDuty({ onDuty, activeJobId: jobId }, { restart = false } = {}) {
-  const mode = jobId ? 'job' : onDuty ? 'duty' : 'off';
+export const modeOf = ({ onDuty, activeJobId }) => (activeJobId ? 'job' : onDuty ? 'duty' : 'off');
+
+/** Starts, changes or stops the watcher to suit the mechanic's profile. */
+export async function followDuty(profile) {
+  const [mode, jobId] = [modeOf(profile), profile.activeJobId];
   const before = useSharing.getState();
   checkedInAt = Date.now();
   if (mode !== before.mode || jobId !== before.jobId) useSharing.setState({ mode, jobId, sent: null });
-  if (mode === before.mode && !before.failed && !restart) return;
+  if (mode !== before.mode || before.failed) await runWatcher(mode);
+}
+
+async function runWatcher(mode) {
   try {
     await (mode === 'off' ? watcher.stop() : watcher.start(mode));
     useSharing.setState({ failed: false });
@@ -54,7 +63,7 @@ async function report(fix) {
   } else if (mode === 'duty' && (!sent || Math.abs(now - sent.at) >= DUTY_REPORT_GAP)) {
     await api.post('/mechanic/position', coarsen(fix));
   } else return;
-  useSharing.setState({ sent: { ...fix, at: now } });
+  useSharing.setState({ sent: { ...fix, at: now, serverAt: serverNow() } });
 }
 
 async function handleFix(fix) {
@@ -70,6 +79,12 @@ async function handleFix(fix) {
     isBusy = false;
   }
 }
+
+// Android starts the service that keeps the task alive only while the app is in front.
+AppState.addEventListener('change', (state) => {
+  const { mode } = useSharing.getState();
+  if (state === 'active' && mode) runWatcher(mode);
+});
 
 useSession.subscribe((session, before) => {
   if (before.user?.role === 'mechanic' && session.user?.role !== 'mechanic') followDuty(OFF_DUTY);

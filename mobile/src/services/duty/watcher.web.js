@@ -26,6 +26,9 @@ export function createWatcher(onFix) {
   }
 
   async function start(mode) {
+    // Asking for a position would bring up the browser's prompt before our explanation.
+    const { granted } = await Location.getForegroundPermissionsAsync();
+    if (!granted) throw new Error('Location is not allowed');
     stop();
     current = { mode };
     ask(current);

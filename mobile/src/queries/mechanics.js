@@ -1,0 +1,68 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { api } from '../services/api';
+import { useAction, usePagedQuery, useScreenQuery } from './base';
+import { meKey } from './me';
+
+const POLL_MS = 10_000;
+
+// It names the job under way, so it sits with the jobs and is refreshed by whatever changes one.
+const profileKey = ['jobs', 'profile'];
+const mechanicsKey = ['mechanics'];
+
+/** The user's own application and duty, or null if they have never applied. */
+export function useMechanicProfile() {
+  return useQuery({
+    queryKey: profileKey,
+    queryFn: () => api.get('/mechanic/profile').catch((error) => (error.status === 404 ? null : Promise.reject(error))),
+    refetchInterval: ({ state }) => Boolean(state.data) && POLL_MS,
+    meta: { offline: true },
+  });
+}
+
+function useProfileAction(method, url) {
+  return useAction({
+    request: (data) => ({ method, url, data }),
+    onSuccess: (profile, input, result, { client }) => client.setQueryData(profileKey, profile),
+    invalidates: [['jobs'], meKey],
+  });
+}
+
+/** `mutate({cityId, skills, photoId, idDocumentId, licenceId})` */
+export const useApply = () => useProfileAction('post', '/mechanic/application');
+
+/** `mutate({onDuty})` */
+export const useChangeDuty = () => useProfileAction('put', '/mechanic/duty');
+
+/** For admins. `filter` is `{group, q}`. */
+export function useMechanics(filter) {
+  return usePagedQuery({
+    queryKey: [...mechanicsKey, 'list', filter],
+    url: '/admin/mechanics',
+    params: filter,
+    placeholderData: filter.q ? keepPreviousData : undefined,
+    refetchInterval: 3 * POLL_MS,
+  });
+}
+
+export function useMechanic(userId) {
+  return useScreenQuery({
+    queryKey: [...mechanicsKey, 'one', userId],
+    queryFn: () => api.get(`/admin/mechanics/${encodeURIComponent(userId)}`),
+  });
+}
+
+function useAdminAction(method, path) {
+  return useAction({
+    request: (data) => ({ method, url: `/admin/mechanics/${path}`, data }),
+    invalidates: [mechanicsKey, ['dispatch']],
+  });
+}
+
+/** `mutate({verified, reason?, licenceExpiresAt?, appliedAt})` */
+export const useDecide = (userId) => useAdminAction('post', `${userId}/decision`);
+
+/** `mutate({suspended, reason})` */
+export const useSuspend = (userId) => useAdminAction('post', `${userId}/suspension`);
+
+/** `mutate({cityId?, skills?})` */
+export const useEditMechanic = (userId) => useAdminAction('patch', userId);

@@ -1,0 +1,68 @@
+import { application } from '@doorstep/core/inputs/mechanics';
+import { usePreventRemove, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, ErrorBanner, HeroCard, Screen, Section, Text, useConfirm } from '../../components';
+import { useForm } from '../../forms/useForm';
+import { useMe } from '../../queries/me';
+import { useApply } from '../../queries/mechanics';
+import { PaperField, PAPERS } from './papers';
+import { StandingBanner } from './standing';
+import { WorkFields } from './WorkFields';
+
+/** `profile` is the earlier application, or null. Its files stay unless they are replaced. */
+export function ApplicationForm({ profile, onSent }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const me = useMe();
+  const apply = useApply();
+  const form = useForm(application, {
+    defaultValues: {
+      cityId: profile?.cityId ?? me.cityId ?? '',
+      skills: profile?.skills ?? [],
+      ...Object.fromEntries(PAPERS.map(({ name }) => [name, profile?.[name] ?? ''])),
+    },
+  });
+  const { isDirty, isSubmitted, errors } = form.formState;
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (await confirm({ ...t('kit.discard', { returnObjects: true }), danger: true })) navigation.dispatch(data.action);
+  });
+
+  const isIncomplete = isSubmitted && Object.keys(errors).length > 0;
+  const footer = (
+    <>
+      <ErrorBanner error={form.failure ?? (isIncomplete && { message: t('mechanics.apply.incomplete') })} />
+      <Button
+        large
+        title={t('mechanics.apply.send')}
+        busy={form.busy}
+        onPress={form.submit((values) => apply.mutateAsync(values).then(onSent))}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t(profile ? 'mechanics.sendNew' : 'mechanics.apply.title')} footer={footer}>
+      <Introduction profile={profile} />
+      <WorkFields control={form.control} />
+      <Section title={t('mechanics.apply.papers')} note={t('mechanics.apply.privacy')}>
+        {PAPERS.map((paper) => (
+          <PaperField key={paper.name} control={form.control} paper={paper} earlierType={profile?.[paper.typeName]} />
+        ))}
+      </Section>
+    </Screen>
+  );
+}
+
+function Introduction({ profile }) {
+  const { t } = useTranslation();
+  if (profile?.standing === 'verified') return <Banner tone="warning" message={t('mechanics.apply.pausesWork')} />;
+  if (profile) return <StandingBanner profile={profile} />;
+  return (
+    <HeroCard icon="account-wrench-outline">
+      <Text variant="title">{t('mechanics.apply.pitch')}</Text>
+      <Text color="muted">{t('mechanics.apply.how')}</Text>
+    </HeroCard>
+  );
+}

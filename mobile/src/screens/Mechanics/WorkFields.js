@@ -1,0 +1,36 @@
+import { CATEGORIES } from '@doorstep/core/categories';
+import { useTranslation } from 'react-i18next';
+import { FormChips, QueryState } from '../../components';
+import { useCities } from '../../queries/cities';
+
+/** A form's `cityId` and `skills`. */
+export function WorkFields({ control }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <QueryState query={useCities()} compact>
+        {({ items }) => (
+          <FormChips
+            control={control}
+            name="cityId"
+            label={t('mechanics.city')}
+            options={items.filter((city) => city.active).map((city) => ({ value: city.id, label: city.name }))}
+          />
+        )}
+      </QueryState>
+      <FormChips
+        multiple
+        control={control}
+        name="skills"
+        label={t('mechanics.skills')}
+        options={CATEGORIES.map((category) => ({ value: category, label: t(`catalogue.category.${category}`) }))}
+      />
+    </>
+  );
+}
+
+export function useSkillNames(skills) {
+  const { t } = useTranslation();
+  if (skills.length === CATEGORIES.length) return t('mechanics.allSkills');
+  return skills.map((category) => t(`catalogue.category.${category}`)).join(', ');
+}

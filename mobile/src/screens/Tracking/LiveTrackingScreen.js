@@ -1,0 +1,83 @@
+import { isBeforeHandover, isUnderWay } from '@doorstep/core/booking-status';
+import { awaitsOwner } from '@doorstep/core/items';
+import * as Haptics from 'expo-haptics';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState, Row, Screen, Stack, useIsTablet } from '../../components';
+import { useMechanicPosition, useTrackedBooking } from '../../queries/tracking';
+import { BookingDetails, BookingLinks, PayButton, wantsPayButton } from './BookingPanels';
+import { HandoverCode } from './HandoverCode';
+import { MechanicCard } from './MechanicCard';
+import { StatusHero } from './StatusHero';
+import { StepTimeline } from './StepTimeline';
+import { TrackingMap } from './TrackingMap';
+
+/** The owner's page for a booking, in any state. */
+export default function LiveTrackingScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useTrackedBooking(route.params.bookingId);
+  const booking = query.data;
+  return (
+    <Screen
+      wide={useIsTablet()}
+      title={booking?.service.name ?? t('tracking.title')}
+      subtitle={booking && `${booking.car.model} · ${booking.reference}`}
+      onRefresh={query.refetch}
+      footer={booking && wantsPayButton(booking) ? <PayButton booking={booking} /> : null}
+    >
+      <QueryState query={query}>{() => <Panels key={booking.id} booking={booking} />}</QueryState>
+    </Screen>
+  );
+}
+
+function useHapticsOnChange(status) {
+  const felt = useRef(status);
+  useEffect(() => {
+    if (felt.current === status) return;
+    felt.current = status;
+    const { Success, Warning } = Haptics.NotificationFeedbackType;
+    Haptics.notificationAsync(['cancelled', 'requested'].includes(status) ? Warning : Success);
+  }, [status]);
+}
+
+function Panels({ booking }) {
+  const tablet = useIsTablet();
+  const position = useMechanicPosition(booking);
+  useHapticsOnChange(booking.status);
+
+  // Whatever the owner has to do comes straight after the headline.
+  const code = isBeforeHandover(booking) ? <HandoverCode booking={booking} /> : null;
+  const isAtDoor = booking.status === 'arrived';
+  const live = (
+    <>
+      <StatusHero booking={booking} position={position} isAsking={booking.items.some(awaitsOwner)} />
+      {isAtDoor ? code : null}
+      {/*LONGWAIT*/}
+      {/*APPROVALS*/}
+      {isUnderWay(booking) ? <TrackingMap booking={booking} position={position} /> : null}
+      {booking.mechanic ? <MechanicCard booking={booking} /> : null}
+      {isAtDoor ? null : code}
+      {/*PROGRESS*/}
+    </>
+  );
+  const record = (
+    <>
+      <StepTimeline booking={booking} />
+      {/*BILL*/}
+      <BookingDetails booking={booking} />
+      <BookingLinks booking={booking} />
+    </>
+  );
+
+  const Columns = tablet ? Row : Stack;
+  return (
+    <Columns gap="lg" align={tablet ? 'start' : undefined}>
+      <Stack gap="lg" flex={tablet && 1.2}>
+        {live}
+      </Stack>
+      <Stack gap="lg" flex={tablet}>
+        {record}
+      </Stack>
+    </Columns>
+  );
+}

@@ -1,0 +1,3 @@
+import LiveTrackingScreen from './LiveTrackingScreen';
+
+export default [{ name: 'LiveTracking', path: 'bookings/:bookingId', roles: ['customer'], screen: LiveTrackingScreen }];
