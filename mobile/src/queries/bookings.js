@@ -23,14 +23,14 @@ function listed(queryClient, id) {
 }
 
 /** One booking, as its owner, its mechanic or an admin may see it. It is polled while it can still change. */
-export function useBooking(id) {
+export function useBooking(id, { pollMs = () => POLL_MS } = {}) {
   const queryClient = useQueryClient();
   return useScreenQuery({
     queryKey: bookingKey(id),
     queryFn: () => api.get(`/bookings/${encodeURIComponent(id)}`),
     initialData: () => listed(queryClient, id),
     initialDataUpdatedAt: 0,
-    refetchInterval: ({ state }) => Boolean(state.data && canStillChange(state.data)) && POLL_MS,
+    refetchInterval: ({ state }) => Boolean(state.data && canStillChange(state.data)) && pollMs(state.data),
     meta: { offline: true },
   });
 }

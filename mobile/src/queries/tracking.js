@@ -26,7 +26,8 @@ export function useMechanicPosition(booking) {
       return at ? steadyMarker(client.getQueryData(queryKey), { lat, lng, at: toMillis(at) }) : {};
     },
     enabled: isTracked,
-    refetchInterval: ({ state }) => (isAtTheDoor(booking) && state.data?.shown && !state.data.doubted ? SLOW_POLL : TRACK_POLL),
+    refetchInterval: ({ state }) =>
+      isAtTheDoor(booking) && state.data?.shown && !state.data.doubted ? SLOW_POLL : TRACK_POLL,
     meta: { offline: true },
   });
   return isTracked ? data?.shown : undefined;

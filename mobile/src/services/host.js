@@ -1,6 +1,7 @@
 /** The server's address. A phone build has no default, so that it can never talk to the wrong one. */
 export const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
+export const pane = null;
 export const storagePrefix = 'doorstep.';
 export const followsLinks = true;
 

@@ -1,5 +1,5 @@
 // `?pane=name` gives a frame its own session and cache, so that one page can show several accounts side by side.
-const pane = new URLSearchParams(window.location.search).get('pane');
+export const pane = new URLSearchParams(window.location.search).get('pane');
 
 /** The server that served the app. Only the development server needs the setting. */
 export const apiUrl = (__DEV__ && process.env.EXPO_PUBLIC_API_URL) || window.location.origin;

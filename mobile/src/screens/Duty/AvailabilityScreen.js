@@ -80,7 +80,10 @@ function Availability({ profile, navigation }) {
         onChange={switchDuty}
       />
       {mode === 'job' ? (
-        <Button title={t('duty.openJob')} onPress={() => navigation.navigate('JobRun', { bookingId: profile.activeJobId })} />
+        <Button
+          title={t('duty.openJob')}
+          onPress={() => navigation.navigate('JobRun', { bookingId: profile.activeJobId })}
+        />
       ) : null}
     </>
   );

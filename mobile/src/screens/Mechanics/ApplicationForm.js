@@ -1,8 +1,8 @@
 import { application } from '@doorstep/core/inputs/mechanics';
-import { usePreventRemove, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ErrorBanner, HeroCard, Screen, Section, Text, useConfirm } from '../../components';
+import { Banner, Button, ErrorBanner, HeroCard, Screen, Section, Text } from '../../components';
 import { useForm } from '../../forms/useForm';
+import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useMe } from '../../queries/me';
 import { useApply } from '../../queries/mechanics';
 import { PaperField, PAPERS } from './papers';
@@ -12,8 +12,6 @@ import { WorkFields } from './WorkFields';
 /** `profile` is the earlier application, or null. Its files stay unless they are replaced. */
 export function ApplicationForm({ profile, onSent }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
   const me = useMe();
   const apply = useApply();
   const form = useForm(application, {
@@ -25,9 +23,7 @@ export function ApplicationForm({ profile, onSent }) {
   });
   const { isDirty, isSubmitted, errors } = form.formState;
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (await confirm({ ...t('kit.discard', { returnObjects: true }), danger: true })) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(isDirty);
 
   const isIncomplete = isSubmitted && Object.keys(errors).length > 0;
   const footer = (

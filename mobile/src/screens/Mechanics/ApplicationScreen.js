@@ -18,7 +18,11 @@ export default function ApplicationScreen() {
 
   const isNeeded = ['rejected', 'licence_expired'].includes(profile?.standing);
   const footer = profile && (
-    <Button variant={isNeeded ? 'primary' : 'secondary'} title={t('mechanics.sendNew')} onPress={() => setEditing(true)} />
+    <Button
+      variant={isNeeded ? 'primary' : 'secondary'}
+      title={t('mechanics.sendNew')}
+      onPress={() => setEditing(true)}
+    />
   );
   return (
     <Screen title={t('mechanics.myApplication')} onRefresh={query.refetch} footer={footer}>

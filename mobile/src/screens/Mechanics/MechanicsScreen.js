@@ -1,6 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, ChipGroup, ListRow, ListScreen, PersonAvatar, Row, SearchField } from '../../components';
+import { useDebounced } from '../../forms/useDebounced';
 import { useCityTime } from '../../i18n/times';
 import { useMechanics } from '../../queries/mechanics';
 import { StandingBadge } from './standing';
@@ -11,7 +12,7 @@ export default function MechanicsScreen({ navigation }) {
   const { t } = useTranslation();
   const [group, setGroup] = useState('pending');
   const [typed, setTyped] = useState('');
-  const q = useDeferredValue(typed.trim());
+  const q = useDebounced(typed.trim());
   const query = useMechanics(q ? { q } : { group });
 
   const isStart = !q && group === 'pending';
@@ -50,7 +51,10 @@ export default function MechanicsScreen({ navigation }) {
       empty={empty}
       keyOf={(profile) => profile.userId}
       renderItem={(profile) => (
-        <MechanicRow profile={profile} onPress={() => navigation.navigate('AdminMechanic', { userId: profile.userId })} />
+        <MechanicRow
+          profile={profile}
+          onPress={() => navigation.navigate('AdminMechanic', { userId: profile.userId })}
+        />
       )}
     />
   );

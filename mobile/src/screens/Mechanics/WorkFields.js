@@ -23,7 +23,7 @@ export function WorkFields({ control }) {
         control={control}
         name="skills"
         label={t('mechanics.skills')}
-        options={CATEGORIES.map((category) => ({ value: category, label: t(`catalogue.category.${category}`) }))}
+        options={CATEGORIES.map((category) => ({ value: category, label: t(`services.categories.${category}`) }))}
       />
     </>
   );
@@ -32,5 +32,5 @@ export function WorkFields({ control }) {
 export function useSkillNames(skills) {
   const { t } = useTranslation();
   if (skills.length === CATEGORIES.length) return t('mechanics.allSkills');
-  return skills.map((category) => t(`catalogue.category.${category}`)).join(', ');
+  return skills.map((category) => t(`services.categories.${category}`)).join(', ');
 }

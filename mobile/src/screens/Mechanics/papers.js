@@ -2,7 +2,19 @@ import { PDF_TYPE } from '@doorstep/core/uploads';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ErrorBanner, Grid, IconTile, Labelled, Row, Stack, Text, UploadButtons, UploadedImage } from '../../components';
+import {
+  Button,
+  Card,
+  ErrorBanner,
+  Grid,
+  IconTile,
+  Labelled,
+  Row,
+  Stack,
+  Text,
+  UploadButtons,
+  UploadedImage,
+} from '../../components';
 import { useDownload } from '../../queries/base';
 
 /** What an application holds: each one's field, its type's field, and its words under `mechanics.papers`. */

@@ -8,6 +8,7 @@ import { Button, ErrorBanner, Labelled, Stack, Text } from '../../components';
 import { useVerifyCode } from '../../queries/sign-in';
 import { useServerNow } from '../../services/server-clock';
 import { fonts, radius, useTheme } from '../../theme';
+import { SentCode } from '../Demo/SentCode';
 
 export function CodeStep({ phone, resendAt, profile, onResend, onNewNumber }) {
   const { t } = useTranslation();
@@ -53,6 +54,7 @@ export function CodeStep({ phone, resendAt, profile, onResend, onNewNumber }) {
           }}
         />
       </Labelled>
+      <SentCode phone={phone} sentAt={resendAt} onUse={check} />
       <ErrorBanner error={failure?.unanswered && failure} onRetry={() => check(verify.variables.code)} />
       {verify.isPending ? (
         <Button large busy title={t('signIn.code.checking')} />

@@ -7,6 +7,7 @@ import { Button, Screen, Stack, Text } from '../../components';
 import { LANGUAGES, setLanguage } from '../../i18n';
 import { useRequestCode } from '../../queries/sign-in';
 import { serverNow } from '../../services/server-clock';
+import { SampleAccounts } from '../Demo/SampleAccounts';
 import { CodeStep } from './CodeStep';
 import { NameStep } from './NameStep';
 import { PhoneStep } from './PhoneStep';
@@ -38,6 +39,7 @@ export default function SignInScreen() {
           </Text>
         </Stack>
         {flow.step === 'phone' ? <PhoneStep phone={flow.phone} onSend={sendCode} /> : null}
+        {flow.step === 'phone' ? <SampleAccounts onChoose={sendCode} /> : null}
         {flow.step === 'code' ? (
           <CodeStep
             key={flow.resendAt}

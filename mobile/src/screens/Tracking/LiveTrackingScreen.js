@@ -52,18 +52,14 @@ function Panels({ booking }) {
     <>
       <StatusHero booking={booking} position={position} isAsking={booking.items.some(awaitsOwner)} />
       {isAtDoor ? code : null}
-      {/*LONGWAIT*/}
-      {/*APPROVALS*/}
       {isUnderWay(booking) ? <TrackingMap booking={booking} position={position} /> : null}
       {booking.mechanic ? <MechanicCard booking={booking} /> : null}
       {isAtDoor ? null : code}
-      {/*PROGRESS*/}
     </>
   );
   const record = (
     <>
       <StepTimeline booking={booking} />
-      {/*BILL*/}
       <BookingDetails booking={booking} />
       <BookingLinks booking={booking} />
     </>

@@ -56,7 +56,10 @@ function Progress({ booking }) {
   return (
     <Row aria-hidden gap="xs" style={styles.progress}>
       {path.map((status, index) => (
-        <View key={status} style={[styles.segment, { backgroundColor: index <= reached ? colors.brand : colors.border }]} />
+        <View
+          key={status}
+          style={[styles.segment, { backgroundColor: index <= reached ? colors.brand : colors.border }]}
+        />
       ))}
     </Row>
   );

@@ -1,8 +1,7 @@
 import { Refusal } from '@doorstep/core/refusal';
 import { findRow, insertRow, lockRow, updateRow } from '../../platform/database/rows.js';
 import { lockOwnUpload, markUploads } from '../uploads/uploads.js';
-import { activeJobIdOf, NO_POSITION } from './duty.js';
-import { stopWork } from './verification.js';
+import { activeJobIdOf, endDuty, NO_POSITION } from './duty.js';
 
 const papersOf = (ctx, userId) =>
   ctx.db.deleteFrom('uploads').where('ownerId', '=', userId).where('purpose', 'in', ['portrait', 'document']);
@@ -32,7 +31,7 @@ export async function apply(ctx, { cityId, skills, ...papers }) {
 
   const appliedAt = Math.max(ctx.now, (earlier?.appliedAt ?? 0) + 1);
   const details = { cityId, skills, ...papers, appliedAt, verified: 'pending', rejectionReason: null };
-  if (earlier) await stopWork(ctx, await updateRow(ctx, 'mechanics', id, details));
+  if (earlier) await endDuty(ctx, await updateRow(ctx, 'mechanics', id, details));
   else await insertRow(ctx, 'mechanics', { id, ...details });
   await papersOf(ctx, id).where('id', 'not in', Object.values(papers)).execute();
 }
@@ -48,6 +47,6 @@ export async function eraseMechanic(ctx, userId) {
     suspensionReason: null,
     ...NO_POSITION,
   });
-  if (erased) await stopWork(ctx, erased);
+  if (erased) await endDuty(ctx, erased);
   await papersOf(ctx, userId).execute();
 }

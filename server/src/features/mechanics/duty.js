@@ -25,6 +25,7 @@ async function saveDuty(ctx, mechanic, onDuty, point) {
   return updateRow(ctx, 'mechanics', mechanic.id, { onDuty, ...(!isTracked && position) });
 }
 
+/** Live offers close. Jobs already accepted stay theirs, and the board flags those that they may no longer do. */
 export const endDuty = (ctx, mechanic) => saveDuty(ctx, mechanic, false);
 
 export async function changeDuty(ctx, { onDuty, lat, lng }) {

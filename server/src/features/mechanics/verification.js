@@ -5,11 +5,6 @@ import { notify } from '../notices/notices.js';
 import { endDuty } from './duty.js';
 import { hasExpired, lockMechanic } from './standing.js';
 
-/** Jobs already accepted stay theirs, and the board flags each for an admin to settle. */
-export async function stopWork(ctx, mechanic) {
-  await endDuty(ctx, mechanic);
-}
-
 /** A mechanic's app has no customer screens, so a booking of their own would be stranded. */
 async function makeMechanic(ctx, user) {
   if (user.role === 'admin') throw new Refusal('applicant_is_admin');
@@ -33,10 +28,7 @@ async function approve(ctx, mechanic, user, licenceExpiresAt = mechanic.licenceE
 }
 
 async function reject(ctx, mechanic, reason) {
-  await stopWork(
-    ctx,
-    await updateRow(ctx, 'mechanics', mechanic.id, { verified: 'rejected', rejectionReason: reason }),
-  );
+  await endDuty(ctx, await updateRow(ctx, 'mechanics', mechanic.id, { verified: 'rejected', rejectionReason: reason }));
   await notify(ctx, mechanic.id, 'application_rejected', { reason });
 }
 
@@ -54,6 +46,6 @@ export async function changeSuspension(ctx, userId, { suspended, reason }) {
     suspended,
     suspensionReason: suspended ? reason : null,
   });
-  if (suspended) await stopWork(ctx, mechanic);
+  if (suspended) await endDuty(ctx, mechanic);
   if (suspended !== before.suspended) await notify(ctx, userId, suspended ? 'suspended' : 'reinstated', { reason });
 }
