@@ -1,9 +1,11 @@
+import { DispatchPanel } from '../Dispatch/DispatchPanel';
 import { MoneyPanel } from '../Money/MoneyPanel';
 import { CancelPanel } from './CancelPanel';
 
 /** What an admin can do to a booking. Each takes `{ booking }`, and draws nothing when it does not apply. */
 export const BOOKING_PANELS = [
   // One to a line, in the order shown.
+  DispatchPanel,
   MoneyPanel,
   CancelPanel,
 ];

@@ -43,7 +43,7 @@ export const candidatesAnswer = z.object({
 const stop = z.object({
   bookingId: text,
   status: text,
-  service: text.optional(),
+  service: text,
   area: text.optional(),
   leaveAt: isoTime,
   arriveAt: isoTime,

@@ -71,7 +71,8 @@ function dayOnBoard(plan, now) {
   const finished = done.map((booking) => {
     const endAt = lastStepAt(booking, 'completed');
     const arriveAt = lastStepAt(booking, 'arrived');
-    return { bookingId: booking.id, status: 'completed', leaveAt: lastStepAt(booking, 'en_route'), arriveAt, endAt };
+    const leaveAt = lastStepAt(booking, 'en_route');
+    return { bookingId: booking.id, status: 'completed', service: booking.service.name, leaveAt, arriveAt, endAt };
   });
   const planned = stopsOf(plan).map(({ job, leaveAt, arriveAt, endAt }) => ({
     ...headline(job),

@@ -90,7 +90,7 @@ export async function readCity(ctx, city) {
     ctx.db
       .selectFrom('offers')
       .innerJoin('bookings', 'bookings.id', 'offers.bookingId')
-      .select(['bookings.id', 'bookings.mechanicId', 'bookings.steps'])
+      .select(['bookings.id', 'bookings.mechanicId', 'bookings.steps', 'bookings.service'])
       .where('offers.cityId', '=', city.id)
       .where('offers.day', '=', startOfCityDay(ctx.now))
       .where('offers.state', '=', 'accepted')

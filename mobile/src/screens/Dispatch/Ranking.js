@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Banner, Button, Card, ListRow, PersonAvatar, Section } from '../../components';
+import { useCityTime } from '../../i18n/times';
+import { useCandidateWords } from './candidate-words';
+
+const FIRST_SHOWN = 5;
+const MORE_SHOWN = 20;
+
+function Mechanics({ entries, initial, moreTitle, renderRow }) {
+  const [limit, setLimit] = useState(initial);
+  return (
+    <>
+      {limit > 0 ? <Card list>{entries.slice(0, limit).map(renderRow)}</Card> : null}
+      {entries.length > limit ? (
+        <Button
+          variant="ghost"
+          small
+          title={moreTitle(entries.length - limit)}
+          onPress={() => setLimit(limit + MORE_SHOWN)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+/** The candidates, best first, and then why the others are ruled out. `onChoose` gets a mechanic and any objection. */
+export function Ranking({ move, candidates, ruledOut, busyId, onChoose }) {
+  const { t } = useTranslation();
+  const { time } = useCityTime();
+  const { why, whyNot } = useCandidateWords();
+
+  const chooseButton = (mechanic, variant, objection) => (
+    <Button
+      small
+      variant={variant}
+      title={t(`dispatch.move.${move}.button`)}
+      label={t(`dispatch.move.${move}.to`, { name: mechanic.mechanicName })}
+      busy={busyId === mechanic.mechanicId}
+      disabled={Boolean(busyId)}
+      onPress={() => onChoose(mechanic, objection)}
+    />
+  );
+
+  const candidateRow = (candidate, index) => (
+    <ListRow
+      key={candidate.mechanicId}
+      leading={<PersonAvatar name={candidate.mechanicName} photoId={candidate.photoId} size={36} />}
+      title={candidate.mechanicName}
+      note={why(candidate)}
+      trailing={chooseButton(candidate, index === 0 ? 'primary' : 'tinted')}
+    >
+      <Badge
+        tone={candidate.late ? 'danger' : index === 0 ? 'success' : 'neutral'}
+        label={t(candidate.late ? 'dispatch.why.late' : 'dispatch.why.arrives', { time: time(candidate.arriveAt) })}
+      />
+    </ListRow>
+  );
+
+  const ruledOutRow = (mechanic) => (
+    <ListRow
+      key={mechanic.mechanicId}
+      title={mechanic.mechanicName}
+      note={whyNot(mechanic)}
+      trailing={mechanic.canOverrule ? chooseButton(mechanic, 'secondary', whyNot(mechanic)) : null}
+    />
+  );
+
+  const more = (count) => t('dispatch.ranking.more', { count });
+  return (
+    <>
+      <Section title={t('dispatch.ranking.title')} gap="sm">
+        {candidates.length > 0 ? (
+          <Mechanics entries={candidates} initial={FIRST_SHOWN} moreTitle={more} renderRow={candidateRow} />
+        ) : (
+          <Banner tone="warning" title={t('dispatch.noCandidate')} message={t('dispatch.ranking.noneNote')} />
+        )}
+      </Section>
+      {ruledOut.length > 0 ? (
+        <Section title={t('dispatch.ranking.ruledOut')} gap="sm">
+          <Mechanics entries={ruledOut} initial={FIRST_SHOWN} moreTitle={more} renderRow={ruledOutRow} />
+        </Section>
+      ) : null}
+    </>
+  );
+}

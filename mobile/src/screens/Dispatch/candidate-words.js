@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useCityTime } from '../../i18n/times';
+
+/** The matcher's reasons as sentences. */
+export function useCandidateWords() {
+  const { t } = useTranslation();
+  const { time } = useCityTime();
+  return {
+    /** 2.1 km, free until 2:00 pm, 2 jobs that day */
+    why: ({ distanceKm, busyUntil, freeUntil, jobsThatDay }) =>
+      [
+        distanceKm === null ? t('dispatch.why.noPosition') : t('dispatch.why.km', { km: distanceKm.toFixed(1) }),
+        busyUntil && t('dispatch.why.freeFrom', { time: time(busyUntil) }),
+        freeUntil && t('dispatch.why.freeUntil', { time: time(freeUntil) }),
+        !busyUntil && !freeUntil && t('dispatch.why.free'),
+        t('dispatch.why.jobs', { count: jobsThatDay }),
+      ]
+        .filter(Boolean)
+        .join(', '),
+
+    whyNot({ reason, until, arriveAt }) {
+      const at = until ?? arriveAt;
+      return t(`dispatch.whyNot.${reason}`, { time: at && time(at) });
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { MINUTE, toMillis } from '@doorstep/core/city-time';
+import { formatMoney } from '@doorstep/core/money';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, Icon, ListRow, Row, Stack, StatusChip, Text } from '../../components';
+import { useCityTime } from '../../i18n/times';
+import { useServerNow } from '../../services/server-clock';
+import { statusLook } from '../../theme';
+import { carName, dotted } from './job-words';
+import { JobFacts } from './JobFacts';
+
+function useOpenJob(job) {
+  const navigation = useNavigation();
+  return () => navigation.navigate('JobRun', { bookingId: job.id });
+}
+
+function Standing({ job }) {
+  const { t } = useTranslation();
+  const { time } = useCityTime();
+  const now = useServerNow(MINUTE / 2);
+  if (job.returnPending) return <Badge tone="danger" icon="car-arrow-left" label={t('jobQueue.returnCar')} />;
+  if (!job.leaveAt) return <StatusChip status={job.status} />;
+  return toMillis(job.leaveAt) <= now ? (
+    <Badge tone="warning" icon="moped-outline" label={t('jobQueue.leaveNow')} />
+  ) : (
+    <Badge tone="accent" icon="moped-outline" label={t('jobQueue.leaveAt', { time: time(job.leaveAt) })} />
+  );
+}
+
+/** An accepted job that is under way or still to come. */
+export function JobCard({ job }) {
+  return (
+    <Card onPress={useOpenJob(job)}>
+      <Row>
+        <Stack gap="xs" flex>
+          <Standing job={job} />
+          <Text variant="heading">{job.service.name}</Text>
+        </Stack>
+        <Icon name="chevron-right" color="muted" />
+      </Row>
+      <JobFacts job={job} />
+    </Card>
+  );
+}
+
+/** A job that is over, with what is still to be collected. */
+export function ClosedJobRow({ job }) {
+  const { t } = useTranslation();
+  const { day } = useCityTime();
+  const toCollect = job.status === 'completed' && job.due > 0;
+  return (
+    <ListRow
+      icon={statusLook[job.status].icon}
+      title={job.service.name}
+      note={dotted(day(job.slotStart ?? job.createdAt), carName(job.car), job.address.area)}
+      onPress={useOpenJob(job)}
+    >
+      {toCollect ? (
+        <Badge tone="warning" label={t('jobQueue.due', { amount: formatMoney(job.due) })} />
+      ) : (
+        <StatusChip status={job.status} />
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,65 @@
+import { isUnderWay } from '@doorstep/core/booking-status';
+import { useTranslation } from 'react-i18next';
+import { Card, EmptyState, GradientHeader, IconButton, QueryState, Screen, Section } from '../../components';
+import { useJobs } from '../../queries/jobs';
+import { useMe } from '../../queries/me';
+import { NoticeBell } from '../Notices/NoticeBell';
+import { ClosedJobRow, JobCard } from './JobCard';
+import { OfferCard } from './OfferCard';
+
+function Queue({ jobs }) {
+  const { t } = useTranslation();
+  const cards = (name, belongs) =>
+    jobs.some(belongs) ? (
+      <Section title={t(`jobQueue.sections.${name}`)}>
+        {jobs.filter(belongs).map((job) => (
+          <JobCard key={job.id} job={job} />
+        ))}
+      </Section>
+    ) : null;
+  const unpaid = jobs.filter(({ status }) => status === 'completed');
+
+  return (
+    <>
+      {jobs.map((job) => (job.offer ? <OfferCard key={job.offer.id} job={job} /> : null))}
+      {cards('now', isUnderWay)}
+      {cards('next', ({ status }) => status === 'assigned')}
+      {unpaid.length > 0 ? (
+        <Section title={t('jobQueue.sections.unpaid')}>
+          <Card list>
+            {unpaid.map((job) => (
+              <ClosedJobRow key={job.id} job={job} />
+            ))}
+          </Card>
+        </Section>
+      ) : null}
+    </>
+  );
+}
+
+export default function JobQueueScreen({ navigation }) {
+  const { t } = useTranslation();
+  const jobs = useJobs();
+  const actions = (
+    <>
+      <IconButton icon="history" label={t('jobQueue.past.title')} onPress={() => navigation.navigate('PastJobs')} />
+      <NoticeBell />
+    </>
+  );
+  return (
+    <Screen
+      header={<GradientHeader title={t('jobQueue.title')} subtitle={useMe()?.name} actions={actions} />}
+      onRefresh={jobs.refetch}
+    >
+      <QueryState query={jobs}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <Queue jobs={items} />
+          ) : (
+            <EmptyState icon="wrench-outline" title={t('jobQueue.empty.title')} message={t('jobQueue.empty.onDuty')} />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
