@@ -26,7 +26,7 @@ async function openCheckout({ world, open }, owner, details) {
 
 async function applyCoupon(page, code) {
   await page.getByLabel('Coupon code').fill(code);
-  await button(page, 'Apply').first().click();
+  await button(page, 'Apply').click();
 }
 
 test('check 3: an SUV is shown the SUV price', { tag: '@acceptance' }, async ({ world, open }) => {

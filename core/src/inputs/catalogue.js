@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { CAR_CLASSES, FUELS } from '../cars.js';
 import { CATEGORIES } from '../categories.js';
-import { freeText, id, paise, text } from '../fields.js';
+import { freeText, id, paise, parsedText, text, typedRupees } from '../fields.js';
+import { asciiDigits } from '../typed-numbers.js';
 
 export const MAX_PRICE_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_PRICE_FILE_ROWS = 20_000;
@@ -28,7 +29,9 @@ const fuels = z
 
 /** Null takes a class's price away. In an edit, a class that is left out keeps its price. */
 const prices = byClass(paise.nullish());
-export const quantity = z.number().min(0.1).max(100).multipleOf(0.1);
+const quantity = z.number().min(0.1).max(100).multipleOf(0.01);
+export const MAX_LINES = 20;
+const lines = z.array(oneLine(120)).max(MAX_LINES);
 
 export const serviceFields = z.object({
   category: z.string().trim().toLowerCase().pipe(z.enum(CATEGORIES)),
@@ -37,9 +40,9 @@ export const serviceFields = z.object({
   durationMin: z.int().min(5).max(1440),
   pickupAllowed: z.boolean(),
   fuels,
-  inclusions: z.array(text(120)).max(20),
-  symptoms: z.array(text(60)).max(20),
-  parts: z.array(z.object({ partId: id, quantities: byClass(quantity) })).max(20),
+  inclusions: lines,
+  symptoms: lines,
+  parts: z.array(z.object({ partId: id, quantities: byClass(quantity) })).max(MAX_LINES),
   prices,
   active: z.boolean(),
 });
@@ -69,7 +72,7 @@ export const carModelFields = z.object({
   model: oneLine(60),
   carClass: z.enum(CAR_CLASSES),
   fuels,
-  aliases: z.array(oneLine(60)).max(12).optional(),
+  aliases: lines.optional(),
 });
 export const carModelEdit = carModelFields.partial();
 
@@ -77,3 +80,29 @@ export const carModelEdit = carModelFields.partial();
 export const carReview = z.object({ carModelId: id.optional(), carClass: z.enum(CAR_CLASSES).optional() });
 
 export const searchText = freeText(200).default('');
+
+// The same inputs as an editor's form holds them, in text.
+const typedNumber = (schema) =>
+  parsedText((typed) => (/^\d+(\.\d+)?$/.test(asciiDigits(typed)) ? Number(asciiDigits(typed)) : null), 'invalid').pipe(
+    schema,
+  );
+const typedPrices = byClass(z.preprocess((typed) => typed.trim() || null, typedRupees.nullable()));
+const typedLines = z
+  .string()
+  .transform((typed) => typed.split('\n').filter((line) => line.trim()))
+  // A fault in one line belongs beside the whole box.
+  .refine((typed) => lines.safeParse(typed).success, { error: 'lines_too_long' });
+
+export const serviceForm = serviceFields.extend({
+  durationMin: typedNumber(serviceFields.shape.durationMin),
+  inclusions: typedLines,
+  symptoms: typedLines,
+  parts: z.array(z.object({ partId: id, quantities: byClass(typedNumber(quantity)) })).max(MAX_LINES),
+  prices: typedPrices,
+});
+export const partForm = partFields.extend({
+  warrantyMonths: typedNumber(partFields.shape.warrantyMonths),
+  taxRate: typedNumber(partFields.shape.taxRate),
+  prices: typedPrices,
+});
+export const carModelForm = carModelFields.extend({ aliases: typedLines });

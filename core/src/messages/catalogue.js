@@ -5,6 +5,10 @@ export default {
   },
   car_model_exists: { en: 'This model is already listed.', hi: 'यह मॉडल पहले से सूची में है।' },
   part_listed_twice: { en: 'A part is listed twice.', hi: 'एक पार्ट दो बार लिखा गया है।' },
+  lines_too_long: {
+    en: 'Use at most 20 lines, of up to 120 characters each.',
+    hi: 'ज़्यादा से ज़्यादा 20 पंक्तियाँ लिखें, हर एक 120 अक्षरों तक।',
+  },
   tax_code_invalid: { en: 'An HSN code has 4, 6 or 8 digits.', hi: 'HSN कोड 4, 6 या 8 अंकों का होता है।' },
   catalogue_not_empty: {
     status: 409,

@@ -14,6 +14,8 @@ const PICKERS = {
   },
   gallery: () => ImagePicker.launchImageLibraryAsync(PICTURE),
   document: () => getDocumentAsync({ type: [PDF_TYPE, 'image/jpeg', 'image/png'] }),
+  // Phones disagree on the type of a CSV file, so no filter is safe.
+  spreadsheet: () => getDocumentAsync(),
   anyFile: () => getDocumentAsync(),
 };
 
@@ -21,6 +23,6 @@ const PICKERS = {
 export async function pickFile(from) {
   const { canceled, assets } = await PICKERS[from]();
   if (canceled) return null;
-  const [{ file, uri, mimeType, size, fileSize }] = assets;
-  return { part: file ?? { uri, name: 'upload', type: mimeType ?? 'image/jpeg' }, size: size ?? fileSize };
+  const [{ file, uri, name, mimeType, size, fileSize }] = assets;
+  return { part: file ?? { uri, name: 'upload', type: mimeType ?? 'image/jpeg' }, name, size: size ?? fileSize };
 }

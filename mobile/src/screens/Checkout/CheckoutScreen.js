@@ -1,4 +1,3 @@
-import { CANCELLATION_FEE } from '@doorstep/core/cancellation';
 import { formatMoney } from '@doorstep/core/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,6 @@ import {
   Screen,
   Section,
   Switch,
-  Text,
 } from '../../components';
 import { useConfig } from '../../queries/config';
 import { useMe } from '../../queries/me';
@@ -103,9 +101,6 @@ export default function CheckoutScreen({ navigation, route }) {
               value={notes}
               onChange={setNotes}
             />
-            <Text variant="caption" color="muted">
-              {t(`checkout.cancellation.${route.params.timing}`, { fee: formatMoney(CANCELLATION_FEE) })}
-            </Text>
           </>
         )}
       </QueryState>

@@ -1,13 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, ListRow } from '../../components';
+import { useCoupons } from '../../queries/coupons';
 import { useCouponCheck } from '../../queries/quotes';
+import { useCouponTerms } from '../Offers/coupon-terms';
+
+const OFFERS_SHOWN = 3;
 
 /** `problem` is why a coupon that had been applied came off again. */
 export function CouponField({ order, problem, onChange }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const check = useCouponCheck(order);
+  const offers = useCoupons().items ?? [];
+  const termsOf = useCouponTerms();
 
   function type(text) {
     check.reset();
@@ -35,25 +41,45 @@ export function CouponField({ order, problem, onChange }) {
     );
   }
   return (
-    <Field
-      label={t('checkout.coupon.label')}
-      icon="ticket-percent-outline"
-      keypad="code"
-      maxLength={40}
-      value={typed}
-      onChange={type}
-      onSubmitEditing={() => apply(typed)}
-      error={(check.error ?? problem)?.message}
-      trailing={
-        <Button
-          small
-          variant="ghost"
-          title={t('checkout.coupon.apply')}
-          busy={check.isPending}
-          disabled={!typed.trim()}
-          onPress={() => apply(typed)}
+    <>
+      <Field
+        label={t('checkout.coupon.label')}
+        icon="ticket-percent-outline"
+        keypad="code"
+        maxLength={40}
+        value={typed}
+        onChange={type}
+        onSubmitEditing={() => apply(typed)}
+        error={(check.error ?? problem)?.message}
+        trailing={
+          <Button
+            small
+            variant="ghost"
+            title={t('checkout.coupon.apply')}
+            busy={check.isPending}
+            disabled={!typed.trim()}
+            onPress={() => apply(typed)}
+          />
+        }
+      />
+      {offers.slice(0, OFFERS_SHOWN).map((coupon) => (
+        <ListRow
+          key={coupon.id}
+          bare
+          title={`${coupon.code} · ${termsOf(coupon).saving}`}
+          note={termsOf(coupon).conditions}
+          trailing={
+            <Button
+              small
+              variant="tinted"
+              title={t('checkout.coupon.use')}
+              label={t('checkout.coupon.useNamed', { code: coupon.code })}
+              disabled={check.isPending}
+              onPress={() => apply(coupon.code)}
+            />
+          }
         />
-      }
-    />
+      ))}
+    </>
   );
 }

@@ -8,21 +8,13 @@ import { carIcon } from './car-look';
 const MATCHES_SHOWN = 6;
 
 /** One box that finds a listed model. `children(typed)` is drawn under the matches. */
-export function ModelSearch({ initialText = '', onPick, error, children }) {
+export function ModelSearch({ initialText = '', onPick, children }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(initialText);
   const q = useDebounced(typed.trim());
   const matches = useModelSearch(q);
 
-  const rowFor = (model) => (
-    <ListRow
-      key={model.id}
-      icon={carIcon(model)}
-      title={`${model.make} ${model.model}`}
-      note={`${t(`garage.classes.${model.carClass}`)} · ${model.fuels.map((fuel) => t(`garage.fuels.${fuel}`)).join(', ')}`}
-      onPress={() => onPick(model)}
-    />
-  );
+  const rowFor = (model) => <ModelRow key={model.id} model={model} onPress={() => onPick(model)} />;
 
   return (
     <Stack>
@@ -33,7 +25,6 @@ export function ModelSearch({ initialText = '', onPick, error, children }) {
         maxLength={200}
         value={typed}
         onChange={setTyped}
-        error={error}
       />
       {q ? (
         <QueryState query={matches} compact>
@@ -48,5 +39,18 @@ export function ModelSearch({ initialText = '', onPick, error, children }) {
       ) : null}
       {children?.(q)}
     </Stack>
+  );
+}
+
+export function ModelRow({ model, onPress }) {
+  const { t } = useTranslation();
+  const fuels = model.fuels.map((fuel) => t(`garage.fuels.${fuel}`)).join(', ');
+  return (
+    <ListRow
+      icon={carIcon(model)}
+      title={`${model.make} ${model.model}`}
+      note={`${t(`garage.classes.${model.carClass}`)} · ${fuels}`}
+      onPress={onPress}
+    />
   );
 }

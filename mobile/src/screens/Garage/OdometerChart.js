@@ -1,4 +1,4 @@
-import { DAY, toMillis } from '@doorstep/core/city-time';
+import { DAY, startOfCityDay, toMillis } from '@doorstep/core/city-time';
 import { formatKilometres } from '@doorstep/core/odometer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,17 +18,18 @@ export function OdometerChart({ readings }) {
   const { date } = useCityTime();
   const [width, setWidth] = useState(0);
   const [first, last] = [readings[0], readings.at(-1)];
-  const span = first ? toMillis(last.recordedAt) - toMillis(first.recordedAt) : 0;
-  if (!first || date(first.recordedAt) === date(last.recordedAt)) return null;
+  const dayOf = (reading) => startOfCityDay(toMillis(reading.recordedAt)) / DAY;
+  const days = first ? Math.round(dayOf(last) - dayOf(first)) : 0;
+  if (days === 0) return null;
 
   const driven = last.km - first.km;
   const points = readings.map(({ id, km, recordedAt }) => ({
     id,
-    x: INSET + ((toMillis(recordedAt) - toMillis(first.recordedAt)) / span) * (width - 2 * INSET),
+    x: INSET + ((dayOf({ recordedAt }) - dayOf(first)) / days) * (width - 2 * INSET),
     y: HEIGHT - 2 * INSET - ((km - first.km) / (driven || 1)) * (HEIGHT - 3 * INSET),
   }));
   const line = points.map(({ x, y }) => `${x},${y}`).join(' ');
-  const summary = t('garage.odometer.driven', { km: formatKilometres(driven), count: Math.ceil(span / DAY) });
+  const summary = t('garage.odometer.driven', { km: formatKilometres(driven), count: days });
 
   return (
     <Stack gap="xs">

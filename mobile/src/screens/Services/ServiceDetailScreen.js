@@ -1,3 +1,4 @@
+import { likelyTotal } from '@doorstep/core/estimate';
 import { formatMoney } from '@doorstep/core/money';
 import { labourFor, PICKUP_FEE } from '@doorstep/core/quote';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +47,6 @@ export default function ServiceDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={service?.name ?? t('services.service')}
-      subtitle={service && t(`services.categories.${service.category}`)}
       onRefresh={query.refetch}
       footer={service && <Button large {...mainAction()} />}
     >
@@ -56,7 +56,12 @@ export default function ServiceDetailScreen({ navigation, route }) {
             {car ? (
               <CarPicker cars={cars.data.items} value={car.id} onChange={(id) => navigation.setParams({ carId: id })} />
             ) : null}
-            <Price service={service} car={car} labour={labour} />
+            <Price
+              service={service}
+              car={car}
+              labour={labour}
+              parts={query.isPlaceholderData ? [] : service.estimatedParts}
+            />
             <Details service={service} />
             {query.isPlaceholderData ? (
               <Loading compact />
@@ -76,7 +81,7 @@ export default function ServiceDetailScreen({ navigation, route }) {
   );
 }
 
-function Price({ service, car, labour }) {
+function Price({ service, car, labour, parts }) {
   const { t } = useTranslation();
   if (car && labour === null) {
     const suitsFuel = service.fuels.includes(car.fuel);
@@ -96,7 +101,13 @@ function Price({ service, car, labour }) {
       label={car ? t('services.labourFor', { car: car.model }) : t('services.labourFrom')}
       value={formatMoney(labour ?? lowestPrice(service))}
       note={t(service.sample ? 'services.samplePrice' : 'services.fixedPrice')}
-    />
+    >
+      {parts.length > 0 ? (
+        <Text variant="strong">
+          {t('services.parts.likelyShort', { total: formatMoney(likelyTotal(labour, parts)) })}
+        </Text>
+      ) : null}
+    </HeroCard>
   );
 }
 

@@ -5,6 +5,7 @@ import { Banner, ChipGroup, ListScreen, SearchField, Stack, Text } from '../../c
 import { useDebounced } from '../../forms/useDebounced';
 import { useChosenCar } from '../../queries/cars';
 import { useServices } from '../../queries/services';
+import { space } from '../../theme';
 import { CarPicker } from '../Garage/CarPicker';
 import { ServiceCard } from './ServiceCard';
 
@@ -77,7 +78,7 @@ export default function ServicesScreen({ navigation, route }) {
       renderItem={(service, index) => (
         <Stack gap="sm">
           {!q && !isFiltered && service.category !== shown[index - 1]?.category ? (
-            <Text variant="heading" role="heading" aria-level={2} style={{ marginTop: 8 }}>
+            <Text variant="heading" role="heading" aria-level={2} style={{ marginTop: space.sm }}>
               {t(`services.categories.${service.category}`)}
             </Text>
           ) : null}

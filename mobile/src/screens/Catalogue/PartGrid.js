@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ListScreen, Row, SearchField } from '../../components';
+import { useAdminParts } from '../../queries/catalogue';
+import { usePartFacts } from '../Services/wording';
+import { partsMatching } from './part-search';
+import { PartSheet } from './PartSheet';
+import { PriceRow } from './PriceRow';
+
+export function PartGrid({ frame, chips }) {
+  const { t } = useTranslation();
+  const factsOf = usePartFacts();
+  const parts = useAdminParts();
+  const [typed, setTyped] = useState('');
+  const [sheet, setSheet] = useState(null);
+  const add = { title: t('catalogue.parts.add'), icon: 'plus', onPress: () => setSheet({}) };
+
+  return (
+    <ListScreen
+      {...frame}
+      query={parts}
+      items={partsMatching(parts.data?.items ?? [], typed)}
+      top={
+        <>
+          {chips}
+          <SearchField label={t('catalogue.parts.search')} value={typed} onChange={setTyped} />
+          <Row>
+            <Button small {...add} />
+          </Row>
+        </>
+      }
+      renderItem={(part) => (
+        <PriceRow
+          entry={part}
+          note={`${factsOf(part)} · ${t(`services.units.${part.unit}`, { count: 1 })}`}
+          onPress={() => setSheet({ part })}
+        />
+      )}
+      empty={{
+        icon: 'cog-outline',
+        title: t(typed ? 'catalogue.noMatch' : 'catalogue.parts.empty'),
+        message: t('catalogue.parts.emptyNote'),
+        action: add,
+      }}
+    >
+      {sheet ? <PartSheet part={sheet.part} onClose={() => setSheet(null)} /> : null}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Banner, Button, EmptyState, ErrorBanner, ListScreen, Screen, Text, useToast } from '../../components';
+import { useImportPrices } from '../../queries/catalogue';
+import { pickFile } from '../../services/pick-file';
+import { PriceMove } from './PriceMove';
+
+// Most likely a slipped digit.
+const isBigMove = ({ from, to }) => from !== null && to !== null && (to >= from * 2 || to <= from / 2);
+
+export default function PriceImportScreen({ navigation }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [file, setFile] = useState(null);
+  const preview = useImportPrices();
+  const applying = useImportPrices();
+  const title = t('catalogue.import.title');
+
+  async function choose() {
+    const picked = await pickFile('spreadsheet');
+    if (!picked) return;
+    setFile(picked);
+    applying.reset();
+    preview.mutate({ file: picked, dryRun: true });
+  }
+  function apply() {
+    const onSuccess = ({ changes }) => {
+      toast(t('catalogue.import.done', { count: changes.length }));
+      navigation.goBack();
+    };
+    applying.mutate({ file, expected: preview.data.digest }, { onSuccess });
+  }
+
+  if (!preview.data) {
+    return (
+      <Screen title={title}>
+        {preview.error ? (
+          <Banner tone="danger" title={t('catalogue.import.refused')} message={preview.error.message} />
+        ) : null}
+        <EmptyState
+          icon="file-table-outline"
+          title={t('catalogue.import.introTitle')}
+          message={t('catalogue.import.intro')}
+          action={{ title: t('catalogue.import.choose'), busy: preview.isPending, onPress: choose }}
+        />
+      </Screen>
+    );
+  }
+
+  const { changes, rowCount, ignoredColumns } = preview.data;
+  return (
+    <ListScreen
+      title={title}
+      gap="sm"
+      query={preview}
+      items={changes}
+      keyOf={({ category, service, carClass }) => `${category} ${service} ${carClass}`}
+      top={
+        <>
+          <Text color="muted">{t('catalogue.import.summary', { file: file.name, rows: rowCount })}</Text>
+          {ignoredColumns.length > 0 ? (
+            <Banner tone="warning" message={t('catalogue.import.ignored', { columns: ignoredColumns.join(', ') })} />
+          ) : null}
+        </>
+      }
+      renderItem={(change) => (
+        <PriceMove name={change.service} change={change}>
+          {change.isNew ? (
+            <Badge tone="info" label={t('catalogue.import.new')} />
+          ) : (
+            isBigMove(change) && <Badge tone="warning" icon="alert-outline" label={t('catalogue.import.bigMove')} />
+          )}
+        </PriceMove>
+      )}
+      empty={{ icon: 'check-all', title: t('catalogue.import.same'), message: t('catalogue.import.sameNote') }}
+      footer={
+        <>
+          <ErrorBanner error={applying.error} />
+          {changes.length > 0 ? (
+            <Button
+              large
+              title={t('catalogue.import.apply', { count: changes.length })}
+              busy={applying.isPending}
+              onPress={apply}
+            />
+          ) : null}
+          <Button
+            variant="ghost"
+            title={t('catalogue.import.chooseAnother')}
+            disabled={applying.isPending}
+            onPress={choose}
+          />
+        </>
+      }
+    />
+  );
+}
