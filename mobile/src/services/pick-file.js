@@ -19,7 +19,7 @@ const PICKERS = {
   anyFile: () => getDocumentAsync(),
 };
 
-/** Opens the 'camera', the 'gallery', or a browser for a 'document' or 'anyFile'. Gives `{part, size}`, or null if dismissed. */
+/** Opens the 'camera', the 'gallery', or files for a 'document' or 'spreadsheet'. Gives `{part, name, size}` or null. */
 export async function pickFile(from) {
   const { canceled, assets } = await PICKERS[from]();
   if (canceled) return null;
