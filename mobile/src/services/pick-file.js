@@ -14,12 +14,10 @@ const PICKERS = {
   },
   gallery: () => ImagePicker.launchImageLibraryAsync(PICTURE),
   document: () => getDocumentAsync({ type: [PDF_TYPE, 'image/jpeg', 'image/png'] }),
-  // Phones disagree on the type of a CSV file, so no filter is safe.
-  spreadsheet: () => getDocumentAsync(),
   anyFile: () => getDocumentAsync(),
 };
 
-/** Opens the 'camera', the 'gallery', or files for a 'document' or 'spreadsheet'. Gives `{part, name, size}` or null. */
+/** Opens the 'camera', the 'gallery', or files for a 'document' or 'anyFile'. Gives `{part, name, size}` or null. */
 export async function pickFile(from) {
   const { canceled, assets } = await PICKERS[from]();
   if (canceled) return null;

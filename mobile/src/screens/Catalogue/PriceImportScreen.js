@@ -17,7 +17,7 @@ export default function PriceImportScreen({ navigation }) {
   const title = t('catalogue.import.title');
 
   async function choose() {
-    const picked = await pickFile('spreadsheet');
+    const picked = await pickFile('anyFile');
     if (!picked) return;
     setFile(picked);
     applying.reset();
