@@ -44,7 +44,7 @@ test('an admin finds a booking by its plate, reads its story and cancels it, on 
   await expect(button(page, /General check/)).toHaveCount(1);
   await button(page, /General check/).click();
   const story = page.getByRole('list', { name: 'Story' });
-  await expect(story).toContainText(/Requested.*Mechanic assigned.*On the way.*Arrived/);
+  await expect(story).toContainText(/Requested.*Offered to Ravi Kumar.*Mechanic assigned.*On the way.*Arrived/);
   await shots(page, 'admin-booking', { height: 1300 });
 
   await button(page, 'Cancel this booking').click();
@@ -75,11 +75,12 @@ test('an admin sets a slot’s capacity, the weekly template and a closed day', 
 
   await button(page, 'Weekly template').click();
   const sheet = page.getByRole('dialog');
+  await sheet.getByRole('textbox', { name: 'capacity, 6 pm – 8 pm' }).fill('24');
   await button(sheet, 'Increase capacity, 6 pm – 8 pm').click();
   await button(sheet, 'Use this day for the whole week').click();
   await shots(page, 'weekly-template');
   await button(sheet, 'Save').click();
-  await expect(page.getByText('0 of 3 booked')).toBeVisible();
+  await expect(page.getByText('0 of 25 booked')).toBeVisible();
 
   await button(page, 'Close a day').click();
   await sheet.getByLabel('Date').fill('2030-01-10');

@@ -1,6 +1,9 @@
+import { asciiDigits } from '@doorstep/core/typed-numbers';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/Text';
+import { Field } from '../fields/Field';
 import { Labelled } from '../fields/Labelled';
 import { IconButton } from './Button';
 
@@ -12,6 +15,7 @@ export function Stepper({
   min = 0,
   max = Infinity,
   step = 1,
+  typeable,
   disabled,
   hint,
   error,
@@ -26,9 +30,13 @@ export function Stepper({
           disabled={disabled || value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Text variant="subheading" align="center" aria-live="polite" style={{ minWidth: 32 }}>
-          {value}
-        </Text>
+        {typeable ? (
+          <Typed name={name} value={value} onChange={(typed) => onChange(Math.min(max, Math.max(min, typed)))} />
+        ) : (
+          <Text variant="subheading" align="center" aria-live="polite" style={{ minWidth: 32 }}>
+            {value}
+          </Text>
+        )}
         <IconButton
           icon="plus"
           label={t('kit.increase', { name })}
@@ -37,5 +45,14 @@ export function Stepper({
         />
       </Row>
     </Labelled>
+  );
+}
+
+function Typed({ name, value, onChange }) {
+  const read = (text) => Number(asciiDigits(text).replace(/\D/g, ''));
+  return (
+    <View style={{ width: 72 }}>
+      <Field name={name} keypad="number" selectTextOnFocus value={value} onChange={(text) => onChange(read(text))} />
+    </View>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
 import { answerQuestion, useOverlays } from './overlays';
 
+const ABOVE_FOOTER = 100;
 const TOAST_ICONS = { success: 'check-circle', danger: 'alert-circle', warning: 'alert' };
 
 /** Every sheet has one too, and the topmost draws: iOS can show a modal only from inside the one that is open. */
@@ -71,9 +72,9 @@ function Question({ title, message, icon, confirmLabel, cancelLabel, danger }) {
 
 function Toast({ message, tone }) {
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.toastLane, { top: top + space.md }]}>
+    <View style={[styles.toastLane, { bottom: bottom + ABOVE_FOOTER }]}>
       <Row role="status" aria-live="polite" style={[styles.toast, { backgroundColor: colors.inverse }]}>
         <Icon name={TOAST_ICONS[tone] ?? 'information'} size={20} color="onInverse" />
         <Text color="onInverse">{message}</Text>

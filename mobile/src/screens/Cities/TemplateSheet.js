@@ -51,6 +51,7 @@ export function TemplateSheet({ city, onClose }) {
           const hours = when.hours(start, start + SLOT_LENGTH);
           const stepper = (
             <Stepper
+              typeable
               name={t('cities.slots.seats', { hours })}
               value={week[weekday][index]}
               max={MAX_SEATS}

@@ -42,7 +42,7 @@ export default function AdminBookingScreen({
             <Stack gap="lg" flex={tablet}>
               <Section title={t('operations.story.title')}>
                 <QueryState query={story} compact>
-                  {({ actions }) => <BookingStory booking={booking} actions={actions} />}
+                  {(records) => <BookingStory booking={booking} records={records} />}
                 </QueryState>
               </Section>
             </Stack>

@@ -10,7 +10,7 @@ const PAYMENT_TONES = { success: 'success', failed: 'danger' };
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
-function eventsOf({ steps, items, payments }, actions, t) {
+function eventsOf({ steps, items, payments }, { offers, actions }, t) {
   const item = (kind, { name, price }) => ({
     title: t(`operations.story.${kind}`),
     note: joined(name, formatMoney(price)),
@@ -18,6 +18,13 @@ function eventsOf({ steps, items, payments }, actions, t) {
   });
   return [
     ...steps.map(({ name, at, reason }) => ({ at, title: t(`kit.status.${name}`), note: reason, ...statusLook[name] })),
+    ...offers.map(({ createdAt, mechanicName, state }) => ({
+      at: createdAt,
+      title: t('operations.story.offered', { name: mechanicName || t('operations.deletedAccount') }),
+      note: t(`operations.story.offers.${state}`),
+      icon: 'send-outline',
+      tone: 'accent',
+    })),
     ...items
       .filter(({ askedAt }) => askedAt)
       .map((line) => ({ ...item('asked', line), at: line.askedAt, tone: 'accent' })),
@@ -41,11 +48,11 @@ function eventsOf({ steps, items, payments }, actions, t) {
   ].sort((a, b) => toMillis(a.at) - toMillis(b.at));
 }
 
-/** Steps, approvals, payments and admins' actions, in the order that they happened. */
-export function BookingStory({ booking, actions }) {
+/** Steps, offers, approvals, payments and admins' actions, in the order that they happened. */
+export function BookingStory({ booking, records }) {
   const { t } = useTranslation();
   const when = useCityTime();
-  const steps = eventsOf(booking, actions, t).map(({ at, note, ...event }) => ({
+  const steps = eventsOf(booking, records, t).map(({ at, note, ...event }) => ({
     ...event,
     note: joined(when.dayTime(at), note),
   }));

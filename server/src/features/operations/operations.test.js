@@ -30,6 +30,10 @@ describeOnBoth('operations', (world) => {
     );
     const story = await admin.get(`/admin/bookings/${booking.id}/story`);
     assert.deepEqual(
+      story.offers.map(({ mechanicName }) => mechanicName),
+      [mechanic.name],
+    );
+    assert.deepEqual(
       [story.customerPhone, story.mechanicPhone, story.actions.at(-1)],
       [owner.phone, mechanic.phone, latest],
     );

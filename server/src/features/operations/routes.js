@@ -2,7 +2,7 @@ import { bookingSearch } from '@doorstep/core/inputs/operations';
 import * as z from 'zod';
 import { pageOf } from '../../platform/database/rows.js';
 import { ADMIN } from '../../platform/http/access.js';
-import { listOf, orNull, pageQuery } from '../../platform/http/answers.js';
+import { isoTime, listOf, orNull, pageQuery } from '../../platform/http/answers.js';
 import { readBooking } from '../bookings/records.js';
 import { bookingAnswer } from '../bookings/view.js';
 import { adminRequestAnswer, requestsWithSender } from '../support/requests.js';
@@ -45,23 +45,31 @@ export default [
   {
     method: 'GET',
     url: '/admin/bookings/:id/story',
-    summary: 'Read what only admins see of a booking: phone numbers, requests and admin actions',
+    summary: 'Read what only admins see of a booking: phone numbers, offers, requests and admin actions',
     access: ADMIN,
     answer: z.object({
       customerPhone: orNull(z.string()),
       mechanicPhone: orNull(z.string()),
       requests: z.array(adminRequestAnswer),
       actions: z.array(actionAnswer),
+      offers: z.array(z.object({ mechanicName: z.string(), state: z.string(), createdAt: isoTime })),
     }),
     async handle(ctx, { params }) {
       const { id, customerId, mechanicId } = await readBooking(ctx, params.id);
-      const [people, requests, actions] = await Promise.all([
+      const [people, requests, actions, offers] = await Promise.all([
         ctx.db.selectFrom('users').select(['id', 'phone']).where('id', 'in', [customerId, mechanicId]).execute(),
         requestsWithSender(ctx).where('bookingId', '=', id).orderBy('supportRequests.id').execute(),
         auditedActions(ctx).where('subjectId', '=', id).orderBy('adminActions.id').execute(),
+        ctx.db
+          .selectFrom('offers')
+          .innerJoin('users', 'users.id', 'mechanicId')
+          .select(['name as mechanicName', 'state', 'offers.createdAt'])
+          .where('bookingId', '=', id)
+          .orderBy('offers.id')
+          .execute(),
       ]);
       const phoneOf = (userId) => people.find((person) => person.id === userId)?.phone;
-      return { customerPhone: phoneOf(customerId), mechanicPhone: phoneOf(mechanicId), requests, actions };
+      return { customerPhone: phoneOf(customerId), mechanicPhone: phoneOf(mechanicId), requests, actions, offers };
     },
   },
   {
