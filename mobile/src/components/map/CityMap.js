@@ -30,6 +30,7 @@ export function CityMap({
   label,
   height = 260,
   markers = [],
+  onMarkerPress,
   pin,
   onPinChange,
   line,
@@ -74,6 +75,7 @@ export function CityMap({
           ...toPoint(marker),
           id: marker.id,
           label: marker.label,
+          small: marker.small,
           kind,
           color: tones[stale ? 'neutral' : tone].ink,
         }))}
@@ -82,6 +84,7 @@ export function CityMap({
         look={{ ...map, dark, brand: tones.brand.ink, card: colors.card, text: colors.text }}
         words={t('kit.map', { returnObjects: true })}
         onPlacePin={onPinChange && placePin}
+        onMarkerPress={onMarkerPress}
         onUserMove={() => setAdrift(true)}
       />
       {adrift ? (

@@ -16,7 +16,19 @@ const toRegion = ({ south, north, west, east }) => ({
   longitudeDelta: (east - west) * MARGIN,
 });
 
-export function NativeMap({ view, area, tileUrl, markers, line, pin, look, words, onPlacePin, onUserMove }) {
+export function NativeMap({
+  view,
+  area,
+  tileUrl,
+  markers,
+  line,
+  pin,
+  look,
+  words,
+  onPlacePin,
+  onMarkerPress,
+  onUserMove,
+}) {
   const map = useRef(null);
   const [firstView] = useState(view);
 
@@ -58,7 +70,7 @@ export function NativeMap({ view, area, tileUrl, markers, line, pin, look, words
         />
       ) : null}
       {markers.map((marker) => (
-        <GlidingMarker key={marker.id} {...marker} ring={look.card} />
+        <GlidingMarker key={marker.id} {...marker} ring={look.card} onPress={() => onMarkerPress?.(marker.id)} />
       ))}
       {pin ? (
         <Marker
@@ -73,7 +85,7 @@ export function NativeMap({ view, area, tileUrl, markers, line, pin, look, words
   );
 }
 
-function GlidingMarker({ lat, lng, kind, label, color, ring }) {
+function GlidingMarker({ lat, lng, kind, label, color, small, ring, onPress }) {
   const [shown, setShown] = useState({ lat, lng });
   const reached = useRef(shown);
   useEffect(
@@ -85,9 +97,15 @@ function GlidingMarker({ lat, lng, kind, label, color, ring }) {
     [lat, lng],
   );
   return (
-    <Marker coordinate={toCoordinate(shown)} anchor={{ x: 0.5, y: 0.5 }} title={label} accessibilityLabel={label}>
-      <View style={[styles.disc, { backgroundColor: color, borderColor: ring }]}>
-        <Svg width={18} height={18} viewBox="0 0 24 24">
+    <Marker
+      coordinate={toCoordinate(shown)}
+      anchor={{ x: 0.5, y: 0.5 }}
+      title={label}
+      accessibilityLabel={label}
+      onPress={onPress}
+    >
+      <View style={[styles.disc, small && styles.small, { backgroundColor: color, borderColor: ring }]}>
+        <Svg width={small ? 12 : 18} height={small ? 12 : 18} viewBox="0 0 24 24">
           <Path d={GLYPHS[kind]} fill={ring} fillRule="evenodd" />
         </Svg>
       </View>
@@ -104,4 +122,5 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderRadius: radius.round,
   },
+  small: { width: 22, height: 22, borderWidth: 1.5 },
 });

@@ -27,8 +27,9 @@ function Line({ icon, color, children }) {
 function Urgency({ job, now }) {
   const { t } = useTranslation();
   if (now > toMillis(job.arriveBy)) return <Badge tone="danger" icon="alert-outline" label={t('dispatch.overdue')} />;
-  if (job.timing === 'instant') return <Badge tone="warning" icon="lightning-bolt" label={t('dispatch.instant')} />;
-  return now >= toMillis(job.offerDueAt) ? <Badge tone="warning" label={t('dispatch.dueNow')} /> : null;
+  return now >= toMillis(job.offerDueAt) ? (
+    <Badge tone="warning" icon="lightning-bolt" label={t('dispatch.dueNow')} />
+  ) : null;
 }
 
 /** Who has the job, who is being asked, or who would be. */

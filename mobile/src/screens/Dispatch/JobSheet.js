@@ -42,7 +42,7 @@ function LiveOffer({ offer, withdraw }) {
 function Holder({ booking: { mechanic, status }, takeBack, children }) {
   const { t } = useTranslation();
   return (
-    <Card pad="md">
+    <Card style={{ overflow: 'hidden' }}>
       <ListRow
         bare
         leading={<PersonAvatar name={mechanic.name} photoId={mechanic.photoId} size={40} />}
@@ -124,8 +124,12 @@ export function JobSheet({ bookingId, title, reason: suggested = REASONS[0], lin
               {booking.mechanic ? (
                 <Holder booking={booking} takeBack={move === 'reassign' && buttonFor('take-back', { reason })}>
                   <ChipGroup
+                    scroll
                     label={t('dispatch.reasons.label')}
-                    options={REASONS.map((value) => ({ value, label: t(`dispatch.reasons.${value}`) }))}
+                    options={[...new Set([suggested, ...REASONS])].map((value) => ({
+                      value,
+                      label: t(`dispatch.reasons.${value}`),
+                    }))}
                     value={preset}
                     onChange={setPreset}
                   />

@@ -16,7 +16,7 @@ const STATES = Object.keys(STATE_TONES);
 
 const byState = (a, b) => STATES.indexOf(a.state) - STATES.indexOf(b.state) || a.name.localeCompare(b.name);
 
-function TeamMap({ city, mechanics, pins }) {
+function TeamMap({ city, mechanics, pins, onOpen, onShow }) {
   const { t } = useTranslation();
   const markers = [
     ...pins.map(({ bookingId, lat, lng, status, service, area }) => ({
@@ -24,6 +24,7 @@ function TeamMap({ city, mechanics, pins }) {
       lat,
       lng,
       kind: 'car',
+      small: true,
       tone: statusLook[status].tone,
       label: dotted(service, area, t(`kit.status.${status}`)),
     })),
@@ -33,12 +34,30 @@ function TeamMap({ city, mechanics, pins }) {
         ...position,
         id,
         kind: 'mechanic',
+        small: true,
         tone: STATE_TONES[state],
         stale: state === 'silent',
         label: dotted(name, t(`dispatch.state.${state}`)),
       })),
   ];
-  return <CityMap cityId={city.id} label={t('dispatch.team.map')} height={300} markers={markers} />;
+
+  function open(id) {
+    const pin = pins.find(({ bookingId }) => bookingId === id);
+    if (pin) onOpen({ bookingId: id, title: pin.service });
+    else onShow(id);
+  }
+
+  // The view stays put as markers move, so that it can be read at a glance. The map's margins take in the rest.
+  return (
+    <CityMap
+      cityId={city.id}
+      label={t('dispatch.team.map')}
+      height={320}
+      spanKm={city.radiusKm * 1.25}
+      markers={markers}
+      onMarkerPress={open}
+    />
+  );
 }
 
 function MechanicRow({ mechanic: { name, state, stops }, now, onPress }) {
@@ -79,7 +98,7 @@ function Team({ city, mechanics, pins, onOpen }) {
         contentContainerStyle={{ paddingBottom: space.xxxl }}
         ListHeaderComponent={
           <Stack gap="sm">
-            <TeamMap city={city} mechanics={mechanics} pins={pins} />
+            <TeamMap city={city} mechanics={mechanics} pins={pins} onOpen={onOpen} onShow={setShownId} />
             <Row wrap justify="between" style={{ marginTop: space.xs }}>
               <Text variant="heading" role="heading" aria-level={2}>
                 {t('dispatch.team.title')}

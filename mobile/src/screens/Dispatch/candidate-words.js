@@ -1,19 +1,23 @@
+import { endOfCityDay, toMillis } from '@doorstep/core/city-time';
 import { useTranslation } from 'react-i18next';
 import { useCityTime } from '../../i18n/times';
+import { serverNow } from '../../services/server-clock';
 
 /** The matcher's reasons as sentences. */
 export function useCandidateWords() {
   const { t } = useTranslation();
   const { time } = useCityTime();
   return {
-    /** 2.1 km, free until 2:00 pm, 2 jobs that day */
-    why: ({ distanceKm, busyUntil, freeUntil, jobsThatDay }) =>
+    /** 2.1 km, free until 2:00 pm, 2 jobs today */
+    why: ({ distanceKm, busyUntil, freeUntil, jobsThatDay, arriveAt }) =>
       [
         distanceKm === null ? t('dispatch.why.noPosition') : t('dispatch.why.km', { km: distanceKm.toFixed(1) }),
         busyUntil && t('dispatch.why.freeFrom', { time: time(busyUntil) }),
         freeUntil && t('dispatch.why.freeUntil', { time: time(freeUntil) }),
         !busyUntil && !freeUntil && t('dispatch.why.free'),
-        t('dispatch.why.jobs', { count: jobsThatDay }),
+        t(toMillis(arriveAt) <= endOfCityDay(serverNow()) ? 'dispatch.why.jobsToday' : 'dispatch.why.jobs', {
+          count: jobsThatDay,
+        }),
       ]
         .filter(Boolean)
         .join(', '),

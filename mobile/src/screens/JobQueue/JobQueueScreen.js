@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, GradientHeader, IconButton, QueryState, Screen, Section } from '../../components';
 import { useJobs } from '../../queries/jobs';
 import { useMe } from '../../queries/me';
+import { useMechanicProfile } from '../../queries/mechanics';
 import { NoticeBell } from '../Notices/NoticeBell';
 import { ClosedJobRow, JobCard } from './JobCard';
+import { dotted } from './job-words';
 import { OfferCard } from './OfferCard';
 
 function Queue({ jobs }) {
@@ -40,6 +42,9 @@ function Queue({ jobs }) {
 export default function JobQueueScreen({ navigation }) {
   const { t } = useTranslation();
   const jobs = useJobs();
+  const profile = useMechanicProfile().data;
+  const isOffDuty = profile?.onDuty === false;
+  const toAvailability = { title: t('jobQueue.empty.goOnDuty'), onPress: () => navigation.navigate('Availability') };
   const actions = (
     <>
       <IconButton icon="history" label={t('jobQueue.past.title')} onPress={() => navigation.navigate('PastJobs')} />
@@ -48,7 +53,13 @@ export default function JobQueueScreen({ navigation }) {
   );
   return (
     <Screen
-      header={<GradientHeader title={t('jobQueue.title')} subtitle={useMe()?.name} actions={actions} />}
+      header={
+        <GradientHeader
+          title={t('jobQueue.title')}
+          subtitle={dotted(useMe()?.name, profile && t(isOffDuty ? 'jobQueue.offDuty' : 'jobQueue.onDuty'))}
+          actions={actions}
+        />
+      }
       onRefresh={jobs.refetch}
     >
       <QueryState query={jobs}>
@@ -56,7 +67,12 @@ export default function JobQueueScreen({ navigation }) {
           items.length > 0 ? (
             <Queue jobs={items} />
           ) : (
-            <EmptyState icon="wrench-outline" title={t('jobQueue.empty.title')} message={t('jobQueue.empty.onDuty')} />
+            <EmptyState
+              icon="wrench-outline"
+              title={t('jobQueue.empty.title')}
+              message={t(isOffDuty ? 'jobQueue.empty.offDuty' : 'jobQueue.empty.onDuty')}
+              action={isOffDuty ? toAvailability : undefined}
+            />
           )
         }
       </QueryState>

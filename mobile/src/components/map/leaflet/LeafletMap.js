@@ -34,12 +34,14 @@ export default function LeafletMap({
   look,
   words,
   onPlacePin,
+  onMarkerPress,
   onUserMove,
 }) {
   const container = useRef(null);
   const markerLayer = useRef(null);
   const [map, setMap] = useState(null);
   const placePin = useEffectEvent((point) => onPlacePin?.({ ...point.wrap() }));
+  const pressMarker = useEffectEvent((id) => onMarkerPress?.(id));
   const reportMove = useEffectEvent(() => onUserMove());
   const refit = useEffectEvent((target) => view && showBounds(target, view, false));
 
@@ -75,7 +77,7 @@ export default function LeafletMap({
       refit(created);
     });
     resizes.observe(element);
-    markerLayer.current = createMarkers(created);
+    markerLayer.current = createMarkers(created, (id) => pressMarker(id));
     refit(created);
     setMap(created);
     return () => {

@@ -43,6 +43,12 @@
   width: 18px;
   fill: var(--map-card);
 }
+.city-map .city-map-small {
+  border-width: 1.5px;
+}
+.city-map-small svg {
+  width: 12px;
+}
 .city-map-pin svg {
   fill: var(--map-brand);
   stroke: var(--map-card);

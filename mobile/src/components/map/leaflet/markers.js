@@ -3,6 +3,7 @@ import { glide } from '../geometry';
 import { GLYPHS, PIN } from '../glyphs';
 
 const DISC = 38;
+const SMALL_DISC = 22;
 
 function describe(marker, label) {
   const element = marker.getElement();
@@ -11,24 +12,29 @@ function describe(marker, label) {
   element.title = label ?? '';
 }
 
-const discIcon = (kind) =>
+const discIcon = (kind, small) =>
   L.divIcon({
-    className: `city-map-marker city-map-${kind}`,
-    iconSize: [DISC, DISC],
+    className: `city-map-marker city-map-${small ? 'small' : kind}`,
+    iconSize: small ? [SMALL_DISC, SMALL_DISC] : [DISC, DISC],
     html: `<svg viewBox="0 0 24 24"><path fill-rule="evenodd" d="${GLYPHS[kind]}"/></svg>`,
   });
 
 /** Keeps one Leaflet marker per id, so that a new position slides it rather than redrawing it. */
-export function createMarkers(map) {
+export function createMarkers(map, onPress) {
   const drawn = new Map();
   const link = L.polyline([], { weight: 3, dashArray: '1 8', lineCap: 'round', interactive: false, renderer: L.svg() });
   const relink = () => link.setLatLngs([...drawn.values()].map(({ marker }) => marker.getLatLng()));
 
-  function draw({ id, lat, lng, kind, label, color }) {
+  function draw({ id, lat, lng, kind, label, color, small }) {
     if (drawn.get(id)?.kind !== kind) {
       erase(id);
-      const options = { icon: discIcon(kind), keyboard: false, zIndexOffset: kind === 'place' ? 0 : 500 };
-      drawn.set(id, { kind, marker: L.marker([lat, lng], options).addTo(map) });
+      const options = { icon: discIcon(kind, small), keyboard: false, zIndexOffset: kind === 'place' ? 0 : 500 };
+      drawn.set(id, {
+        kind,
+        marker: L.marker([lat, lng], options)
+          .on('click', () => onPress(id))
+          .addTo(map),
+      });
     }
     const entry = drawn.get(id);
     describe(entry.marker, label);
