@@ -1,0 +1,66 @@
+import { isFinished, isOnSite, isOpen } from '@doorstep/core/booking-status';
+import { isBeingWorkedOn } from '@doorstep/core/job-sheet';
+import { useTranslation } from 'react-i18next';
+import { Banner, EmptyState, QueryState, Screen } from '../../components';
+import { goToTab } from '../../navigation/tabs';
+import { useBooking } from '../../queries/bookings';
+import { ItemRecord } from '../Approvals/ItemRecord';
+import { RunningBill } from '../Approvals/RunningBill';
+import { GiveBackButton } from '../JobQueue/GiveBackButton';
+import { CarCondition } from '../JobReport/CarCondition';
+import { Checklist } from '../JobReport/Checklist';
+import { CashPanel } from '../Pay/CashPanel';
+import { Inclusion } from './Inclusion';
+import { JobFacts } from './JobFacts';
+import { JobItems } from './JobItems';
+import { NextStep } from './NextStep';
+
+export default function JobRunScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useBooking(route.params.bookingId);
+  const toQueue = { title: t('jobRun.toQueue'), onPress: () => goToTab(navigation, 'JobQueue') };
+
+  // The cached copy of a job that was taken back must not go on showing the owner's address.
+  if (query.error?.status === 404) {
+    return (
+      <Screen title={t('jobRun.title')}>
+        <EmptyState icon="briefcase-remove-outline" {...t('jobRun.gone', { returnObjects: true })} action={toQueue} />
+      </Screen>
+    );
+  }
+
+  const booking = query.data;
+  return (
+    <Screen
+      title={booking?.service.name ?? t('jobRun.title')}
+      subtitle={booking?.reference}
+      onRefresh={query.refetch}
+      footer={booking && <NextStep booking={booking} toQueue={toQueue} />}
+    >
+      <QueryState query={query}>{() => <Job booking={booking} />}</QueryState>
+    </Screen>
+  );
+}
+
+function Job({ booking }) {
+  const { t } = useTranslation();
+  const closing = booking.returnPending ? 'returnCar' : booking.status === 'cancelled' && 'cancelled';
+  const tickable = (line, position) => <Inclusion key={position} bookingId={booking.id} position={position} {...line} />;
+  return (
+    <>
+      {closing ? <Banner tone="warning" {...t(`jobRun.${closing}`, { returnObjects: true })} /> : null}
+      <CashPanel booking={booking} />
+      <JobFacts booking={booking} />
+      {isOnSite(booking) ? <JobItems booking={booking} /> : null}
+      {isOpen(booking) && !isOnSite(booking) ? (
+        <ItemRecord booking={booking} title={t('jobRun.items.toBring')} note={t('jobRun.items.toBringNote')} />
+      ) : null}
+      {isOpen(booking) || isFinished(booking) ? (
+        <Checklist booking={booking} renderLine={isBeingWorkedOn(booking) ? tickable : undefined} />
+      ) : null}
+      <RunningBill booking={booking} />
+      <CarCondition booking={booking} />
+      <GiveBackButton booking={booking} />
+    </>
+  );
+}

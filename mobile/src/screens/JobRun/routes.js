@@ -1,0 +1,5 @@
+import { lazy } from 'react';
+
+export default [
+  { name: 'JobRun', path: 'jobs/:bookingId', roles: ['mechanic'], screen: lazy(() => import('./JobRunScreen')) },
+];
