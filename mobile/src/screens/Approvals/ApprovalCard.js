@@ -46,7 +46,12 @@ export function ApprovalCard({ booking, options, steady = true }) {
       </Stack>
       {isChoice ? <Options options={options} value={item.id} onChange={setChosenId} /> : null}
       {item.previous ? (
-        <Banner tone="warning" icon="pencil-outline" title={t('approvals.card.revised')} message={changeLines(item.previous, item).join('\n')} />
+        <Banner
+          tone="warning"
+          icon="pencil-outline"
+          title={t('approvals.card.revised')}
+          message={changeLines(item.previous, item).join('\n')}
+        />
       ) : null}
       <ItemEvidence item={item} />
       <Divider />

@@ -29,7 +29,9 @@ function Advice({ carId, item }) {
   const { name, serviceId } = item;
 
   const book = () =>
-    serviceId ? navigation.navigate('ServiceDetail', { serviceId, carId }) : navigation.navigate('Services', { q: name });
+    serviceId
+      ? navigation.navigate('ServiceDetail', { serviceId, carId })
+      : navigation.navigate('Services', { q: name });
 
   async function remove() {
     if (await confirm(t('approvals.advice.ask', { name, returnObjects: true }))) dismiss.mutate(item);
@@ -50,7 +52,14 @@ function Advice({ carId, item }) {
       <PhotoStrip ids={item.photoIds} label={t('approvals.photoOf', { name })} />
       <ErrorBanner error={dismiss.error} />
       <Row>
-        <Button flex small variant="secondary" title={t('approvals.advice.dismiss')} busy={dismiss.isPending} onPress={remove} />
+        <Button
+          flex
+          small
+          variant="secondary"
+          title={t('approvals.advice.dismiss')}
+          busy={dismiss.isPending}
+          onPress={remove}
+        />
         <Button flex={1.5} small title={t('approvals.advice.book')} onPress={book} />
       </Row>
     </Card>

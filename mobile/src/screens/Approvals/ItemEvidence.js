@@ -62,7 +62,9 @@ export function LastFitted({ item: { lastFitted, askedAt } }) {
   if (toMillis(warrantyUntil) < toMillis(askedAt ?? serverNow())) {
     return <Point icon="history" text={`${last} ${t('approvals.last.expired', { until })}`} />;
   }
-  return <Banner tone="warning" icon="shield-alert-outline" title={t('approvals.last.covered', { until })} message={last} />;
+  return (
+    <Banner tone="warning" icon="shield-alert-outline" title={t('approvals.last.covered', { until })} message={last} />
+  );
 }
 
 /** Gives a function from two versions to a line for each term that differs: the old value, then the new. */

@@ -46,7 +46,11 @@ function Estimates({ booking, estimates }) {
         ))}
       </Card>
       {opened ? (
-        <Sheet title={t('approvals.estimates.decide')} note={t('approvals.estimates.early')} onClose={() => setOpenId()}>
+        <Sheet
+          title={t('approvals.estimates.decide')}
+          note={t('approvals.estimates.early')}
+          onClose={() => setOpenId()}
+        >
           <ApprovalCard booking={booking} options={[opened]} />
         </Sheet>
       ) : null}

@@ -10,7 +10,8 @@ export function RunningBill({ booking }) {
   const { t } = useTranslation();
   const { dayTime } = useCityTime();
   if (booking.status === 'cancelled') return null;
-  const { labour, pickupFee, discount, couponCode, rewardUsed, items, total, credit, received, refunded, due } = booking;
+  const { labour, pickupFee, discount, couponCode, rewardUsed, items, total, credit, received, refunded, due } =
+    booking;
   const paid = received - refunded;
   return (
     <Section title={t(isFinished(booking) ? 'approvals.bill.final' : 'approvals.bill.title')}>

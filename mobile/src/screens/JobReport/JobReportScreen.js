@@ -22,7 +22,16 @@ export default function JobReportScreen({ navigation, route }) {
       title={t('jobReport.title')}
       subtitle={query.data?.reference}
       onRefresh={query.refetch}
-      footer={isReady && <Button variant="tinted" icon="receipt-text-outline" title={t('jobReport.invoice')} onPress={open('Invoice')} />}
+      footer={
+        isReady && (
+          <Button
+            variant="tinted"
+            icon="receipt-text-outline"
+            title={t('jobReport.invoice')}
+            onPress={open('Invoice')}
+          />
+        )
+      }
     >
       <QueryState query={query}>
         {(booking) =>
@@ -58,13 +67,28 @@ function Report({ booking }) {
       />
       <Card>
         <Fact icon="car-outline" label={t('jobReport.car')} value={`${car.make} ${car.model}`} note={car.regNo} />
-        <Fact icon="account-wrench-outline" label={t('jobReport.doneBy')} value={mechanic?.name} note={date(lastStepAt(booking, 'completed'))} />
+        <Fact
+          icon="account-wrench-outline"
+          label={t('jobReport.doneBy')}
+          value={mechanic?.name}
+          note={date(lastStepAt(booking, 'completed'))}
+        />
       </Card>
       <WorkNotes booking={booking} />
-      <ItemRecord booking={booking} items={items.filter(isBilled)} title={t('jobReport.fitted')} note={t('jobReport.fittedNote')} />
+      <ItemRecord
+        booking={booking}
+        items={items.filter(isBilled)}
+        title={t('jobReport.fitted')}
+        note={t('jobReport.fittedNote')}
+      />
       <Checklist booking={booking} />
       <CarCondition booking={booking} />
-      <ItemRecord booking={booking} items={items.filter((item) => !isBilled(item))} title={t('jobReport.notBilled')} note={t('jobReport.notBilledNote')} />
+      <ItemRecord
+        booking={booking}
+        items={items.filter((item) => !isBilled(item))}
+        title={t('jobReport.notBilled')}
+        note={t('jobReport.notBilledNote')}
+      />
     </>
   );
 }

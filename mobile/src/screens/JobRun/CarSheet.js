@@ -5,7 +5,16 @@ import { formatKilometres } from '@doorstep/core/odometer';
 import { parseKilometres } from '@doorstep/core/typed-numbers';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ErrorBanner, FormCheckbox, FormChips, FormField, FormPhotoPicker, Sheet } from '../../components';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  FormCheckbox,
+  FormChips,
+  FormField,
+  FormPhotoPicker,
+  Sheet,
+} from '../../components';
 import { useDraftForm } from '../../forms/useDraftForm';
 import { useCityTime } from '../../i18n/times';
 import { isHandover } from './next-step';
@@ -40,11 +49,24 @@ export function CarSheet({ booking, step, onSend, onClose }) {
       }
     >
       {needsCode ? (
-        <FormField control={control} name="handoverCode" label={t('jobRun.car.code')} hint={t('jobRun.car.codeHint')} icon="key-outline" keypad="number" autoComplete="off" />
+        <FormField
+          control={control}
+          name="handoverCode"
+          label={t('jobRun.car.code')}
+          hint={t('jobRun.car.codeHint')}
+          icon="key-outline"
+          keypad="number"
+          autoComplete="off"
+        />
       ) : null}
       {isTaking && !needsCode ? <Banner message={t('jobRun.car.waived')} /> : null}
       {dashboardDead ? null : <Dials booking={booking} control={control} isTaking={isTaking} />}
-      <FormCheckbox control={control} name="dashboardDead" label={t('jobRun.car.dead')} note={t('jobRun.car.deadNote')} />
+      <FormCheckbox
+        control={control}
+        name="dashboardDead"
+        label={t('jobRun.car.dead')}
+        note={t('jobRun.car.deadNote')}
+      />
       <FormPhotoPicker
         control={control}
         name="photoIds"
@@ -67,12 +89,22 @@ function Dials({ booking, control, isTaking }) {
   function lastReading() {
     if (lastKm === null) return undefined;
     const km = formatKilometres(lastKm);
-    return isTaking ? t('jobRun.car.last', { km, date: date(lastOdometer.recordedAt) }) : t('jobRun.car.atPickup', { km });
+    return isTaking
+      ? t('jobRun.car.last', { km, date: date(lastOdometer.recordedAt) })
+      : t('jobRun.car.atPickup', { km });
   }
 
   return (
     <>
-      <FormField control={control} name="odometerKm" label={t('jobReport.condition.odometer')} hint={lastReading()} icon="speedometer" suffix={t('jobRun.car.km')} keypad="number" />
+      <FormField
+        control={control}
+        name="odometerKm"
+        label={t('jobReport.condition.odometer')}
+        hint={lastReading()}
+        icon="speedometer"
+        suffix={t('jobRun.car.km')}
+        keypad="number"
+      />
       {typedKm !== null && typedKm < lastKm ? <Banner tone="warning" message={t('jobRun.car.lower')} /> : null}
       {booking.mode === 'pickup' ? (
         <FormChips

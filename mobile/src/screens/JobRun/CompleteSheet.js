@@ -29,10 +29,21 @@ export function CompleteSheet({ booking, onSend, onClose }) {
       }
     >
       {unticked.length > 0 ? (
-        <Banner tone="warning" title={t('jobRun.complete.unticked', { count: unticked.length })} message={unticked.join('\n')} />
+        <Banner
+          tone="warning"
+          title={t('jobRun.complete.unticked', { count: unticked.length })}
+          message={unticked.join('\n')}
+        />
       ) : null}
       {hasReading ? null : (
-        <FormField control={control} name="odometerKm" label={t('jobRun.complete.odometer')} icon="speedometer" suffix={t('jobRun.car.km')} keypad="number" />
+        <FormField
+          control={control}
+          name="odometerKm"
+          label={t('jobRun.complete.odometer')}
+          icon="speedometer"
+          suffix={t('jobRun.car.km')}
+          keypad="number"
+        />
       )}
       <FormPhotoPicker control={control} name="photoIds" label={t('jobRun.complete.photos')} max={MAX_PHOTOS} />
       <FormField control={control} name="notes" label={t('jobRun.complete.notes')} multiline />

@@ -71,17 +71,32 @@ export function ItemSheet({ title, subject, draftName, defaults, onSend, onClose
           keypad="decimal"
         />
         {subject.kind === 'part' ? (
-          <Stepper label={t('approvals.term.quantity')} value={quantity} onChange={changeQuantity} min={step} max={MAX_QUANTITY} step={step} />
+          <Stepper
+            label={t('approvals.term.quantity')}
+            value={quantity}
+            onChange={changeQuantity}
+            min={step}
+            max={MAX_QUANTITY}
+            step={step}
+          />
         ) : null}
       </Row>
       {excess > 0 ? (
-        <FormField control={control} name="priceReason" label={t('jobRun.form.priceReason', { excess: formatMoney(excess) })} />
+        <FormField
+          control={control}
+          name="priceReason"
+          label={t('jobRun.form.priceReason', { excess: formatMoney(excess) })}
+        />
       ) : null}
       <FormChips
         control={control}
         name="urgency"
         label={t('approvals.term.urgency')}
-        options={URGENCIES.map((value) => ({ value, label: t(`approvals.urgency.${value}`), icon: urgencyLook[value].icon }))}
+        options={URGENCIES.map((value) => ({
+          value,
+          label: t(`approvals.urgency.${value}`),
+          icon: urgencyLook[value].icon,
+        }))}
       />
       <FormField control={control} name="reason" label={t('jobRun.form.reason')} />
       <FormPhotoPicker control={control} name="photoIds" label={t('approvals.term.photoIds')} max={MAX_PHOTOS} />

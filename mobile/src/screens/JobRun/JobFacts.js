@@ -35,7 +35,11 @@ export function JobFacts({ booking }) {
         <>
           <Divider />
           {['assigned', 'en_route'].includes(booking.status) ? (
-            <Fact icon="clock-outline" label={t('jobRun.facts.when')} value={slotStart ? slot(slotStart, slotEnd) : t('jobRun.facts.instant')} />
+            <Fact
+              icon="clock-outline"
+              label={t('jobRun.facts.when')}
+              value={slotStart ? slot(slotStart, slotEnd) : t('jobRun.facts.instant')}
+            />
           ) : null}
           <Fact icon="map-marker-outline" label={t('jobRun.facts.where')} value={address.text} note={address.notes} />
           <NavigateButton to={address} />

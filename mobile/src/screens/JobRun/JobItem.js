@@ -37,7 +37,10 @@ export function JobItem({ booking, item, ...openers }) {
           <StandingBadge item={item} items={booking.items} />
           {aboveList(item) > 0 ? <Badge {...words.againstList(item)} /> : null}
           {options.length > 1 ? (
-            <Badge tone="info" label={t('jobRun.item.option', { number: options.indexOf(item) + 1, all: options.length })} />
+            <Badge
+              tone="info"
+              label={t('jobRun.item.option', { number: options.indexOf(item) + 1, all: options.length })}
+            />
           ) : null}
         </Row>
         {isPending(item) ? null : <NotFitted item={item} />}
@@ -81,7 +84,13 @@ function PendingActions({ item, onRevise, onOfferAlternative }) {
     <>
       <ErrorBanner error={change.error} />
       {isEstimate(item) ? (
-        <Button variant="tinted" icon="send-outline" title={t('jobRun.item.confirm')} busy={change.isPending} onPress={() => change.mutate({ item })} />
+        <Button
+          variant="tinted"
+          icon="send-outline"
+          title={t('jobRun.item.confirm')}
+          busy={change.isPending}
+          onPress={() => change.mutate({ item })}
+        />
       ) : null}
       <Row wrap>
         <Button {...quiet} title={t('jobRun.item.revise')} onPress={onRevise} />

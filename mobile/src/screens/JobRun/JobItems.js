@@ -48,8 +48,14 @@ export function JobItems({ booking }) {
           <Button large variant="secondary" icon="plus" title={t('jobRun.items.add')} onPress={add} />
         )}
       </Section>
-      <ItemRecord booking={booking} items={booking.items.filter((item) => !isLive(item))} title={t('jobRun.items.off')} />
-      {sheet && !sheet.reviseId ? <ProposeSheet booking={booking} book={book} rival={sheet.rival} onClose={close} /> : null}
+      <ItemRecord
+        booking={booking}
+        items={booking.items.filter((item) => !isLive(item))}
+        title={t('jobRun.items.off')}
+      />
+      {sheet && !sheet.reviseId ? (
+        <ProposeSheet booking={booking} book={book} rival={sheet.rival} onClose={close} />
+      ) : null}
       {revising ? <ReviseSheet item={revising} onClose={close} /> : null}
     </>
   );

@@ -45,7 +45,9 @@ export default function JobRunScreen({ navigation, route }) {
 function Job({ booking }) {
   const { t } = useTranslation();
   const closing = booking.returnPending ? 'returnCar' : booking.status === 'cancelled' && 'cancelled';
-  const tickable = (line, position) => <Inclusion key={position} bookingId={booking.id} position={position} {...line} />;
+  const tickable = (line, position) => (
+    <Inclusion key={position} bookingId={booking.id} position={position} {...line} />
+  );
   return (
     <>
       {closing ? <Banner tone="warning" {...t(`jobRun.${closing}`, { returnObjects: true })} /> : null}

@@ -77,7 +77,9 @@ function Step({ booking, step, steady }) {
         disabled={Boolean(block) || !steady}
         onPress={press}
       />
-      {asking && !block ? <StepSheet booking={booking} step={step} onSend={take} onClose={() => setAsking(false)} /> : null}
+      {asking && !block ? (
+        <StepSheet booking={booking} step={step} onSend={take} onClose={() => setAsking(false)} />
+      ) : null}
     </>
   );
 }
