@@ -10,7 +10,6 @@ export const URGENCIES = ['safety', 'soon', 'optional'];
 export const MAX_ITEMS = 50;
 export const MAX_VERSIONS = 10;
 export const MAX_PHOTOS = 6;
-export const MAX_QUANTITY = 99;
 
 export const REMIND_AFTER = 5 * MINUTE;
 export const ESCALATE_AFTER = 15 * MINUTE;
@@ -41,8 +40,6 @@ export function aboveList(item) {
   const listPrice = listPriceOf(item);
   return listPrice === null ? null : item.price - listPrice;
 }
-
-export const lacksPriceReason = (item) => aboveList(item) > 0 && !item.priceReason;
 
 /** Items grouped with their alternatives. The owner takes at most one of each group. */
 export function choicesIn(items) {

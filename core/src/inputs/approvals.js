@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { freeText, id, kilometres, optionalText, paise, text, typedKilometres, typedRupees } from '../fields.js';
-import { ITEM_KINDS, MAX_PHOTOS, MAX_QUANTITY, URGENCIES } from '../items.js';
+import { ITEM_KINDS, MAX_PHOTOS, URGENCIES } from '../items.js';
 import { FUEL_LEVELS } from '../job-sheet.js';
 import { asciiDigits } from '../typed-numbers.js';
+import { quantity } from './catalogue.js';
 
 const photoIds = z.array(id).max(MAX_PHOTOS);
 
@@ -10,7 +11,7 @@ const terms = z.object({
   // A name made of invisible characters would put a blank line on the bill.
   name: text(80).refine((name) => /[\p{L}\p{N}]/u.test(name), { error: 'required' }),
   price: paise,
-  quantity: z.number().min(0.1).max(MAX_QUANTITY).multipleOf(0.1, { error: 'quantity_too_fine' }),
+  quantity,
   reason: optionalText(300),
   priceReason: optionalText(300),
   urgency: z.enum(URGENCIES).nullable(),
@@ -19,7 +20,8 @@ const terms = z.object({
   photoIds,
 });
 
-export const newItem = terms.partial({ quantity: true, urgency: true, essential: true, photoIds: true }).extend({
+export const newItem = terms.partial({ urgency: true, essential: true, photoIds: true }).extend({
+  quantity: quantity.default(1),
   kind: z.enum(ITEM_KINDS),
   partId: id.nullish(),
   /** A pending item that this one may be taken in place of. */

@@ -40,10 +40,6 @@ export default {
     en: 'The price book doesn’t list this part for this car.',
     hi: 'प्राइस बुक में यह पार्ट इस कार के लिए नहीं है।',
   },
-  quantity_too_fine: {
-    en: 'Use at most one decimal place, such as 3.5.',
-    hi: 'दशमलव के बाद एक ही अंक लिखें, जैसे 3.5।',
-  },
   checklist_closed: {
     status: 409,
     en: 'The checklist can be ticked only while the work is under way.',

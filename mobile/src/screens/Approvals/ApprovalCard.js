@@ -124,8 +124,8 @@ function Options({ options, ...choice }) {
   const words = useItemWords();
   const cards = options.map((option) => ({
     value: option.id,
-    title: words.make(option) || option.name,
-    note: [words.make(option) && option.name, words.warranty(option)].filter(Boolean).join(' · '),
+    title: option.name,
+    note: words.summary(option),
     trailing: (
       <Text variant="strong" style={{ flexShrink: 0 }}>
         {formatMoney(option.price)}

@@ -31,7 +31,7 @@ function Advice({ carId, item }) {
   const book = () =>
     serviceId
       ? navigation.navigate('ServiceDetail', { serviceId, carId })
-      : navigation.navigate('Services', { q: name });
+      : navigation.navigate('Services', { q: name, carId });
 
   async function remove() {
     if (await confirm(t('approvals.advice.ask', { name, returnObjects: true }))) dismiss.mutate(item);

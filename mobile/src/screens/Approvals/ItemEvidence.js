@@ -12,7 +12,7 @@ export function ItemEvidence({ item }) {
   const { t } = useTranslation();
   const words = useItemWords();
   const againstList = words.againstList(item);
-  const warranty = words.warranty(item) ?? t('approvals.noWarranty');
+  const summary = words.summary(item);
   return (
     <Stack>
       <Row wrap gap="xs">
@@ -22,9 +22,8 @@ export function ItemEvidence({ item }) {
       <PhotoStrip ids={item.photoIds} label={t('approvals.photoOf', { name: item.name })} size={96} />
       {item.reason ? <Text>{t('approvals.quoted', { words: item.reason })}</Text> : null}
       <Stack gap="sm">
-        {item.partId ? <Point icon="tag-outline" text={`${words.make(item)} · ${words.amount(item)}`} /> : null}
-        {!item.partId && item.quantity !== 1 ? <Point icon="tag-outline" text={words.amount(item)} /> : null}
-        {item.partId ? <Point icon="shield-check-outline" text={warranty} /> : null}
+        {summary ? <Point icon="tag-outline" text={summary} /> : null}
+        {item.warrantyMonths === 0 ? <Point icon="shield-off-outline" text={t('approvals.noWarranty')} /> : null}
         {aboveList(item) > 0 ? (
           <Point
             icon="book-open-outline"

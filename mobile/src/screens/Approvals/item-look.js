@@ -1,6 +1,7 @@
 import { aboveList } from '@doorstep/core/items';
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
+import { usePartFacts } from '../Services/wording';
 
 export const standingLook = {
   estimated: { tone: 'neutral', icon: 'clipboard-text-outline' },
@@ -22,15 +23,11 @@ export const urgencyLook = {
 export function useItemWords() {
   const { t } = useTranslation();
   const amount = ({ quantity, unit }) => t(`approvals.unit.${unit ?? 'piece'}`, { count: quantity });
-  const make = ({ brand, grade }) => [brand, grade && t(`approvals.grade.${grade}`)].filter(Boolean).join(' · ');
-  const warranty = ({ warrantyMonths: count }) => (count ? t('approvals.warranty', { count }) : null);
+  const partFacts = usePartFacts();
   return {
-    amount,
-    make,
-    warranty,
-    /** 3.5 litres · Castrol · Aftermarket · 6-month warranty */
+    /** 3.5 litres · Castrol · Aftermarket · 6-month warranty. It is empty for one piece of a typed item. */
     summary: (item) =>
-      [item.quantity && item.quantity !== 1 && amount(item), make(item), warranty(item)].filter(Boolean).join(' · '),
+      [item.quantity && item.quantity !== 1 && amount(item), item.grade && partFacts(item)].filter(Boolean).join(' · '),
     /** The price against the book's, as a badge's props. Null for extra work, which has no list price. */
     againstList(item) {
       const excess = aboveList(item);

@@ -10,14 +10,14 @@ import { Checklist } from './Checklist';
 /** What the owner sees of the job sheet as it fills. Once the job is done, the job report takes over. */
 export function JobProgress({ booking }) {
   const { t } = useTranslation();
-  const declined = booking.items.filter((item) => item.approval === 'declined');
+  const leftOut = booking.items.filter((item) => item.approval === 'declined' || item.notFitted);
   if (isFinished(booking) && !booking.returnPending) return null;
   return (
     <>
       {booking.returnPending ? <CarReturn booking={booking} /> : null}
       {isBeingWorkedOn(booking) ? <Checklist booking={booking} /> : null}
       <CarCondition booking={booking} />
-      {isOpen(booking) ? <ItemRecord booking={booking} items={declined} title={t('jobReport.declined')} /> : null}
+      {isOpen(booking) ? <ItemRecord booking={booking} items={leftOut} title={t('jobReport.notBilled')} /> : null}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { itemForm } from '@doorstep/core/inputs/approvals';
-import { aboveList, listPriceOf, MAX_PHOTOS, MAX_QUANTITY, priceOfQuantity, URGENCIES } from '@doorstep/core/items';
+import { aboveList, listPriceOf, MAX_PHOTOS, priceOfQuantity, URGENCIES } from '@doorstep/core/items';
 import { formatMoney, rupeesText } from '@doorstep/core/money';
 import { parseRupees } from '@doorstep/core/typed-numbers';
 import { useWatch } from 'react-hook-form';
@@ -33,14 +33,14 @@ export function ItemSheet({ title, subject, draftName, defaults, onSend, onClose
 
   // The price follows the quantity, at the book's rate or at whatever rate was typed.
   function changeQuantity(stepped) {
-    const next = Number(stepped.toFixed(2));
+    const next = Number(stepped.toFixed(1));
     const rate = excess === 0 ? subject.listUnitPrice : price / quantity;
     setValue('quantity', next);
     if (price !== null) setValue('price', rupeesText(priceOfQuantity(rate, next)));
   }
 
   const send = form.submit(async (terms) => {
-    await onSend({ ...terms, priceReason: excess > 0 ? terms.priceReason : null });
+    await onSend(terms);
     onClose();
   });
 
@@ -76,7 +76,7 @@ export function ItemSheet({ title, subject, draftName, defaults, onSend, onClose
             value={quantity}
             onChange={changeQuantity}
             min={step}
-            max={MAX_QUANTITY}
+            max={itemForm.shape.quantity.maxValue}
             step={step}
           />
         ) : null}

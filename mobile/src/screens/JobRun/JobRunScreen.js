@@ -1,7 +1,7 @@
 import { isFinished, isOnSite, isOpen } from '@doorstep/core/booking-status';
 import { isBeingWorkedOn } from '@doorstep/core/job-sheet';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, QueryState, Screen } from '../../components';
+import { Banner, Button, EmptyState, QueryState, Screen } from '../../components';
 import { goToTab } from '../../navigation/tabs';
 import { useBooking } from '../../queries/bookings';
 import { ItemRecord } from '../Approvals/ItemRecord';
@@ -30,6 +30,7 @@ export default function JobRunScreen({ navigation, route }) {
   }
 
   const booking = query.data;
+  const report = () => navigation.navigate('ReportProblem', { bookingId: booking.id });
   return (
     <Screen
       title={booking?.service.name ?? t('jobRun.title')}
@@ -37,12 +38,12 @@ export default function JobRunScreen({ navigation, route }) {
       onRefresh={query.refetch}
       footer={booking && <NextStep booking={booking} toQueue={toQueue} />}
     >
-      <QueryState query={query}>{() => <Job booking={booking} />}</QueryState>
+      <QueryState query={query}>{() => <Job booking={booking} onReport={report} />}</QueryState>
     </Screen>
   );
 }
 
-function Job({ booking }) {
+function Job({ booking, onReport }) {
   const { t } = useTranslation();
   const closing = booking.returnPending ? 'returnCar' : booking.status === 'cancelled' && 'cancelled';
   const tickable = (line, position) => (
@@ -63,6 +64,7 @@ function Job({ booking }) {
       <RunningBill booking={booking} />
       <CarCondition booking={booking} />
       <GiveBackButton booking={booking} />
+      <Button variant="ghost" icon="message-alert-outline" title={t('jobRun.report')} onPress={onReport} />
     </>
   );
 }

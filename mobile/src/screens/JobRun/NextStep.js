@@ -29,11 +29,6 @@ export function NextStep({ booking, toQueue }) {
   return <Step key={step} booking={booking} step={step} steady={steady} />;
 }
 
-function sheetFor(booking, step) {
-  if (step === 'completed') return CompleteSheet;
-  return isHandover(booking, step) || ['dropped', 'return'].includes(step) ? CarSheet : null;
-}
-
 function Step({ booking, step, steady }) {
   const { t } = useTranslation();
   const { slot } = useCityTime();
@@ -42,7 +37,8 @@ function Step({ booking, step, steady }) {
   const bringBack = useBringCarBack(booking.id);
   const [asking, setAsking] = useState(false);
   const block = blockOn(booking, step);
-  const StepSheet = sheetFor(booking, step);
+  const hasForm = isHandover(booking, step) || ['dropped', 'return', 'completed'].includes(step);
+  const StepSheet = step === 'completed' ? CompleteSheet : CarSheet;
 
   async function take(details) {
     await (step === 'return' ? bringBack.mutateAsync(details) : changeStatus.mutateAsync({ status: step, ...details }));
@@ -50,17 +46,18 @@ function Step({ booking, step, steady }) {
   }
 
   async function press() {
-    if (StepSheet) return setAsking(true);
+    if (hasForm) return setAsking(true);
     if (step === 'en_route' && isFarTooEarly(booking, serverNow())) {
       const question = t('jobRun.early', { slot: slot(booking.slotStart, booking.slotEnd), returnObjects: true });
       if (!(await confirm({ ...question, icon: 'clock-alert-outline' }))) return;
     }
-    changeStatus.mutate({ status: step }, { onSuccess: () => impactAsync() });
+    // A failure shows above the button.
+    await take().catch(() => {});
   }
 
   return (
     <>
-      {StepSheet ? null : <ErrorBanner error={changeStatus.error} />}
+      {hasForm ? null : <ErrorBanner error={changeStatus.error} />}
       {block ? (
         <Row role="status">
           <Icon name="lock-outline" size={18} color="warning" />

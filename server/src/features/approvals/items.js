@@ -39,7 +39,6 @@ export function newItemRow(ctx, booking, action, details) {
     approval: 'pending',
     version: 1,
     proposedAt: ctx.now,
-    quantity: 1,
     reason: null,
     priceReason: null,
     urgency: null,

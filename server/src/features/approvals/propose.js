@@ -1,6 +1,6 @@
 // The mechanic's side. Nothing here can raise a total.
 import { unitPriceFor } from '@doorstep/core/estimate';
-import { aboveList, changedTerms, isEstimate, lacksPriceReason, MAX_ITEMS, MAX_VERSIONS } from '@doorstep/core/items';
+import { aboveList, changedTerms, isEstimate, MAX_ITEMS, MAX_VERSIONS, termsOf } from '@doorstep/core/items';
 import { Refusal } from '@doorstep/core/refusal';
 import { findRow, found, insertRow } from '../../platform/database/rows.js';
 import { lockWorkingMechanic } from '../mechanics/standing.js';
@@ -24,9 +24,12 @@ async function fromBook(ctx, booking, partId) {
   return { ...bookDetails({ ...part, unitPrice }), partId };
 }
 
-function refuseUnexplainedPrice(item) {
-  if (!lacksPriceReason(item)) return;
-  throw new Refusal('price_reason_required', { field: 'priceReason', params: { excess: aboveList(item) } });
+/** A price above the book's needs a reason, and no other price keeps one. */
+function priceReasonOf(item) {
+  const excess = aboveList(item);
+  if (!(excess > 0)) return null;
+  if (!item.priceReason) throw new Refusal('price_reason_required', { field: 'priceReason', params: { excess } });
+  return item.priceReason;
 }
 
 const sharePhotos = (ctx, booking, uploadIds) =>
@@ -50,11 +53,11 @@ export async function propose(ctx, booking, { partId, alternativeTo, ...typed })
   const details = { ...typed, ...(partId && (await fromBook(ctx, booking, partId))) };
   const row = newItemRow(ctx, booking, 'proposed', {
     ...details,
+    priceReason: priceReasonOf(details),
     ...askedNow(ctx),
     ...(alternativeTo && (await joinChoice(ctx, found(items.find((item) => item.id === alternativeTo))))),
     lastFitted: (await lastFittedOn(ctx, booking.carId))(details),
   });
-  refuseUnexplainedPrice(row);
   await sharePhotos(ctx, booking, row.photoIds);
   await announce(ctx, booking, booking.customerId, 'proposed', row);
   return insertRow(ctx, 'lineItems', row);
@@ -64,17 +67,16 @@ export async function propose(ctx, booking, { partId, alternativeTo, ...typed })
 export async function revise(ctx, { booking, item }, { version, ...terms }) {
   refuseUnlessCurrent(item, version);
   await lockWorkingMechanic(ctx, ctx.user.id);
-  const revised = { ...item, ...terms };
+  const revised = { ...item, ...terms, priceReason: priceReasonOf({ ...item, ...terms }) };
   const isChanged = changedTerms(item, revised).length > 0;
   if (!isChanged && !isEstimate(item)) return item;
   if (isChanged && version >= MAX_VERSIONS) throw new Refusal('too_many_versions', { params: { limit: MAX_VERSIONS } });
-  refuseUnexplainedPrice(revised);
 
   const addedPhotos = revised.photoIds.filter((photoId) => !item.photoIds.includes(photoId));
   await sharePhotos(ctx, booking, addedPhotos);
   await announce(ctx, booking, booking.customerId, isEstimate(item) ? 'proposed' : 'revised', revised);
   return recordChange(ctx, item, isChanged ? 'revised' : 'confirmed', {
-    ...terms,
+    ...termsOf(revised),
     version: isChanged ? version + 1 : version,
     proposedBy: ctx.user.id,
     askedAt: item.askedAt ?? ctx.now,

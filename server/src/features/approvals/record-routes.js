@@ -1,0 +1,90 @@
+import * as z from 'zod';
+import { findRow, found, updateRow } from '../../platform/database/rows.js';
+import { ADMIN, CUSTOMER, SIGNED_IN } from '../../platform/http/access.js';
+import { isoTime, listOf, nothing, orNull } from '../../platform/http/answers.js';
+import { readBooking } from '../bookings/records.js';
+import { ownCar } from '../garage/cars.js';
+import { adviceOn } from './advice.js';
+import { itemAnswer, termsAnswer } from './booking-section.js';
+import { lockItem } from './items.js';
+import { proposalRates } from './rates.js';
+
+const text = z.string();
+const count = z.int();
+
+const entryAnswer = z.object({
+  action: text,
+  at: isoTime,
+  by: text.nullable(),
+  byName: orNull(text),
+  note: orNull(text),
+  version: z.int(),
+  terms: termsAnswer,
+});
+
+const adviceAnswer = itemAnswer
+  .pick({ id: true, bookingId: true, name: true, price: true, reason: true, urgency: true, photoIds: true })
+  .extend({ decidedAt: isoTime, serviceId: orNull(text) });
+
+const rateAnswer = z.object({
+  id: text,
+  name: text,
+  proposed: count,
+  parts: count,
+  fromBook: count,
+  offBook: count,
+  aboveBook: count,
+  answered: count,
+  declined: count,
+});
+
+/** Names are looked up when read, so that a deleted account's name is gone from the record too. */
+async function historyOf(ctx, { history }) {
+  const ids = history.map((entry) => entry.by).filter(Boolean);
+  const people =
+    ids.length > 0 ? await ctx.db.selectFrom('users').select(['id', 'name']).where('id', 'in', ids).execute() : [];
+  return history.map((entry) => ({ ...entry, byName: people.find(({ id }) => id === entry.by)?.name }));
+}
+
+export default [
+  {
+    method: 'GET',
+    url: '/items/:id/history',
+    summary: 'Read every version of an item, and who did what to it',
+    access: SIGNED_IN,
+    answer: listOf(entryAnswer),
+    async handle(ctx, { params }) {
+      const item = found(await findRow(ctx, 'lineItems', params.id));
+      await readBooking(ctx, item.bookingId);
+      return { items: await historyOf(ctx, item) };
+    },
+  },
+  {
+    method: 'GET',
+    url: '/cars/:id/advice',
+    summary: 'List the work that I declined for a car',
+    access: CUSTOMER,
+    answer: listOf(adviceAnswer),
+    handle: async (ctx, { params }) => ({ items: await adviceOn(ctx, await ownCar(ctx, params.id)) }),
+  },
+  {
+    method: 'POST',
+    url: '/items/:id/dismiss-advice',
+    summary: 'Take a declined item off its car’s advice',
+    access: CUSTOMER,
+    answer: nothing,
+    async handle(ctx, { params }) {
+      const { item } = await lockItem(ctx, params.id, ['owner']);
+      found(item.approval === 'declined');
+      await updateRow(ctx, 'lineItems', item.id, { adviceDismissed: true });
+    },
+  },
+  {
+    method: 'GET',
+    url: '/admin/proposal-rates',
+    summary: 'Count each mechanic’s above-book prices and declined proposals',
+    access: ADMIN,
+    answer: listOf(rateAnswer).extend({ days: z.int() }),
+    handle: proposalRates,
+  },
+];
