@@ -9,15 +9,17 @@ export function useScreenQuery(options) {
   return useQuery({ ...options, subscribed: useIsFocused() });
 }
 
-/** A list that the server pages as `{items, next}`. Adds `items`, from every page loaded so far, and `loadMore`. */
-export function usePagedQuery({ url, params, ...options }) {
-  const query = useInfiniteQuery({
-    ...options,
-    queryFn: ({ pageParam }) => api.get(url, { ...params, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.next,
-    subscribed: useIsFocused(),
-  });
+/** `useInfiniteQuery`'s options for a list that the server pages as `{items, next}`. */
+export const pagedOptions = ({ url, params, ...options }) => ({
+  ...options,
+  queryFn: ({ pageParam }) => api.get(url, { ...params, cursor: pageParam }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.next,
+});
+
+/** A paged list for a screen. Adds `items`, from every page loaded so far, and `loadMore`. */
+export function usePagedQuery(options) {
+  const query = useInfiniteQuery({ ...pagedOptions(options), subscribed: useIsFocused() });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
   const loadMore = () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage();
   return { ...query, items, loadMore };

@@ -1,7 +1,7 @@
 import { isUnderWay } from '@doorstep/core/booking-status';
-import { useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { useAction, usePagedQuery, useScreenQuery } from './base';
+import { pagedOptions, useAction, usePagedQuery, useScreenQuery } from './base';
 
 const POLL_MS = 5000;
 const LIST_POLL_MS = 30_000;
@@ -41,16 +41,25 @@ export function useKeepBooking() {
   return (booking) => queryClient.setQueryData(bookingKey(booking.id), booking);
 }
 
+const listOf = (filter) => ({
+  queryKey: [...bookingsKey, 'list', filter],
+  url: '/bookings',
+  params: filter,
+  meta: { offline: true },
+});
+
 /** The customer's bookings, newest first. `filter` is `{group?: 'upcoming' | 'past' | 'active', carId?}`. */
 export function useBookings(filter = {}) {
   return usePagedQuery({
-    queryKey: [...bookingsKey, 'list', filter],
-    url: '/bookings',
-    params: filter,
+    ...listOf(filter),
     // Notices refresh the lists as things happen. This catches whatever has no notice.
     refetchInterval: ({ state }) => Boolean(state.data?.pages[0].items.some(canStillChange)) && LIST_POLL_MS,
-    meta: { offline: true },
   });
+}
+
+/** Keeps a list in the cache, so that it opens offline even if it was never looked at. */
+export function useBookingsKeptOffline(filter) {
+  useInfiniteQuery(pagedOptions(listOf(filter)));
 }
 
 /** `mutate(newBooking)` → the booking. */

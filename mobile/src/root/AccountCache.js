@@ -1,6 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { createQueryClient, eraseOtherCaches, persistOptionsFor } from '../services/cache';
+import { eraseFiles } from '../services/files';
 
 /** Gives one account its own query client and stored cache, so that no other account's data can reach it. */
 export function AccountCache({ accountId, children }) {
@@ -9,6 +10,7 @@ export function AccountCache({ accountId, children }) {
 
   useEffect(() => {
     eraseOtherCaches(accountId);
+    if (!accountId) eraseFiles();
   }, [accountId]);
 
   return (

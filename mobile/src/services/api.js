@@ -29,7 +29,7 @@ export function authHeaders() {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-const client = axios.create({
+export const client = axios.create({
   baseURL: apiUrl,
   timeout: TIMEOUT_MS,
   validateStatus: () => true,
@@ -39,20 +39,21 @@ const client = axios.create({
 async function send({ idempotencyKey, ...config }) {
   const headers = { ...authHeaders(), 'Accept-Language': i18n.language, ...config.headers };
   if (config.method !== 'get') headers['Idempotency-Key'] = idempotencyKey ?? newIdempotencyKey();
-  try {
-    const response = await client.request({ ...config, headers });
-    onlineManager.setOnline(true);
-    return response;
-  } catch (error) {
+  const response = await client.request({ ...config, headers }).catch((error) => {
     if (error.code === AxiosError.ETIMEDOUT) throw new ApiError({ code: 'timeout' });
     if (!error.request) throw error;
-    onlineManager.setOnline(false);
-    throw new ApiError({ code: 'offline' });
-  }
+  });
+  const reached = Boolean(response) && !isLoginPage(response);
+  onlineManager.setOnline(reached);
+  if (!reached) throw new ApiError({ code: 'offline' });
+  return response;
 }
 
-function refusalIn({ status, data }) {
-  const body = data instanceof ArrayBuffer ? parseBytes(data) : data;
+/** A Wi-Fi network that wants a login answers every call with its own page, which must not be cached as data. */
+const isLoginPage = ({ status, headers }) => status === 200 && /^text\/html/.test(headers['content-type']);
+
+function refusalIn({ status, data, config }) {
+  const body = config.responseType === 'arraybuffer' ? parseBytes(data) : data;
   // A proxy's error page has no `error` of ours in it.
   return new ApiError({ status, ...(body?.error?.code ? body.error : { code: 'unexpected' }) });
 }

@@ -4,3 +4,6 @@ export async function saveFile({ bytes, name, type }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
+
+/** In a browser the app keeps no files of its own. */
+export async function eraseFiles() {}

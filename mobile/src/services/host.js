@@ -1,3 +1,5 @@
+export { reloadAppAsync as restartApp } from 'expo';
+
 /** The server's address. A phone build has no default, so that it can never talk to the wrong one. */
 export const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
@@ -7,3 +9,6 @@ export const followsLinks = true;
 
 /** A phone has no address bar to clear. */
 export function forgetLocation() {}
+
+/** A phone runs one copy of the app. */
+export function onChangedElsewhere() {}

@@ -13,3 +13,10 @@ export const followsLinks = !pane;
 export function forgetLocation() {
   if (followsLinks) window.history.replaceState(null, '', '/app/');
 }
+
+export const restartApp = () => window.location.reload();
+
+/** Calls back when another tab writes this storage key. */
+export function onChangedElsewhere(key, handler) {
+  window.addEventListener('storage', (event) => event.key === key && handler());
+}

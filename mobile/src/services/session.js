@@ -1,17 +1,22 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { storagePrefix } from './host';
+import { onChangedElsewhere, storagePrefix } from './host';
 import { secretStore } from './secret-store';
+
+const STORAGE_KEY = `${storagePrefix}session`;
 
 /** `expired` is true after the server ended the session, so that Sign in can say why it is showing. */
 export const useSession = create(
   persist(() => ({ token: null, user: null, expired: false }), {
-    name: `${storagePrefix}session`,
+    name: STORAGE_KEY,
     storage: createJSONStorage(() => secretStore),
     partialize: ({ token, user }) => ({ token, user }),
     skipHydration: true,
   }),
 );
+
+// Signing out in one tab must not leave the account open in another.
+onChangedElsewhere(STORAGE_KEY, () => useSession.persist.rehydrate());
 
 let restoring;
 

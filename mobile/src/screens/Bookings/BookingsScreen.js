@@ -12,9 +12,7 @@ export default function BookingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { cityId } = useMe();
   const [group, setGroup] = useState('upcoming');
-  // Both load at once, so that either opens offline.
-  const groups = { upcoming: useBookings({ group: 'upcoming' }), past: useBookings({ group: 'past' }) };
-  const query = groups[group];
+  const query = useBookings({ group });
 
   return (
     <ListScreen
@@ -26,7 +24,7 @@ export default function BookingsScreen({ navigation }) {
           name={t('bookings.show')}
           value={group}
           onChange={setGroup}
-          options={Object.keys(groups).map((value) => ({ value, label: t(`bookings.${value}.title`) }))}
+          options={['upcoming', 'past'].map((value) => ({ value, label: t(`bookings.${value}.title`) }))}
         />
       }
       renderItem={(booking) => (
