@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { afterEach, it } from 'node:test';
+import { assertRefused } from '../../../test/caller.js';
+import { noticeKinds, townIn } from '../../../test/town.js';
+import { describeOnBoth } from '../../../test/world.js';
+import { audit } from '../integrity/audit.js';
+
+const reason = 'Flat tyre';
+const giveBack = (job, body = { reason }) => job.worker.try.post(`/jobs/${job.id}/give-back`, body);
+const step = (job, status) =>
+  job.worker.try.patch(`/bookings/${job.id}/status`, { status, handoverCode: job.handoverCode });
+const asAdmin = (town, job, action, mechanic) =>
+  town.admin.try.post(`/admin/bookings/${job.id}/${action}`, { reason, mechanicId: mechanic?.id });
+
+describeOnBoth('changing a job’s mechanic', (world) => {
+  afterEach(async () => assert.deepEqual(await audit(world.ctx()), []));
+
+  it('lets a mechanic give a job back, which ends their access and tracking and waives the fee', async () => {
+    const town = await townIn(world, { autoDispatch: true });
+    const job = await town.job({ status: 'en_route' });
+    const next = await town.mechanic({ km: 3 });
+    await job.worker.post(`/jobs/${job.id}/location`, { ...town.north(1), at: new Date(world.clock.now()) });
+    await assertRefused(giveBack(job, { reason: ' ' }), 422, 'required', 'reason');
+    await assertRefused(giveBack({ ...job, worker: next }), 404, 'not_found');
+    assert.equal((await giveBack(job)).status, 200);
+
+    const { status, mechanicId, steps, cancellationFee } = await job.owner.get(`/bookings/${job.id}`);
+    assert.deepEqual([status, mechanicId, steps.at(-1).reason, cancellationFee], ['requested', null, reason, 0]);
+    assert.equal((await job.owner.get(`/bookings/${job.id}/track`)).lat, null);
+    await assertRefused(job.worker.try.get(`/bookings/${job.id}`), 404, 'not_found');
+    assert.equal((await town.board())[0].offer.mechanicId, next.id);
+  });
+
+  it('takes a job back and offers it on in one step, or does neither', async () => {
+    const town = await townIn(world);
+    const job = await town.job({ status: 'arrived' });
+    const [offDuty, next] = [await town.mechanic({ onDuty: false }), await town.mechanic()];
+    await assertRefused(asAdmin(town, job, 'take-back', offDuty), 409, 'mechanic_off_duty');
+    assert.equal((await town.read(job)).status, 'arrived');
+
+    assert.equal((await asAdmin(town, job, 'take-back', next)).body.status, 'requested');
+    assert.equal((await noticeKinds(world, job.worker)).at(-1), 'taken_back');
+    assert.equal((await next.post(`/jobs/${job.id}/accept`)).mechanicId, next.id);
+  });
+
+  it('never moves the status back after the handover, but passes the job on', async () => {
+    const town = await townIn(world);
+    const [job, other] = [await town.job({ status: 'in_progress' }), await town.job({ status: 'en_route' })];
+    await assertRefused(giveBack(job), 409, 'car_handed_over');
+    await assertRefused(asAdmin(town, job, 'take-back'), 409, 'car_handed_over');
+    await assertRefused(asAdmin(town, other, 'pass', await town.mechanic()), 409, 'status_changed');
+    const overruled = { reason, mechanicId: other.worker.id, overrule: true };
+    await assertRefused(
+      town.admin.try.post(`/admin/bookings/${job.id}/pass`, overruled),
+      409,
+      'mechanic_on_another_job',
+    );
+
+    const next = await town.mechanic();
+    const { body } = await asAdmin(town, job, 'pass', next);
+    assert.deepEqual([body.mechanicId, body.steps], [next.id, job.steps]);
+    assert.equal((await noticeKinds(world, job.owner)).at(-1), 'mechanic_changed');
+    await assertRefused(step(job, 'completed'), 404, 'not_found');
+    assert.equal((await step({ ...job, worker: next }, 'completed')).status, 200);
+    assert.deepEqual(
+      (await next.get('/jobs?group=past')).items.map(({ id }) => id),
+      [job.id],
+    );
+  });
+
+  it('race: take back against the handover gives one order of events', async () => {
+    const town = await townIn(world);
+    const job = await town.job({ status: 'arrived' });
+    const [taken, started] = await Promise.all([asAdmin(town, job, 'take-back'), step(job, 'in_progress')]);
+    const outcome = [(await town.read(job)).status, taken.status, started.status];
+    assert.deepEqual(outcome, taken.status === 200 ? ['requested', 200, 404] : ['in_progress', 409, 200]);
+  });
+
+  it('race: two admins reassign one job, and one wins', async () => {
+    const town = await townIn(world);
+    const [job, ...mechanics] = [await town.job(), await town.mechanic(), await town.mechanic()];
+    const answers = await Promise.all(mechanics.map((mechanic) => asAdmin(town, job, 'take-back', mechanic)));
+    assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409]);
+  });
+
+  it('race: a mechanic sets off for one job while another is passed to them, and has only one', async () => {
+    const town = await townIn(world);
+    const [started, own] = [await town.job({ status: 'in_progress' }), await town.job()];
+    const answers = await Promise.all([asAdmin(town, started, 'pass', own.worker), step(own, 'en_route')]);
+    assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409]);
+  });
+});
