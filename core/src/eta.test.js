@@ -13,6 +13,7 @@ test('a short trip is given to the minute, and a long one to five', () => {
   assert.deepEqual(estimateArrival(away(2), DOOR, NOW), { kind: 'range', from: 5, to: 10 });
   assert.deepEqual(estimateArrival(away(10), DOOR, NOW), { kind: 'range', from: 25, to: 50 });
   assert.deepEqual(estimateArrival(away(0.1), DOOR, NOW), { kind: 'nearby' });
+  assert.deepEqual(estimateArrival(away(900), DOOR, NOW), { kind: 'far' });
 });
 
 test('there is no estimate without a fresh position', () => {

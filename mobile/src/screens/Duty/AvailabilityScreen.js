@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   Badge,
+  Banner,
   Button,
   Card,
   ErrorBanner,
@@ -18,11 +19,12 @@ import {
   useConfirm,
 } from '../../components';
 import { useCityTime } from '../../i18n/times';
+import { useIsSimulated } from '../../queries/demo';
 import { useAskForAccess, useLocationAccess } from '../../queries/duty';
 import { useChangeDuty, useMechanicProfile } from '../../queries/mechanics';
 import { modeOf, useSharing } from '../../services/duty/sharing';
 import { useServerNow } from '../../services/server-clock';
-import { StandingBanner } from '../Mechanics/standing';
+import { LicenceReminder, StandingBanner } from '../Mechanics/standing';
 import { AccessBanners } from './AccessBanners';
 
 const MODE_ICONS = { off: 'eye-off-outline', duty: 'map-marker-radius-outline', job: 'crosshairs-gps' };
@@ -64,6 +66,7 @@ function Availability({ profile, navigation }) {
   const { date } = useCityTime();
   const changeDuty = useChangeDuty();
   const { access, obtain, error } = useExplainedAccess();
+  const isSimulated = useIsSimulated();
   const mode = modeOf(profile);
   const openDocuments = () => navigation.navigate('MechanicApplication');
 
@@ -110,12 +113,14 @@ function Availability({ profile, navigation }) {
       ) : (
         <HeroCard icon={MODE_ICONS[mode]}>
           <Row>{words}</Row>
-          <LastSent />
+          {isSimulated ? null : <LastSent />}
           {status}
         </HeroCard>
       )}
       <ErrorBanner error={changeDuty.error ?? error} />
-      {access ? <AccessBanners access={access} isSharing={mode !== 'off'} onAsk={obtain} /> : null}
+      <LicenceReminder profile={profile} onRenew={openDocuments} />
+      {isSimulated ? <Banner icon="robot-outline" message={t('demo.playsYou')} /> : null}
+      {access && !isSimulated ? <AccessBanners access={access} isSharing={mode !== 'off'} onAsk={obtain} /> : null}
       <Section title={t('duty.whoSees.title')}>
         <Card list>
           {Object.entries(MODE_ICONS).map(([name, icon]) => (

@@ -1,16 +1,19 @@
 import { useEffect } from 'react';
+import { useIsSimulated } from '../../queries/demo';
 import { useLocationAccess } from '../../queries/duty';
 import { useMechanicProfile } from '../../queries/mechanics';
-import { followDuty } from '../../services/duty/sharing';
+import { followDuty, OFF_DUTY } from '../../services/duty/sharing';
 
 /** Keeps the position watcher in step with the mechanic's duty and job. The watcher outlives this component. */
 export default function PositionSharing() {
   const { data: profile, isFetchedAfterMount, dataUpdatedAt } = useMechanicProfile();
   const location = useLocationAccess()?.location;
+  const isSimulated = useIsSimulated();
 
+  // Each poll and each change of permission is a chance for a watcher that failed to start.
   useEffect(() => {
-    if (profile && isFetchedAfterMount) followDuty(profile);
-  }, [profile, isFetchedAfterMount, dataUpdatedAt, location]);
+    if (profile && isFetchedAfterMount) followDuty(isSimulated ? OFF_DUTY : profile);
+  }, [profile, isFetchedAfterMount, dataUpdatedAt, location, isSimulated]);
 
   return null;
 }

@@ -1,6 +1,10 @@
+import { DAY, toMillis } from '@doorstep/core/city-time';
 import { useTranslation } from 'react-i18next';
 import { Badge, Banner } from '../../components';
 import { useCityTime } from '../../i18n/times';
+import { serverNow } from '../../services/server-clock';
+
+const RENEWAL_NOTICE = 30 * DAY;
 
 const LOOKS = {
   pending: { tone: 'warning', icon: 'clock-outline' },
@@ -31,6 +35,20 @@ export function StandingBanner({ profile, onResubmit }) {
       title={t(`mechanics.standing.${standing}.title`)}
       message={t(`mechanics.standing.${standing}.message`, { replace: facts })}
       action={canMend ? { title: t('mechanics.sendNew'), onPress: onResubmit } : undefined}
+    />
+  );
+}
+
+/** Work stops by itself on expiry, so a mechanic hears of it a month ahead. */
+export function LicenceReminder({ profile: { standing, licenceExpiresAt }, onRenew }) {
+  const { t } = useTranslation();
+  const { date } = useCityTime();
+  if (standing !== 'verified' || !licenceExpiresAt || toMillis(licenceExpiresAt) - serverNow() > RENEWAL_NOTICE) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={t('mechanics.renewSoon', { date: date(licenceExpiresAt) })}
+      action={{ title: t('mechanics.sendNew'), onPress: onRenew }}
     />
   );
 }

@@ -14,12 +14,14 @@ export { worksInBackground } from './watcher';
 const CHECK_IN_GAP_MS = 15_000;
 const ROUGH_METRES = 100;
 const ROUGH_WAIT_MS = 30_000;
-const OFF_DUTY = { onDuty: false, activeJobId: null };
+const NO_LONGER_A_MECHANIC = [401, 403, 404];
+export const OFF_DUTY = { onDuty: false, activeJobId: null };
 
 /** `mode` is 'off', 'duty' or 'job', and undefined until the server has said. `sent` is the last fix that it took. */
 export const useSharing = create(() => ({ mode: undefined, jobId: null, sent: null, failed: false }));
 
 const watcher = createWatcher(handleFix);
+let lastChange = Promise.resolve();
 let checkedInAt = 0;
 let isBusy = false;
 
@@ -34,20 +36,22 @@ export async function followDuty(profile) {
   if (mode !== before.mode || before.failed) await runWatcher(mode);
 }
 
-async function runWatcher(mode) {
-  try {
-    await (mode === 'off' ? watcher.stop() : watcher.start(mode));
-    useSharing.setState({ failed: false });
-  } catch {
-    useSharing.setState({ failed: true });
-  }
+/** One change at a time, so that a slow start can't finish after the stop that followed it. */
+function runWatcher(mode) {
+  lastChange = lastChange
+    .then(() => (mode === 'off' ? watcher.stop() : watcher.start(mode)))
+    .then(
+      () => useSharing.setState({ failed: false }),
+      () => useSharing.setState({ failed: true }),
+    );
+  return lastChange;
 }
 
 async function checkIn() {
   checkedInAt = Date.now();
   const profile = await api.get('/mechanic/profile').catch((error) => {
-    if (error.unanswered) throw error;
-    return OFF_DUTY;
+    if (NO_LONGER_A_MECHANIC.includes(error.status)) return OFF_DUTY;
+    throw error;
   });
   await followDuty(profile);
   if (profile.onDuty) await announceOffers();
@@ -74,7 +78,7 @@ async function handleFix(fix) {
     await report(fix);
   } catch (error) {
     // A refusal means that the job or the duty has ended. Without a network, the next fix simply tries again.
-    if (!error.unanswered) checkedInAt = 0;
+    if ([404, 409].includes(error.status)) checkedInAt = 0;
   } finally {
     isBusy = false;
   }

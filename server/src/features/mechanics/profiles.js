@@ -1,4 +1,5 @@
 import { startOfCityDay } from '@doorstep/core/city-time';
+import { coarsen } from '@doorstep/core/positions';
 import * as z from 'zod';
 import { found, pageOf } from '../../platform/database/rows.js';
 import { isoTime, orNull } from '../../platform/http/answers.js';
@@ -55,7 +56,7 @@ const toProfile = (mechanic, now) => ({
   standing: standingOf(mechanic, now),
   rating: averageRating(mechanic),
   onDuty: mechanic.onDuty && mayWork(mechanic, now),
-  lastLoc: mechanic.locatedAt ? { lat: mechanic.lat, lng: mechanic.lng, at: mechanic.locatedAt } : null,
+  lastLoc: mechanic.onDuty && mechanic.locatedAt ? { ...coarsen(mechanic), at: mechanic.locatedAt } : null,
 });
 
 export async function readProfile(ctx, userId) {
