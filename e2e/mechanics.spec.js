@@ -1,3 +1,4 @@
+import { MINUTE } from '@doorstep/core/city-time';
 import { plainPicture } from '../server/test/pictures.js';
 import { expect, shots, test } from './support/index.js';
 
@@ -16,7 +17,7 @@ async function attach(page, name, file) {
   await expect(button(page, name)).toBeEnabled();
 }
 
-test('an applicant is rejected, resubmits, is approved and goes on duty', async ({ world, open }) => {
+test('from a rejected application, through duty and three offers, to the customer’s door', async ({ world, open }) => {
   const user = await world.make.user({ name: 'Sunil Gowda' });
   const page = await open(user, 'mechanic-application', NEARBY);
 
@@ -81,6 +82,38 @@ test('an applicant is rejected, resubmits, is approved and goes on duty', async 
     expect((await report).postDataJSON()).toEqual({ lat: 12.97, lng: 77.59 });
     await expect(page.getByText(/^Location sent/)).toBeVisible();
     await shots(page, 'availability-on');
+  });
+
+  const booking = await world.make.booking(await world.make.owner());
+  const offer = page.getByRole('group', { name: 'New offer' });
+  async function offerJob({ isRuledOut }) {
+    await desk.goto('');
+    await desk.getByRole('button', { name: booking.service.name }).first().click();
+    await button(desk, 'Offer to Sunil Gowda').click();
+    if (isRuledOut) await button(desk, 'Go ahead anyway').click();
+    await expect(desk.getByRole('dialog')).toBeHidden();
+    await page.goto('');
+    await expect(offer).toBeVisible();
+  }
+
+  await test.step('decline one offer, miss another, accept the third and arrive', async () => {
+    await offerJob({ isRuledOut: false });
+    await button(offer, 'Decline').click();
+    await expect(offer).toBeHidden();
+
+    await offerJob({ isRuledOut: true });
+    world.clock.advance(2 * MINUTE);
+    await world.runTasks();
+    await expect(offer).toBeHidden();
+
+    await offerJob({ isRuledOut: true });
+    await button(offer, 'Accept').click();
+    await page.getByRole('button', { name: booking.service.name }).click();
+    const fix = page.waitForResponse(/\/location$/);
+    await button(page, 'Set off').click();
+    expect((await fix).request().postDataJSON()).toMatchObject({ lat: 12.97163, lng: 77.59456 });
+    await button(page, 'I have arrived').click();
+    await expect(button(page, 'Start work')).toBeVisible();
   });
 });
 

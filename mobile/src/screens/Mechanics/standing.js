@@ -43,7 +43,8 @@ export function StandingBanner({ profile, onResubmit }) {
 export function LicenceReminder({ profile: { standing, licenceExpiresAt }, onRenew }) {
   const { t } = useTranslation();
   const { date } = useCityTime();
-  if (standing !== 'verified' || !licenceExpiresAt || toMillis(licenceExpiresAt) - serverNow() > RENEWAL_NOTICE) return null;
+  if (standing !== 'verified' || !licenceExpiresAt || toMillis(licenceExpiresAt) - serverNow() > RENEWAL_NOTICE)
+    return null;
   return (
     <Banner
       tone="warning"

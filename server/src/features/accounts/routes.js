@@ -5,6 +5,7 @@ import { ANYONE, bearerToken, SIGNED_IN } from '../../platform/http/access.js';
 import { isoTime, nothing } from '../../platform/http/answers.js';
 import { closeAllSessions, closeSession } from '../../platform/sessions.js';
 import { ownCar } from '../garage/cars.js';
+import { changeDuty } from '../mechanics/duty.js';
 import { sendCode, signIn } from './sign-in.js';
 import { userAnswer } from './users.js';
 
@@ -36,6 +37,8 @@ export default [
     body: z.object({ everywhere: z.boolean().default(false) }),
     answer: nothing,
     async handle(ctx, { body, request }) {
+      // A phone that has signed out can't answer offers.
+      if (ctx.user.role === 'mechanic') await changeDuty(ctx, { onDuty: false });
       await (body.everywhere ? closeAllSessions(ctx, ctx.user.id) : closeSession(ctx, bearerToken(request)));
     },
   },

@@ -111,6 +111,13 @@ describeOnBoth('mechanics', (world) => {
     assert.equal((await mechanic.get('/mechanic/profile')).lastLoc, null);
   });
 
+  test('signing out ends duty', async () => {
+    const mechanic = await world.make.mechanic();
+    await mechanic.post('/auth/sign-out', {});
+    const { onDuty, lastLoc } = await (await world.make.defaultAdmin()).get(`/admin/mechanics/${mechanic.id}`);
+    assert.deepEqual([onDuty, lastLoc], [false, null]);
+  });
+
   test('a rating is the mean of each job’s latest stars', async () => {
     const { mechanic, owner, booking } = await world.make.job();
     const card = async () => (await owner.get(`/bookings/${booking.id}`)).mechanic;
