@@ -71,7 +71,7 @@ export async function buildApp({ settings, clock = systemClock, extraRoutes = []
   app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
   acceptEmptyJson(app);
   logRequests(app);
-  await addGuards(app, settings);
+  addGuards(app, settings);
   await app.register(multipart);
   if (settings.webOrigin) {
     await app.register(cors, {
@@ -80,7 +80,7 @@ export async function buildApp({ settings, clock = systemClock, extraRoutes = []
       exposedHeaders: ['x-server-time'],
     });
   }
-  await app.register(serveWebApp, { prefix: '/app' });
+  await app.register(serveWebApp, { prefix: '/app', settings });
   app.get('/', (request, reply) => reply.redirect('/app/'));
   for (const route of app.routeList) addRoute(app, route);
   return app;

@@ -19,12 +19,13 @@ export const loggerOptions = ({ logLevel, logStream }) => ({
   serializers: { err: describeError, req: (request) => ({ method: request.method, route: routeOf(request) }) },
 });
 
-/** Polls would drown the rest, so a read that succeeds is logged at `debug`. */
+/** Polls and positions would drown the rest, so a read or a `routine` write that succeeds is logged at `debug`. */
 export function logRequests(app) {
   app.addHook('onResponse', (request, reply, done) => {
     const { method } = request;
     const status = reply.statusCode;
-    const level = method === 'GET' && status < 400 ? 'debug' : 'info';
+    const isRoutine = method === 'GET' || request.routeOptions.config.route?.routine;
+    const level = isRoutine && status < 400 ? 'debug' : 'info';
     const ms = Math.round(reply.elapsedTime);
     request.log[level]({ method, route: routeOf(request), status, ms, userId: request.ctx?.user?.id }, 'request');
     done();

@@ -1,3 +1,4 @@
+import { runCompiled } from './database/compiled.js';
 import { plainHash, randomToken } from './secrets.js';
 
 export async function openSession(ctx, userId) {
@@ -10,13 +11,16 @@ export async function openSession(ctx, userId) {
 }
 
 /** Read on every request, so that a revoked token or a changed role bites at once. */
-export const userOfSession = (ctx, token) =>
-  ctx.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'users.role', 'users.name'])
-    .where('tokenHash', '=', plainHash(token))
-    .executeTakeFirst();
+export async function userOfSession(ctx, token) {
+  const [user] = await runCompiled(ctx, 'user of a session', { tokenHash: plainHash(token) }, (db, $) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['users.id', 'users.role', 'users.name'])
+      .where('tokenHash', '=', $.tokenHash),
+  );
+  return user;
+}
 
 export const closeSession = (ctx, token) =>
   ctx.db.deleteFrom('sessions').where('tokenHash', '=', plainHash(token)).execute();

@@ -2,15 +2,14 @@ import { bookingTotal } from '@doorstep/core/balance';
 import { isOnSite } from '@doorstep/core/booking-status';
 import { isPending, termsOf } from '@doorstep/core/items';
 import { Refusal } from '@doorstep/core/refusal';
-import { findRow, found, updateRow } from '../../platform/database/rows.js';
+import { findRow, found, insertRows, rowsWhere, updateRow } from '../../platform/database/rows.js';
 import { newId } from '../../platform/ids.js';
 import { lockBooking, saveBooking } from '../bookings/records.js';
 import { notifyAbout } from '../notices/notices.js';
 import { settle } from '../payments/settle.js';
 import { lastFittedOn } from './fitted-before.js';
 
-export const itemsOf = (ctx, booking) =>
-  ctx.db.selectFrom('lineItems').selectAll().where('bookingId', '=', booking.id).orderBy('id').execute();
+export const itemsOf = (ctx, booking) => rowsWhere(ctx, 'lineItems', 'bookingId', [booking.id]);
 
 /** An item with its booking and the booking's other items, all read under the booking's lock. */
 export async function lockItem(ctx, id, parts) {
@@ -100,7 +99,7 @@ export async function addEstimatedItems(ctx, booking, parts) {
       lastFitted: lastFitted(part),
     }),
   );
-  await ctx.db.insertInto('lineItems').values(rows).execute();
+  await insertRows(ctx, 'lineItems', rows);
 }
 
 export async function refuseWhileItemsPending(ctx, booking) {

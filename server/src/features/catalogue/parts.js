@@ -1,5 +1,5 @@
 import { unitPriceFor } from '@doorstep/core/estimate';
-import { found, insertRow, lockRow, updateRow } from '../../platform/database/rows.js';
+import { found, insertRow, lockRow, rowsWhere, updateRow } from '../../platform/database/rows.js';
 import { recordPriceChanges, withPrices } from './price-history.js';
 
 export const listParts = async (ctx) => {
@@ -8,7 +8,7 @@ export const listParts = async (ctx) => {
 };
 
 export async function partsById(ctx, ids) {
-  const parts = ids.length > 0 ? await ctx.db.selectFrom('parts').selectAll().where('id', 'in', ids).execute() : [];
+  const parts = await rowsWhere(ctx, 'parts', 'id', ids);
   return new Map(parts.map((part) => [part.id, part]));
 }
 

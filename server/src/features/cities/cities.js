@@ -3,6 +3,7 @@ import { cityServing, distanceKm } from '@doorstep/core/geo';
 import { Refusal } from '@doorstep/core/refusal';
 import { SLOT_START_HOURS } from '@doorstep/core/slots';
 import * as z from 'zod';
+import { runCompiled } from '../../platform/database/compiled.js';
 import { findRow, insertRow } from '../../platform/database/rows.js';
 
 const DEFAULT_CAPACITY = 3;
@@ -27,7 +28,9 @@ export const createCity = (ctx, { autoDispatch = true, localities = [], ...detai
 
 /** The active city whose circle holds the pin. */
 export async function cityAt(ctx, pin) {
-  const circles = await ctx.db.selectFrom('cities').select(['id', 'active', 'center', 'radiusKm']).execute();
+  const circles = await runCompiled(ctx, 'city circles', {}, (db) =>
+    db.selectFrom('cities').select(['id', 'active', 'center', 'radiusKm']),
+  );
   const serving = cityServing(circles, pin);
   if (!serving) throw new Refusal('outside_service_area', { field: 'addressId' });
   return findRow(ctx, 'cities', serving.id);

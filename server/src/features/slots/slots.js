@@ -9,6 +9,7 @@ import {
   SLOT_START_HOURS,
 } from '@doorstep/core/slots';
 import * as z from 'zod';
+import { runCompiled } from '../../platform/database/compiled.js';
 import { findRow, found } from '../../platform/database/rows.js';
 import { isoTime } from '../../platform/http/answers.js';
 import { newId } from '../../platform/ids.js';
@@ -68,13 +69,14 @@ export async function takeSeat(ctx, slotId, cityId) {
   const refusal = (code) => new Refusal(code, { field: 'slotId' });
   if (!slotId) throw refusal('slot_required');
 
-  const taken = await ctx.db
-    .updateTable('slots')
-    .set((column) => ({ booked: column('booked', '+', 1) }))
-    .where('id', '=', slotId)
-    .whereRef('booked', '<', 'capacity')
-    .returningAll()
-    .executeTakeFirst();
+  const [taken] = await runCompiled(ctx, 'take a seat', { slotId }, (db, $) =>
+    db
+      .updateTable('slots')
+      .set((column) => ({ booked: column('booked', '+', 1) }))
+      .where('id', '=', $.slotId)
+      .whereRef('booked', '<', 'capacity')
+      .returningAll(),
+  );
   const slot = taken ?? found(await findRow(ctx, 'slots', slotId));
   if (slot.cityId !== cityId) throw refusal('slot_other_city');
   if (!isSlotOpen(slot, ctx.now)) throw refusal('slot_closed');

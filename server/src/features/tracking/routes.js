@@ -14,6 +14,7 @@ export default [
     body: jobFix,
     answer: nothing,
     transaction: false,
+    routine: true,
     handle: (ctx, { params, body }) => recordFix(ctx, params.id, body),
   },
   {

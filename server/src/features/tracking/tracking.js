@@ -3,6 +3,7 @@ import { isUnderWay, UNDER_WAY_STATUSES } from '@doorstep/core/booking-status';
 import { isClockRight, placeFix } from '@doorstep/core/positions';
 import { Refusal } from '@doorstep/core/refusal';
 import { sql } from 'kysely';
+import { runCompiled } from '../../platform/database/compiled.js';
 import { found, updateRow } from '../../platform/database/rows.js';
 import { transact } from '../../platform/database/transact.js';
 import { partIn, readBooking } from '../bookings/records.js';
@@ -12,14 +13,20 @@ const UNDER_WAY = sql.raw(`(status in ('${UNDER_WAY_STATUSES.join("', '")}') or 
 
 /** Takes a fix that is plainly the newest of an open job. Gives false if it needs a closer look. */
 async function advancePosition(ctx, jobId, { lat, lng, at }) {
-  const placedAt = Math.min(at, ctx.now);
-  const { numAffectedRows } = await sql`
-    update mechanics
-    set lat = ${lat}, lng = ${lng}, "locatedAt" = ${placedAt}, "phoneAt" = ${at}, "heardPhoneAt" = ${at}, "heardAt" = ${ctx.now}
-    where id = ${ctx.user.id} and "positionJobId" = ${jobId} and "phoneAt" < ${at} and "locatedAt" <= ${placedAt}
-      and exists (select 1 from bookings where id = "positionJobId" and "mechanicId" = mechanics.id and ${UNDER_WAY})
-  `.execute(ctx.db);
-  return numAffectedRows > 0;
+  const values = { lat, lng, at, placedAt: Math.min(at, ctx.now), now: ctx.now, mechanicId: ctx.user.id, jobId };
+  const moved = await runCompiled(
+    ctx,
+    'advance a position',
+    values,
+    (db, $) => sql`
+      update mechanics
+      set lat = ${$.lat}, lng = ${$.lng}, "locatedAt" = ${$.placedAt}, "phoneAt" = ${$.at}, "heardPhoneAt" = ${$.at}, "heardAt" = ${$.now}
+      where id = ${$.mechanicId} and "positionJobId" = ${$.jobId} and "phoneAt" < ${$.at} and "locatedAt" <= ${$.placedAt}
+        and exists (select 1 from bookings where id = "positionJobId" and "mechanicId" = mechanics.id and ${UNDER_WAY})
+      returning id
+    `,
+  );
+  return moved.length > 0;
 }
 
 /** A job's first fix, one out of order, one from a wrong clock, or one that must be refused. */
@@ -43,12 +50,16 @@ export async function recordFix(ctx, jobId, fix) {
 
 /** Only a position taken for this job is joined, so one from duty or from another job can never show. */
 export async function readTrack(ctx, bookingId) {
-  const { rows } = await sql`
-    select status, "returnPending", "customerId", lat, lng, "locatedAt" as at
-    from bookings left join mechanics on mechanics.id = "mechanicId" and "positionJobId" = bookings.id
-    where bookings.id = ${bookingId}
-  `.execute(ctx.db);
-  const [track] = rows;
+  const [track] = await runCompiled(
+    ctx,
+    'read a track',
+    { bookingId },
+    (db, $) => sql`
+      select status, "returnPending", "customerId", lat, lng, "locatedAt" as at
+      from bookings left join mechanics on mechanics.id = "mechanicId" and "positionJobId" = bookings.id
+      where bookings.id = ${$.bookingId}
+    `,
+  );
   found(track && partIn(track, ctx.user));
   return isUnderWay(track) ? track : { status: track.status };
 }

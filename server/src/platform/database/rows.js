@@ -1,5 +1,6 @@
 import { Refusal } from '@doorstep/core/refusal';
 import { newId } from '../ids.js';
+import { runCompiled } from './compiled.js';
 
 const PAGE_SIZE = 30;
 
@@ -9,38 +10,62 @@ export function found(row) {
   return row;
 }
 
-const byId = (ctx, table, id) => ctx.db.selectFrom(table).selectAll().where('id', '=', id);
+const byId = (db, table, id) => db.selectFrom(table).selectAll().where('id', '=', id);
+const columnsOf = (row) => Object.keys(row).filter((column) => row[column] !== undefined);
 
-export const findRow = (ctx, table, id) => byId(ctx, table, id).executeTakeFirst();
+export async function findRow(ctx, table, id) {
+  const [row] = await runCompiled(ctx, `find ${table}`, { id }, (db, $) => byId(db, table, $.id));
+  return row;
+}
 
 /** Reads a row and holds it until the transaction ends. */
-export const lockRow = (ctx, table, id) => byId(ctx, table, id).forNoKeyUpdate().executeTakeFirst();
+export async function lockRow(ctx, table, id) {
+  const [row] = await runCompiled(ctx, `lock ${table}`, { id }, (db, $) => byId(db, table, $.id).forNoKeyUpdate());
+  return row;
+}
 
-export const insertRow = (ctx, table, values) =>
-  ctx.db
-    .insertInto(table)
-    .values({ id: newId(), ...values })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+/** Inserts rows in one statement, and gives them as stored. A column that only some of them have is null in the rest. */
+export function insertRows(ctx, table, rows) {
+  const columns = [...new Set(rows.flatMap(columnsOf))];
+  const values = rows.flatMap((row) => columns.map((column) => row[column] ?? null));
+  return runCompiled(ctx, `insert ${rows.length} ${table} ${columns}`, values, (db, $) => {
+    const placeholdersOf = (_, index) =>
+      Object.fromEntries(columns.map((column, place) => [column, $[index * columns.length + place]]));
+    return db.insertInto(table).values(rows.map(placeholdersOf)).returningAll();
+  });
+}
+
+export async function insertRow(ctx, table, values) {
+  const [row] = await insertRows(ctx, table, [{ id: newId(), ...values }]);
+  return row;
+}
 
 /** The row as changed. Undefined values are left alone, so a PATCH's body can be passed as it is. */
 export function updateRow(ctx, table, id, changes) {
-  if (Object.values(changes).every((value) => value === undefined)) return findRow(ctx, table, id);
+  if (columnsOf(changes).length === 0) return findRow(ctx, table, id);
   return ctx.db.updateTable(table).set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+}
+
+/** The rows whose `column` is one of `keys`, oldest first. */
+export async function rowsWhere(ctx, table, column, keys) {
+  if (keys.length === 0) return [];
+  return runCompiled(ctx, `${table} with ${keys.length} ${column}`, keys, (db, $) =>
+    db
+      .selectFrom(table)
+      .selectAll()
+      .where(
+        column,
+        'in',
+        keys.map((_, index) => $[index]),
+      )
+      .orderBy('id'),
+  );
 }
 
 /** One query for many parents: gives a function from a parent's id to its rows, oldest first. */
 export async function rowsByParent(ctx, table, column, parentIds) {
   const groups = new Map(parentIds.map((id) => [id, []]));
-  if (groups.size > 0) {
-    const rows = await ctx.db
-      .selectFrom(table)
-      .selectAll()
-      .where(column, 'in', [...groups.keys()])
-      .orderBy('id')
-      .execute();
-    for (const row of rows) groups.get(row[column]).push(row);
-  }
+  for (const row of await rowsWhere(ctx, table, column, [...groups.keys()])) groups.get(row[column]).push(row);
   return (id) => groups.get(id) ?? [];
 }
 

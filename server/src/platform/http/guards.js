@@ -5,7 +5,10 @@ import { LRUCache } from 'lru-cache';
 
 const tileOrigin = (template) => /^https?:\/\/[^/]+/.exec(template)[0].replace('{s}', '*');
 
-const securityHeaders = ({ mapTileUrl, webOrigin }) => ({
+// The API's answers are data, never pages, so they need few headers. A poll would otherwise be mostly headers.
+const API_HEADERS = { 'content-security-policy': "default-src 'none'", 'x-content-type-options': 'nosniff' };
+
+const pageHeaders = ({ mapTileUrl }) => ({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -20,7 +23,6 @@ const securityHeaders = ({ mapTileUrl, webOrigin }) => ({
       frameAncestors: ["'self'"],
     },
   },
-  crossOriginResourcePolicy: { policy: webOrigin ? 'cross-origin' : 'same-origin' },
   referrerPolicy: { policy: 'strict-origin' },
   // The operator's other subdomains are not ours to force onto HTTPS.
   strictTransportSecurity: { includeSubDomains: false },
@@ -39,7 +41,14 @@ function limitFloods(app, requestsPerMinute) {
   });
 }
 
-export async function addGuards(app, settings) {
-  await app.register(helmet, securityHeaders(settings));
+/** For the part of the server that sends the web app. */
+export const guardPages = (app, settings) => app.register(helmet, pageHeaders(settings));
+
+export function addGuards(app, settings) {
+  app.addHook('onRequest', (request, reply, done) => {
+    // On the raw response, where a page's own headers replace them.
+    for (const name in API_HEADERS) reply.raw.setHeader(name, API_HEADERS[name]);
+    done();
+  });
   if (settings.requestsPerMinute > 0) limitFloods(app, settings.requestsPerMinute);
 }

@@ -13,12 +13,10 @@ async function worldFor(t, options) {
 
 test('answers and refusals carry security headers, and images may come from the operator’s tiles', async (t) => {
   const world = await worldFor(t, { env: { MAP_TILE_URL: 'https://{s}.tiles.example.com/{z}/{x}/{y}.png' } });
-  for (const url of ['/health', '/me', '/nowhere', '/app/']) {
+  const page = /default-src 'self';.*img-src [^;]* https:\/\/\*\.tiles\.example\.com;/;
+  for (const url of ['/health', '/me', '/nowhere', '/app/', '/app/garage']) {
     const { headers } = await world.stranger.try.get(url, undefined, { origin: 'https://elsewhere.example' });
-    assert.match(
-      headers['content-security-policy'],
-      /default-src 'self';.*img-src [^;]* https:\/\/\*\.tiles\.example\.com;/,
-    );
+    assert.match(headers['content-security-policy'], url.startsWith('/app') ? page : /^default-src 'none'$/);
     assert.equal(headers['x-content-type-options'], 'nosniff');
     assert.equal(headers['access-control-allow-origin'], undefined);
   }

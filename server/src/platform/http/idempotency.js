@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { DAY, MINUTE } from '@doorstep/core/city-time';
 import { Refusal } from '@doorstep/core/refusal';
+import { runCompiled } from '../database/compiled.js';
 import { transact } from '../database/transact.js';
 import { plainHash } from '../secrets.js';
 
@@ -22,11 +23,20 @@ export async function onceOnly(ctx, { request, file }, work) {
   try {
     return await transact(ctx, async (ctx) => {
       const answer = await work(ctx);
-      const { numInsertedOrUpdatedRows: stored } = await ctx.db
-        .insertInto('idempotencyKeys')
-        .values({ ...identity, fingerprint, answer: JSON.stringify(answer), createdAt: ctx.now })
-        .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirst();
+      const row = { ...identity, fingerprint, answer: JSON.stringify(answer), createdAt: ctx.now };
+      const [stored] = await runCompiled(ctx, 'store an answer', row, (db, $) =>
+        db
+          .insertInto('idempotencyKeys')
+          .values({
+            userId: $.userId,
+            key: $.key,
+            fingerprint: $.fingerprint,
+            answer: $.answer,
+            createdAt: $.createdAt,
+          })
+          .onConflict((conflict) => conflict.doNothing())
+          .returning('key'),
+      );
       if (!stored) throw new AlreadyAnswered();
       return answer;
     });

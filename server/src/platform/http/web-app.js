@@ -1,12 +1,14 @@
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import { Refusal } from '@doorstep/core/refusal';
+import { guardPages } from './guards.js';
 
 const WEB_BUILD = fileURLToPath(new URL('../../../../mobile/dist', import.meta.url));
 const FINGERPRINTED = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves the app's web build under /app/. Any path there that is not a file is one of its screens. */
-export async function serveWebApp(app) {
+export async function serveWebApp(app, { settings }) {
+  await guardPages(app, settings);
   await app.register(fastifyStatic, { root: WEB_BUILD, preCompressed: true, cacheControl: false });
   app.addHook('onSend', async (request, reply) => {
     const isImmutable = reply.statusCode === 200 && FINGERPRINTED.test(request.url);
