@@ -1,8 +1,12 @@
 import { checkInput } from '@doorstep/core/fields';
 import { useState } from 'react';
 import { get, set, useForm as useHookForm } from 'react-hook-form';
+import { config } from 'zod';
 import { i18n } from '../i18n';
 import { ApiError } from '../services/api';
+
+// zod tries to compile a schema that is used often, with an eval that the web app's security policy forbids.
+config({ jitless: true });
 
 const resolverFor = (schema) => (typed) => {
   const { value, refusals } = checkInput(schema, typed);

@@ -1,5 +1,6 @@
 // What always holds. Each rule's query gives the ids of the rows that break it. It is one statement, so it sees one
 // instant and raises no false alarm while the server is running.
+import { REFERRAL_REWARD } from '@doorstep/core/payments';
 import { sql } from 'kysely';
 
 const sumOf = (column, table, condition) =>
@@ -7,6 +8,8 @@ const sumOf = (column, table, condition) =>
 const ofBooking = (column, table, condition = 'true') => sumOf(column, table, `x."bookingId" = t.id and ${condition}`);
 const bookingHas = (table, condition = 'true') =>
   sql.raw(`exists (select 1 from "${table}" x where x."bookingId" = t.id and ${condition})`);
+
+const CHARGED = `case when t.status = 'cancelled' then t.fee else t.total end`;
 
 /** `broken` is a condition on a row `t` of `table`. */
 export const RULES = [
@@ -25,6 +28,37 @@ export const RULES = [
     rule: 'What a booking has refunded is the sum of its refunds, and never more than it received',
     table: 'bookings',
     broken: sql`refunded > received or refunded <> ${ofBooking('amount', 'refunds')}`,
+  },
+  {
+    rule: 'A finished job has one invoice for its total, a cancellation fee has one, and nothing else has any',
+    table: 'bookings',
+    broken: sql`${ofBooking('1', 'invoices', `kind = 'invoice'`)}
+      <> case when status in ('completed', 'paid') or (status = 'cancelled' and fee > 0) then 1 else 0 end
+      or ${bookingHas('invoices', `kind = 'invoice' and x.total <> ${CHARGED}`)}`,
+  },
+  {
+    rule: 'An invoice’s credit notes add up to the credit given, and never exceed it',
+    table: 'bookings',
+    broken: sql`${bookingHas('invoices')} and ${ofBooking('x.total', 'invoices', `kind = 'credit_note'`)}
+      <> case when credit < ${sql.raw(CHARGED)} then credit else ${sql.raw(CHARGED)} end`,
+  },
+  {
+    rule: 'Invoices and credit notes use every serial that was counted, with no gap',
+    table: 'invoices',
+    broken: sql`id = (select min(id) from invoices)
+      and (select count(*) from invoices) <> ${sumOf('issued', 'invoiceSeries', 'true')}`,
+  },
+  {
+    rule: 'An online payment that was received has a bank reference',
+    table: 'payments',
+    broken: sql`method = 'online' and status in ('success', 'refunded') and "bankReference" is null`,
+  },
+  {
+    rule: 'A paid booking earned one pair of referral rewards or none, and a full refund took them back',
+    table: 'bookings',
+    broken: sql`status = 'paid' and ${ofBooking('amount', 'rewardEntries', `reason <> 'redeem'`)}
+      <> case when ${bookingHas('firstPaidBookings', '"referrerId" is not null')} and (received = 0 or refunded < received)
+        then ${sql.lit(2 * REFERRAL_REWARD)} else 0 end`,
   },
   {
     rule: 'A completed job has no pending item',
