@@ -3,8 +3,8 @@ import { freeText, id, kilometres, optionalText, paise, text, typedKilometres, t
 import { ITEM_KINDS, MAX_PHOTOS, URGENCIES } from '../items.js';
 import { FUEL_LEVELS } from '../job-sheet.js';
 import { asciiDigits } from '../typed-numbers.js';
+import { quantity } from './catalogue.js';
 
-const quantity = z.number().min(0.1).max(100).multipleOf(0.1);
 const photoIds = z.array(id).max(MAX_PHOTOS);
 
 const terms = z.object({

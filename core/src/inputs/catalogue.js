@@ -29,7 +29,7 @@ const fuels = z
 
 /** Null takes a class's price away. In an edit, a class that is left out keeps its price. */
 const prices = byClass(paise.nullish());
-const quantity = z.number().min(0.1).max(100).multipleOf(0.01);
+export const quantity = z.number().min(0.1).max(100).multipleOf(0.01);
 export const MAX_LINES = 20;
 const lines = z.array(oneLine(120)).max(MAX_LINES);
 

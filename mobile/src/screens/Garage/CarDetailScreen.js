@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, HeroCard, IconButton, Screen, useConfirm, useToast } from '../../components';
 import { useCars, useDeleteCar } from '../../queries/cars';
 import { useMe, useUpdateMe } from '../../queries/me';
+import { CarAdvice } from '../Approvals/CarAdvice';
 import { carIcon } from './car-look';
 import { NextService } from './NextService';
 import { OdometerLog } from './OdometerLog';
@@ -62,6 +63,7 @@ function CarDetail({ car, navigation }) {
       {car.pendingReading ? <PendingReading car={car} /> : null}
       {car.needsReview ? <Banner message={t('garage.underReview', { carClass })} /> : null}
       <NextService car={car} />
+      <CarAdvice carId={car.id} />
       <OdometerLog car={car} />
       <ServiceHistory car={car} />
       <ErrorBanner error={updateMe.error ?? deletion.error} />

@@ -33,7 +33,7 @@ export function ItemSheet({ title, subject, draftName, defaults, onSend, onClose
 
   // The price follows the quantity, at the book's rate or at whatever rate was typed.
   function changeQuantity(stepped) {
-    const next = Number(stepped.toFixed(1));
+    const next = Number(stepped.toFixed(2));
     const rate = excess === 0 ? subject.listUnitPrice : price / quantity;
     setValue('quantity', next);
     if (price !== null) setValue('price', rupeesText(priceOfQuantity(rate, next)));

@@ -18,6 +18,7 @@ import {
 } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useMechanic } from '../../queries/mechanics';
+import { MechanicRates } from '../Approvals/ProposalRates';
 import { PaperGallery } from './papers';
 import { StandingBadge } from './standing';
 import { ApproveSheet, RejectSheet, SuspensionSheet, WorkSheet } from './VerificationSheets';
@@ -45,6 +46,7 @@ export default function VerificationScreen({ route }) {
         {() => (
           <>
             <Summary profile={profile} onEdit={open('work')} />
+            <MechanicRates userId={route.params.userId} />
             <PaperGallery profile={profile} height={tablet ? 300 : 230} />
           </>
         )}

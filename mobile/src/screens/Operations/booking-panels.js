@@ -1,3 +1,4 @@
+import { CarReturnPanel, HandoverPanel, JobRecordPanel } from '../Approvals/admin-panels';
 import { DispatchPanel } from '../Dispatch/DispatchPanel';
 import { MoneyPanel } from '../Money/MoneyPanel';
 import { CancelPanel } from './CancelPanel';
@@ -5,7 +6,10 @@ import { CancelPanel } from './CancelPanel';
 /** What an admin can do to a booking. Each takes `{ booking }`, and draws nothing when it does not apply. */
 export const BOOKING_PANELS = [
   // One to a line, in the order shown.
+  CarReturnPanel,
   DispatchPanel,
+  HandoverPanel,
   MoneyPanel,
+  JobRecordPanel,
   CancelPanel,
 ];

@@ -2,6 +2,7 @@
 export const TOOLS = [
   { screen: 'FindBooking', icon: 'magnify' },
   { screen: 'Requests', icon: 'message-alert-outline' },
+  { screen: 'ProposalRates', icon: 'scale-balance' },
   { screen: 'Slots', icon: 'calendar-clock-outline' },
   { screen: 'Cities', icon: 'city-variant-outline' },
   { screen: 'Setup', icon: 'domain' },

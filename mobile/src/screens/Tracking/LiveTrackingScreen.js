@@ -5,6 +5,11 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Row, Screen, Stack, useIsTablet } from '../../components';
 import { useMechanicPosition, useTrackedBooking } from '../../queries/tracking';
+import { EstimatedItems } from '../Approvals/EstimatedItems';
+import { OwnerApprovals } from '../Approvals/OwnerApprovals';
+import { RunningBill } from '../Approvals/RunningBill';
+import { CarReturn } from '../JobReport/CarReturn';
+import { JobProgress } from '../JobReport/JobProgress';
 import { BookingDetails, BookingLinks, PayButton, wantsPayButton } from './BookingPanels';
 import { HandoverCode } from './HandoverCode';
 import { MechanicCard } from './MechanicCard';
@@ -52,14 +57,19 @@ function Panels({ booking }) {
     <>
       <StatusHero booking={booking} position={position} isAsking={booking.items.some(awaitsOwner)} />
       {isAtDoor ? code : null}
+      {booking.returnPending ? <CarReturn booking={booking} /> : null}
+      <OwnerApprovals booking={booking} />
       {isUnderWay(booking) ? <TrackingMap booking={booking} position={position} /> : null}
       {booking.mechanic ? <MechanicCard booking={booking} /> : null}
       {isAtDoor ? null : code}
+      <JobProgress booking={booking} />
     </>
   );
   const record = (
     <>
       <StepTimeline booking={booking} />
+      <RunningBill booking={booking} />
+      <EstimatedItems booking={booking} />
       <BookingDetails booking={booking} />
       <BookingLinks booking={booking} />
     </>
