@@ -58,7 +58,7 @@ test('a newcomer signs up at night, books, approves a part and pays', async ({ w
     const bookedAt = world.clock.now();
     await playUntil(world, ({ status }) => status === 'en_route' && world.clock.now() - bookedAt > 14_000);
     await expect(page.getByRole('heading', { name: /^Arriving in/ })).toBeVisible();
-    await expect(page.getByRole('group', { name: 'Your mechanic' })).toContainText('Ganesh Jadhav');
+    await expect(page.getByRole('group', { name: /^Your mechanic/ })).toContainText('Ganesh Jadhav');
     await shots(page, 'demo-en-route');
 
     await playUntil(world, async () => (await rows('lineItems')).some(awaitsOwner));

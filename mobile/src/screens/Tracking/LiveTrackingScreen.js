@@ -8,6 +8,7 @@ import { useMechanicPosition, useTrackedBooking } from '../../queries/tracking';
 import { EstimatedItems } from '../Approvals/EstimatedItems';
 import { OwnerApprovals } from '../Approvals/OwnerApprovals';
 import { RunningBill } from '../Approvals/RunningBill';
+import { LongWaitCard } from '../JobQueue/LongWaitCard';
 import { CarReturn } from '../JobReport/CarReturn';
 import { JobProgress } from '../JobReport/JobProgress';
 import { BookingDetails, BookingLinks, PayButton, wantsPayButton } from './BookingPanels';
@@ -52,15 +53,18 @@ function Panels({ booking }) {
 
   // Whatever the owner has to do comes straight after the headline.
   const code = isBeforeHandover(booking) ? <HandoverCode booking={booking} /> : null;
+  const mechanic = booking.mechanic ? <MechanicCard booking={booking} /> : null;
   const isAtDoor = booking.status === 'arrived';
   const live = (
     <>
       <StatusHero booking={booking} position={position} isAsking={booking.items.some(awaitsOwner)} />
+      <LongWaitCard booking={booking} />
+      {isAtDoor ? mechanic : null}
       {isAtDoor ? code : null}
       {booking.returnPending ? <CarReturn booking={booking} /> : null}
       <OwnerApprovals booking={booking} />
       {isUnderWay(booking) ? <TrackingMap booking={booking} position={position} /> : null}
-      {booking.mechanic ? <MechanicCard booking={booking} /> : null}
+      {isAtDoor ? null : mechanic}
       {isAtDoor ? null : code}
       <JobProgress booking={booking} />
     </>
