@@ -1,6 +1,17 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const BRAND = '#0F766E';
 const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const appId = process.env.DOORSTEP_APP_ID ?? 'in.doorstep.carservice';
+const ON_DUTY_PURPOSE =
+  'While you are on duty as a mechanic, Doorstep shares your location, also when the app is closed, to offer you nearby jobs and show customers that you are on the way.';
+
+// Our notifications are all local. expo-notifications would ask for Apple's push service, which needs its own set-up.
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
 
 module.exports = {
   name: 'Doorstep',
@@ -23,14 +34,16 @@ module.exports = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
+    withoutRemotePush,
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND }],
     [
       'expo-location',
       {
         locationWhenInUsePermission: 'Doorstep uses your location to find your city and place the pin on your address.',
-        locationAlwaysAndWhenInUsePermission:
-          'While you are on duty as a mechanic, Doorstep shares your location, also when the app is closed, to offer you nearby jobs and show customers that you are on the way.',
+        locationAlwaysAndWhenInUsePermission: ON_DUTY_PURPOSE,
+        locationAlwaysPermission: ON_DUTY_PURPOSE,
+        motionUsagePermission: 'Doorstep does not read motion data. Its location library requires this notice.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -35,10 +35,10 @@ function countReport(runTests, readCounts) {
   });
 }
 
-function nodeTests(folder, args, env) {
+function nodeTests(folders, args, env) {
   const flags = args.filter((arg) => arg.startsWith('--'));
   const named = args.filter((arg) => !flags.includes(arg));
-  const files = (named.length ? named : [folder]).flatMap((path) => (path.endsWith('.js') ? path : testFiles(path)));
+  const files = (named.length ? named : folders).flatMap((path) => (path.endsWith('.js') ? path : testFiles(path)));
   const reporters = (report) => [
     ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
     ...['--test-reporter=tap', `--test-reporter-destination=${report}`],
@@ -53,7 +53,8 @@ function nodeTests(folder, args, env) {
   );
 }
 
-const databaseTests = (folder, args) => withTestDatabase((url) => nodeTests(folder, args, { TEST_DATABASE_URL: url }));
+const databaseTests = (folders, args) =>
+  withTestDatabase((url) => nodeTests(folders, args, { TEST_DATABASE_URL: url }));
 
 export const STAGES = {
   lint: async () =>
@@ -64,11 +65,11 @@ export const STAGES = {
       ]),
     ),
 
-  core: (args) => nodeTests('core', args),
+  core: (args) => nodeTests(['core'], args),
 
   async server(args) {
     await requireProgram('poppler');
-    return databaseTests('server', args);
+    return databaseTests(['server'], args);
   },
 
   components: (args) =>
@@ -95,14 +96,14 @@ export const STAGES = {
     );
   },
 
-  async faults(args) {
+  async system(args) {
     await requireProgram('kannel');
-    return databaseTests('system-tests/faults', args);
+    return databaseTests(['system-tests/faults', 'system-tests/operations'], args);
   },
 
   async package(args) {
     await buildWebApp();
-    return nodeTests('system-tests/package', args);
+    return nodeTests(['system-tests/package'], args);
   },
 
   // Hermes' compiler ships for x64 only.

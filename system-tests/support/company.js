@@ -1,14 +1,12 @@
-import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { saveBusiness } from '../../server/src/features/business/business.js';
-import { evenWeek } from '../../server/src/features/cities/cities.js';
 import { withDatabase } from '../../server/src/cli/database.js';
 import { systemClock } from '../../server/src/platform/clock.js';
 import { readSettings } from '../../server/src/platform/settings.js';
 import { createTestDatabase } from '../../server/test/databases.js';
 import { openWorld } from '../../server/test/world.js';
-import { doorstep } from './doorstep.js';
+import { succeeds } from './doorstep.js';
 
 /** For the tests that are not about SMS. What it takes collects in `messages`. */
 async function startGateway(t) {
@@ -44,23 +42,16 @@ export async function emptyInstallation(t, database) {
       const world = await openWorld({ env, clock: systemClock });
       return work(world).finally(world.close);
     },
-    async assertSound() {
-      const { code, output } = await doorstep(['check'], env);
-      assert.equal(code, 0, output);
-    },
+    assertSound: () => succeeds(['check'], env),
   };
 }
 
 /** An installation with a city, a service, a coupon, and `crews` of one owner and one mechanic. */
 export async function openCompany(t, database, { crews = 4 } = {}) {
   const installation = await emptyInstallation(t, database);
-  const people = await installation.seed(async ({ make, ctx, db }) => {
+  const people = await installation.seed(async ({ make, ctx }) => {
     await saveBusiness(ctx(), { name: 'Sample Motors', gstin: '27AAPFU0939F1ZV', upiId: 'sample@bank' });
     const city = await make.defaultCity();
-    await db
-      .updateTable('cities')
-      .set({ weeklyCapacity: evenWeek(500) })
-      .execute();
     const admin = await make.defaultAdmin();
     const crew = async () => ({
       owner: await make.owner({ rewardBalance: 9_00_000_00 }),

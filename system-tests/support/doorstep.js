@@ -1,4 +1,5 @@
 // The doorstep command as an operator runs it: its own process, its own folder, and only the settings given.
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -14,8 +15,18 @@ function launch(args, { env, cwd = scratchFolder(), bin = join(ROOT, 'server/bin
   return { child, lines, ended };
 }
 
-/** Runs a command to its end. Gives `{ code, output }`. */
-export const doorstep = (args, env, options) => launch(args, { env, ...options }).ended;
+export async function succeeds(args, env) {
+  const { code, output } = await launch(args, { env }).ended;
+  assert.equal(code, 0, output);
+}
+
+/** The command must fail with `reason`, and with no stack trace. */
+export async function isRefused(args, env, reason, options) {
+  const { code, output } = await launch(args, { env, ...options }).ended;
+  assert.equal(code, 1);
+  assert.match(output, reason);
+  assert.doesNotMatch(output, /^\s+at /m);
+}
 
 /** Starts `serve` or `demo`, and resolves once it has printed its address. */
 export async function startServer(t, env, { args = ['serve'], ...options } = {}) {

@@ -6,28 +6,18 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { freePort } from '../../scripts/lib/run.js';
 import { emptyInstallation, openCompany } from '../support/company.js';
-import { call, doorstep, startServer } from '../support/doorstep.js';
+import { call, isRefused, startServer, succeeds } from '../support/doorstep.js';
 import { scratchFolder } from '../support/scratch.js';
 import { until } from '../support/until.js';
-
-async function assertExplained(ending, reason) {
-  const { code, output } = await ending;
-  assert.equal(code, 1);
-  assert.match(output, reason);
-  assert.doesNotMatch(output, /^\s+at /m, 'no stack trace');
-}
 
 test('a mistake is explained in a sentence', async (t) => {
   const { env } = await emptyInstallation(t, 'postgres');
   const cwd = scratchFolder();
   writeFileSync(join(cwd, '.env'), 'PORT=eighty\n');
-  await assertExplained(
-    doorstep(['serve'], {}, { cwd }),
-    /SMS_GATEWAY_URL is not set.*\n.*PORT must be a whole number/,
-  );
-  await assertExplained(doorstep(['serve'], { ...env, DATABASE_URL: `${env.DATABASE_URL}x` }), /does not exist/);
-  await assertExplained(doorstep(['admin', 'add', '12345', 'Meera'], env), /PHONE: Enter a 10-digit/);
-  await assertExplained(doorstep(['backup'], env), /Usage: doorstep backup FILE/);
+  await isRefused(['serve'], {}, /SMS_GATEWAY_URL is not set.*\n.*PORT must be a whole number/, { cwd });
+  await isRefused(['serve'], { ...env, DATABASE_URL: `${env.DATABASE_URL}x` }, /does not exist/);
+  await isRefused(['admin', 'add', '12345', 'Meera'], env, /PHONE: Enter a 10-digit/);
+  await isRefused(['backup'], env, /Usage: doorstep backup FILE/);
 });
 
 test('serve starts empty, with no demo routes, and with metrics on their own port', async (t) => {
@@ -38,7 +28,7 @@ test('serve starts empty, with no demo routes, and with metrics on their own por
   assert.deepEqual((await call(url, 'GET', '/cities')).body.items, []);
   for (const path of ['/demo/accounts', '/metrics']) assert.equal((await call(url, 'GET', path)).status, 404);
 
-  assert.equal((await doorstep(['admin', 'add', '98765 43210', 'Meera', 'Iyer'], env)).code, 0);
+  await succeeds(['admin', 'add', '98765 43210', 'Meera', 'Iyer'], env);
   await call(url, 'POST', '/auth/otp', { body: { phone: '9876543210' } });
   const [code] = /\d{6}/.exec((await until('the code is sent', () => sms[0])).text);
   const { token, user } = (await call(url, 'POST', '/auth/verify', { body: { phone: '9876543210', code } })).body;
@@ -48,8 +38,8 @@ test('serve starts empty, with no demo routes, and with metrics on their own por
   const metrics = String((await call(`http://127.0.0.1:${METRICS_PORT}`, 'GET', '/metrics')).body);
   assert.match(metrics, /^doorstep_database_up 1$/m);
   assert.match(metrics, /^doorstep_request_seconds_count\{method="POST",route="\/auth\/otp",status="200"\} 1$/m);
-  await assertExplained(doorstep(['serve'], { ...env, PORT: new URL(url).port }), /Port \d+ is in use/);
-  await assertExplained(doorstep(['demo'], env), /belongs to the real service/);
+  await isRefused(['serve'], { ...env, PORT: new URL(url).port }, /Port \d+ is in use/);
+  await isRefused(['demo'], env, /belongs to the real service/);
 });
 
 test('serve refuses a demo’s database, and one from a newer release', async (t) => {
@@ -57,11 +47,11 @@ test('serve refuses a demo’s database, and one from a newer release', async (t
   const { stop } = await startServer(t, demo.env, { args: ['demo', '--no-simulation'] });
   assert.equal((await stop()).code, 0);
   await demo.assertSound();
-  await assertExplained(doorstep(['serve'], demo.env), /holds the demo’s sample data/);
+  await isRefused(['serve'], demo.env, /holds the demo’s sample data/);
 
   const newer = await openCompany(t, 'postgres', { crews: 0 });
   await newer.query((db) => db.insertInto('kysely_migration').values({ name: '9999-later', timestamp: '' }).execute());
-  await assertExplained(doorstep(['serve'], newer.env), /comes from a newer release/);
+  await isRefused(['serve'], newer.env, /comes from a newer release/);
 });
 
 test('SIGTERM lets a request under way finish', async (t) => {
@@ -82,5 +72,5 @@ test('check names a broken rule and its rows', async (t) => {
   const company = await openCompany(t, 'sqlite', { crews: 1 });
   const { id } = company.crews[0].owner;
   await company.query((db) => db.updateTable('users').set({ rewardBalance: 1 }).where('id', '=', id).execute());
-  await assertExplained(doorstep(['check'], company.env), new RegExp(`A reward balance .*\n {2}users: ${id}`));
+  await isRefused(['check'], company.env, new RegExp(`A reward balance .*\n {2}users: ${id}`));
 });

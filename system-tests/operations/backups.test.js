@@ -5,28 +5,12 @@ import { test } from 'node:test';
 import { DATABASES } from '../../server/test/databases.js';
 import { setScene } from '../../server/test/scene.js';
 import { emptyInstallation, openCompany } from '../support/company.js';
-import { call, doorstep, startServer } from '../support/doorstep.js';
+import { call, isRefused, startServer, succeeds } from '../support/doorstep.js';
+import { assertSameRows, everyRow } from '../support/rows.js';
 import { scratchFolder } from '../support/scratch.js';
 import { startTraffic } from '../support/traffic.js';
 
 const newFile = () => join(scratchFolder(), 'doorstep.backup');
-
-async function succeeds(args, env) {
-  const { code, output } = await doorstep(args, env);
-  assert.equal(code, 0, output);
-}
-
-async function isRefused(args, env, reason) {
-  const { code, output } = await doorstep(args, env);
-  assert.equal(code, 1);
-  assert.match(output, reason);
-}
-
-async function everyRow(db) {
-  const tables = (await db.introspection.getTables()).map(({ name }) => name).sort();
-  const rowsOf = async (table) => (await db.selectFrom(table).selectAll().execute()).map((row) => JSON.stringify(row));
-  return Promise.all(tables.map(async (table) => [table, (await rowsOf(table)).sort()]));
-}
 
 for (const database of DATABASES) {
   test(`a backup made under traffic is one sound instant, with every earlier write (${database})`, async (t) => {
@@ -61,13 +45,13 @@ test('every row survives a move to PostgreSQL, a backup from there and a restore
   const original = await first.query(everyRow);
 
   await succeeds(...move);
-  assert.deepEqual(await second.query(everyRow), original);
+  assertSameRows(await second.query(everyRow), original);
   await isRefused(['serve'], first.env, /has been moved to PostgreSQL/);
 
   const file = newFile();
   await succeeds(['backup', file], second.env);
   await succeeds(['restore', file], third.env);
-  assert.deepEqual(await third.query(everyRow), original);
+  assertSameRows(await third.query(everyRow), original);
 
   const { customer, ids } = households[0];
   const { url } = await startServer(t, third.env);
