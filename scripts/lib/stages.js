@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { testFiles } from './files.js';
 import { withTestDatabase } from './postgres.js';
 import { requireProgram } from './programs.js';
-import { EXPO_ENV, ROOT, run } from './run.js';
+import { EXPO_ENV, ROOT, SetupError, run } from './run.js';
 import { buildWebApp } from './web-build.js';
 
 const runTool = (path, args, options) => run(process.execPath, [join(ROOT, 'node_modules', path), ...args], options);
@@ -35,10 +35,12 @@ function countReport(runTests, readCounts) {
   });
 }
 
-function nodeTests(folders, args, env) {
+async function nodeTests(folders, args, env) {
   const flags = args.filter((arg) => arg.startsWith('--'));
   const named = args.filter((arg) => !flags.includes(arg));
   const files = (named.length ? named : folders).flatMap((path) => (path.endsWith('.js') ? path : testFiles(path)));
+  // Given no files, Node would run everything that looks like a test, this script included.
+  if (files.length === 0) throw new SetupError(`There are no tests in ${named.join(', ')}.`);
   const reporters = (report) => [
     ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
     ...['--test-reporter=tap', `--test-reporter-destination=${report}`],
