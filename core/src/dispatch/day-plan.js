@@ -2,7 +2,7 @@
 // A job is { id, timing, category, point, opensAt, arriveBy, workMillis, status, workStartedAt }.
 import { MINUTE, startOfCityDay } from '../city-time.js';
 import { ON_SITE_STATUSES } from '../booking-status.js';
-import { roadKm, travelMillis } from '../geo.js';
+import { travelMillis } from '../geo.js';
 
 /** The wait that dispatch plans for, from booking an Instant job to the mechanic's arrival. */
 export const INSTANT_WAIT = 60 * MINUTE;
@@ -44,10 +44,11 @@ function stopOnSite(job, now) {
 
 /**
  * Plans one day of a mechanic's open jobs. `current` is the stop under way, if any, and `waiting` the stops after it.
- * `start` is where and when the first waiting stop sets out from.
+ * `start` is where and when the first waiting stop sets out from. `jobCount` includes finished jobs.
  */
 export function planDay(mechanic, now, day = startOfCityDay(now)) {
-  const jobs = mechanic.jobs.filter((job) => (isWaiting(job) ? dayOf(job, now) : startOfCityDay(now)) === day);
+  const today = startOfCityDay(now);
+  const jobs = mechanic.jobs.filter((job) => (isWaiting(job) ? dayOf(job, now) : today) === day);
   const here = { point: mechanic.position, endAt: now, busyMillis: 0 };
   const underWay = jobs.find((job) => !isWaiting(job));
   const current =
@@ -56,19 +57,8 @@ export function planDay(mechanic, now, day = startOfCityDay(now)) {
 
   const waiting = [];
   for (const job of jobs.filter(isWaiting).sort(byDeadline)) waiting.push(nextStop(waiting.at(-1) ?? start, job));
-  return { mechanic, start, current, waiting };
+  const jobCount = jobs.length + (day === today ? mechanic.jobsDoneToday : 0);
+  return { mechanic, start, current, waiting, jobCount };
 }
 
 export const stopsOf = ({ current, waiting }) => (current ? [current, ...waiting] : waiting);
-
-/** Where a job would go in a plan: the stop before it, and the stops that it would push back. */
-export function placeInPlan(plan, job) {
-  const after = plan.waiting.filter((stop) => byDeadline(stop.job, job) > 0);
-  return { previous: plan.waiting[plan.waiting.length - after.length - 1] ?? plan.start, after };
-}
-
-/** The driving that a stop at `point` adds between two others. */
-export function detourKm(previous, point, next) {
-  const toJob = roadKm(previous.point, point);
-  return next ? toJob + roadKm(point, next.point) - roadKm(previous.point, next.point) : toJob;
-}

@@ -1,19 +1,19 @@
 // Who should get a job, and why the others should not.
 // A mechanic is { id, verified, licensedUntil, skills, onDuty, position: { lat, lng, at }, jobs, jobsDoneToday }, where
 // `jobs` holds their accepted jobs and live offers. A job's `asked` maps a mechanic's id to their last offer of it.
-import { MINUTE, startOfCityDay } from '../city-time.js';
+import { MINUTE } from '../city-time.js';
 import { roadKm } from '../geo.js';
-import { INSTANT_WAIT, dayOf, detourKm, isWaiting, nextStop, placeInPlan, planDay, stopsOf } from './day-plan.js';
+import { INSTANT_WAIT, byDeadline, dayOf, isWaiting, nextStop, planDay } from './day-plan.js';
 
 export const POSITION_FRESH_FOR = 15 * MINUTE;
 const ASK_AGAIN_AFTER = 10 * MINUTE;
 
-/** Every consideration is priced in kilometres of driving, and the cheapest mechanic ranks first. */
-const COST_KM = {
-  perJobThatDay: 1.5,
-  lateArrival: 200,
-  perMinuteOfWait: 0.05,
-  silentPhone: 5,
+/** Every consideration is priced in minutes of driving, and the cheapest mechanic ranks first. */
+const COST = {
+  perJobThatDay: 4,
+  lateArrival: 550,
+  perMinuteOfWait: 0.14,
+  silentPhone: 15,
 };
 // How far driving and work typically stray from their estimates, as a share of them.
 const TYPICAL_ERROR = 0.17;
@@ -47,6 +47,8 @@ function chanceOfLateness(stop) {
   return 1 / (1 + Math.exp((stop.job.arriveBy - stop.arriveAt) / doubt));
 }
 
+const costOfStop = (stop) => (stop.arriveAt - stop.leaveAt) / MINUTE + chanceOfLateness(stop) * COST.lateArrival;
+
 const isWaitingInstant = (job) => job.timing === 'instant' && isWaiting(job);
 
 /** Whether the job fits a mechanic's day: `{ reason }` if not, else its stop and what it costs. */
@@ -56,41 +58,37 @@ function fitInto(plan, job, now) {
   if (plan.start.endAt > latest) return { reason: 'busy', until: plan.start.endAt };
   if (job.timing === 'instant' && plan.mechanic.jobs.some(isWaitingInstant)) return { reason: 'clash' };
 
-  const { previous, after } = placeInPlan(plan, job);
+  const { waiting } = plan;
+  const place = waiting.findLastIndex((planned) => byDeadline(planned.job, job) < 0) + 1;
+  const previous = place > 0 ? waiting[place - 1] : plan.start;
   const stop = nextStop(previous, job);
   if (stop.arriveAt > latest) {
     return previous.job ? { reason: 'busy', until: previous.endAt } : { reason: 'too_far', arriveAt: stop.arriveAt };
   }
 
-  let risk = chanceOfLateness(stop);
-  let moved = stop;
-  for (const planned of after) {
+  let cost =
+    costOfStop(stop) +
+    plan.jobCount * COST.perJobThatDay +
+    (job.timing === 'instant' ? ((stop.arriveAt - now) / MINUTE) * COST.perMinuteOfWait : 0) +
+    (hasFreshPosition(plan.mechanic, now) ? 0 : COST.silentPhone);
+  for (let index = place, moved = stop; index < waiting.length; index += 1) {
+    const planned = waiting[index];
     moved = nextStop(moved, planned.job);
     if (moved.arriveAt > Math.max(planned.job.arriveBy, planned.arriveAt)) return { reason: 'clash' };
-    risk += chanceOfLateness(moved) - chanceOfLateness(planned);
+    cost += costOfStop(moved) - costOfStop(planned);
   }
-
-  const doneThatDay = dayOf(job, now) === startOfCityDay(now) ? plan.mechanic.jobsDoneToday : 0;
-  const jobsThatDay = doneThatDay + stopsOf(plan).length;
-  const cost =
-    detourKm(previous, job.point, after[0]) +
-    risk * COST_KM.lateArrival +
-    jobsThatDay * COST_KM.perJobThatDay +
-    (job.timing === 'instant' ? ((stop.arriveAt - now) / MINUTE) * COST_KM.perMinuteOfWait : 0) +
-    (hasFreshPosition(plan.mechanic, now) ? 0 : COST_KM.silentPhone);
-  return { cost, stop, previous, next: after[0], jobsThatDay };
+  return { cost, stop, previous, next: waiting[place] };
 }
 
-function describe({ plan: { mechanic }, fit: { cost, stop, previous, next, jobsThatDay } }) {
+function describe({ plan: { mechanic, jobCount }, fit: { stop, previous, next } }) {
   return {
     mechanicId: mechanic.id,
-    cost,
     distanceKm: previous.job || mechanic.position.at !== null ? roadKm(previous.point, stop.point) : null,
     arriveAt: stop.arriveAt,
     late: stop.arriveAt > stop.job.arriveBy,
     busyUntil: previous.job ? previous.endAt : null,
     freeUntil: next?.leaveAt ?? null,
-    jobsThatDay,
+    jobsThatDay: jobCount,
   };
 }
 
@@ -130,15 +128,22 @@ export function createMatcher(mechanics, now) {
       };
     },
 
-    /** The first candidate whose id is not in `skipped`, or null. */
-    best(job, skipped) {
+    /** The first candidate, or null. */
+    best(job) {
       let best = null;
       for (const plan of plansFor(job)) {
-        if (skipped?.has(plan.mechanic.id)) continue;
         const fit = assess(plan, job);
         if (!fit.reason && (!best || byMerit({ plan, fit }, best) < 0)) best = { plan, fit };
       }
       return best && describe(best);
+    },
+
+    /** Leaves a mechanic out of all later matches for that job's day. */
+    setAside(job, mechanicId) {
+      plansByDay.set(
+        dayOf(job, now),
+        plansFor(job).filter((plan) => plan.mechanic.id !== mechanicId),
+      );
     },
 
     hasCandidate: (job) => plansFor(job).some((plan) => !assess(plan, job).reason),

@@ -38,15 +38,17 @@ export const holdsOffer = (mechanic) => mechanic.jobs.some((job) => job.status =
 export function chooseOffers(jobs, mechanics, now) {
   const onDuty = mechanics.filter((mechanic) => mechanic.verified && mechanic.onDuty);
   const idle = new Set(onDuty.filter((mechanic) => !mechanic.jobs.length).map(({ id }) => id));
-  const deciding = new Set(onDuty.filter(holdsOffer).map(({ id }) => id));
-  const matcher = createMatcher(onDuty, now);
+  const matcher = createMatcher(
+    onDuty.filter((mechanic) => !holdsOffer(mechanic)),
+    now,
+  );
 
   const offers = [];
   for (const job of jobs.filter((job) => offerFrom(job) <= now && !hasLapsed(job, now)).sort(byDeadline)) {
     const isQuiet = idle.size > onDuty.length * QUIET_IDLE_SHARE;
-    const best = (isQuiet || offerDueAt(job) <= now) && matcher.best(job, deciding);
+    const best = (isQuiet || offerDueAt(job) <= now) && matcher.best(job);
     if (!best) continue;
-    deciding.add(best.mechanicId);
+    matcher.setAside(job, best.mechanicId);
     idle.delete(best.mechanicId);
     offers.push({ jobId: job.id, mechanicId: best.mechanicId });
   }

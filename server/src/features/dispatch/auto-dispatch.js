@@ -4,7 +4,7 @@ import { findRow, lockRow } from '../../platform/database/rows.js';
 import { transact } from '../../platform/database/transact.js';
 import { recordExpiry } from './offer-state.js';
 import { openOffer } from './offers.js';
-import { readCity, readJob, readMechanic } from './snapshot.js';
+import { onlyBooking, readCity, readJob, readMechanic } from './snapshot.js';
 
 const needsOffer = (job) => job.status === 'requested' && !job.offer;
 
@@ -21,10 +21,10 @@ async function offerIfStillRight(ctx, { jobId, mechanicId }) {
   await openOffer(ctx, job, mechanic, null);
 }
 
-async function dispatchCity(ctx, city, isWanted) {
-  const { jobs, mechanics } = await readCity(ctx, city);
+async function dispatchCity(ctx, city, wanted) {
+  const { jobs, mechanics } = await readCity(ctx, city, wanted);
   const locals = mechanics.filter(({ cityId }) => cityId === city.id);
-  for (const choice of chooseOffers(jobs.filter(needsOffer).filter(isWanted), locals, ctx.now)) {
+  for (const choice of chooseOffers(jobs.filter(needsOffer), locals, ctx.now)) {
     await transact(ctx, (ctx) => offerIfStillRight(ctx, choice));
   }
 }
@@ -33,21 +33,18 @@ async function dispatchCity(ctx, city, isWanted) {
 export async function dispatchAtOnce(ctx, booking) {
   if (booking.timing === 'slot' && booking.slotStart > ctx.now + EARLY_LEAD) return;
   const city = await findRow(ctx, 'cities', booking.cityId);
-  if (city.autoDispatch) await dispatchCity(ctx, city, (job) => job.id === booking.id);
+  if (city.autoDispatch) await dispatchCity(ctx, city, onlyBooking(booking));
 }
 
 /** One round, over the cities that have a job to offer. */
 export async function dispatchDueJobs(ctx) {
-  const due = ctx.db
-    .selectFrom('bookings')
-    .select('cityId')
-    .where('status', '=', 'requested')
-    .where((where) => where('timing', '=', 'instant').or('slotStart', '<=', ctx.now + EARLY_LEAD));
+  const isDue = (where) => where('timing', '=', 'instant').or('slotStart', '<=', ctx.now + EARLY_LEAD);
+  const due = ctx.db.selectFrom('bookings').select('cityId').where('status', '=', 'requested').where(isDue);
   const cities = await ctx.db
     .selectFrom('cities')
     .select(['id', 'center'])
     .where('autoDispatch', '=', true)
     .where('id', 'in', due)
     .execute();
-  for (const city of cities) await dispatchCity(ctx, city, () => true);
+  for (const city of cities) await dispatchCity(ctx, city, isDue);
 }

@@ -7,15 +7,15 @@ import { findRow, found, rowsByParent } from '../../platform/database/rows.js';
 import { viewBookings } from '../bookings/view.js';
 import { needsAttention } from './attention.js';
 import { asTakeover, isPassable } from './reassign.js';
-import { offersFor, readCity, toJob } from './snapshot.js';
+import { offersFor, onlyBooking, readCity, toJob } from './snapshot.js';
 
 const PAGE_SIZE = 30;
 const ATTENTION_SHOWN = 100;
 const PINS_SHOWN = 200;
 
-async function readBoard(ctx, cityId) {
+async function readBoard(ctx, cityId, wanted) {
   const city = found(await findRow(ctx, 'cities', cityId));
-  const { jobs, mechanics } = await readCity(ctx, city);
+  const { jobs, mechanics } = await readCity(ctx, city, wanted);
   const locals = mechanics.filter((mechanic) => mechanic.cityId === city.id);
   const names = new Map(mechanics.map(({ id, name }) => [id, name]));
   const named = (row) => row && { ...row, mechanicName: names.get(row.mechanicId) };
@@ -115,7 +115,10 @@ function moveFor(booking) {
 
 /** Every mechanic but the one who has the job: ranked, or with the reason that they are ruled out. */
 export async function candidatesFor(ctx, booking) {
-  const [{ locals, named }, offers] = await Promise.all([readBoard(ctx, booking.cityId), offersFor(ctx, booking)]);
+  const [{ locals, named }, offers] = await Promise.all([
+    readBoard(ctx, booking.cityId, onlyBooking(booking)),
+    offersFor(ctx, booking),
+  ]);
   const move = moveFor(booking);
   const held = toJob(booking, offers, ctx.now);
   const job = move === 'pass' ? asTakeover(held, ctx.now) : { ...held, status: 'requested' };

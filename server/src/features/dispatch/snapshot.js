@@ -65,19 +65,31 @@ const selectMechanics = (ctx) =>
   ctx.db.selectFrom('mechanics').innerJoin('users', 'users.id', 'mechanics.id').select(MECHANIC_COLUMNS);
 
 /** Open bookings and cars still to be returned. */
-async function readUnfinished(ctx, column, value) {
+async function readUnfinished(ctx, column, value, isWanted = (where) => where.lit(true)) {
   const bookings = ctx.db.selectFrom('bookings').select(JOB_COLUMNS).where(column, '=', value);
   const [open, toReturn] = await Promise.all([
-    bookings.where('status', 'in', OPEN_STATUSES).execute(),
+    bookings.where('status', 'in', OPEN_STATUSES).where(isWanted).execute(),
     bookings.where((where) => where.ref('returnPending')).execute(),
   ]);
   return [...open, ...toReturn];
 }
 
-/** Everything that dispatch knows about a city: `jobs` that are unfinished, and `mechanics` with theirs. */
-export async function readCity(ctx, city) {
+export const onlyBooking = (booking) => (where) => where('id', '=', booking.id);
+
+const isHeld = (where) =>
+  where('mechanicId', 'is not', null).or(
+    'id',
+    'in',
+    where.selectFrom('offers').select('bookingId').where('state', '=', 'open'),
+  );
+
+/**
+ * What dispatch knows about a city: its unfinished `jobs`, and `mechanics` with theirs.
+ * Given the condition `wanted`, it skips the other jobs that no one holds, which are most of a week's.
+ */
+export async function readCity(ctx, city, wanted) {
   const [bookings, offers, rows, finished] = await Promise.all([
-    readUnfinished(ctx, 'cityId', city.id),
+    readUnfinished(ctx, 'cityId', city.id, wanted && ((where) => where.or([wanted(where), isHeld(where)]))),
     ctx.db
       .selectFrom('bookings')
       .innerJoin('offers', 'offers.bookingId', 'bookings.id')
