@@ -92,9 +92,14 @@ function describe({ plan: { mechanic, jobCount }, fit: { stop, previous, next } 
   };
 }
 
-const isLate = ({ stop }) => Number(stop.arriveAt > stop.job.arriveBy);
+// Whoever let this job's offer lapse comes last, or a few dead phones could take turns at it for ever.
+function tierOf({ plan, fit: { stop } }) {
+  if (stop.job.asked?.get(plan.mechanic.id)?.state === 'expired') return 2;
+  return stop.arriveAt > stop.job.arriveBy ? 1 : 0;
+}
+
 const byMerit = (a, b) =>
-  isLate(a.fit) - isLate(b.fit) || a.fit.cost - b.fit.cost || (a.plan.mechanic.id < b.plan.mechanic.id ? -1 : 1);
+  tierOf(a) - tierOf(b) || a.fit.cost - b.fit.cost || (a.plan.mechanic.id < b.plan.mechanic.id ? -1 : 1);
 
 /** Matches jobs against one snapshot of a city's mechanics. Each day is planned once, however many jobs ask. */
 export function createMatcher(mechanics, now) {

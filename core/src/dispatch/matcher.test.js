@@ -46,6 +46,11 @@ test('each mechanic who is ruled out has the reason', () => {
   for (const [id, reason] of Object.entries(reasons(job, mechanics))) assert.equal(reason, id);
 });
 
+test('a mechanic who let the offer lapse is asked again only after everyone else', () => {
+  const job = aJob({ asked: new Map([['near', { state: 'expired', closedAt: at(9) }]]) });
+  assert.deepEqual(order(job, [aMechanic('near'), aMechanic('far', { km: 14 })]), ['far', 'near']);
+});
+
 test('a candidate comes with the facts behind the ranking', () => {
   const mechanic = aMechanic('m', { km: 2, jobsDoneToday: 1, jobs: [accepted({ slot: 14 })] });
   const [{ distanceKm, freeUntil, busyUntil, jobsThatDay, late }] = rank(aJob(), [mechanic]).candidates;

@@ -1,7 +1,7 @@
 // When auto-dispatch offers a job, and to whom.
 import { lastStepAt } from '../booking-status.js';
-import { HOUR, MINUTE, SECOND, toMillis } from '../city-time.js';
-import { byDeadline } from './day-plan.js';
+import { HOUR, MINUTE, SECOND, startOfCityDay, toMillis } from '../city-time.js';
+import { byDeadline, dayOf } from './day-plan.js';
 import { createMatcher } from './matcher.js';
 
 export const OFFER_LIFETIME = 120 * SECOND;
@@ -37,7 +37,8 @@ export const holdsOffer = (mechanic) => mechanic.jobs.some((job) => job.status =
  */
 export function chooseOffers(jobs, mechanics, now) {
   const onDuty = mechanics.filter((mechanic) => mechanic.verified && mechanic.onDuty);
-  const idle = new Set(onDuty.filter((mechanic) => !mechanic.jobs.length).map(({ id }) => id));
+  const isIdle = (mechanic) => mechanic.jobs.every((job) => dayOf(job, now) > startOfCityDay(now));
+  const idle = new Set(onDuty.filter(isIdle).map(({ id }) => id));
   const matcher = createMatcher(
     onDuty.filter((mechanic) => !holdsOffer(mechanic)),
     now,

@@ -57,6 +57,16 @@ describeOnBoth('auto-dispatch', (world) => {
     assert.deepEqual(await town.attention(), ['lapsed']);
   });
 
+  it('asks a mechanic who declined again once the job has moved to another time', async () => {
+    const [town, mechanic] = await townWithMechanicsAt(1);
+    const booking = await town.booking(instant);
+    await mechanic.post(`/jobs/${booking.id}/decline`);
+    const slot = (await mechanic.get(`/slots?cityId=${town.city.id}`)).items.find(({ selectable }) => selectable);
+    await booking.owner.post(`/bookings/${booking.id}/reschedule`, { slotId: slot.id });
+    await runTasksOn();
+    assert.equal(await askedFor(town, booking), mechanic.id);
+  });
+
   it('does nothing in a city where it is off', async () => {
     const town = await townIn(world);
     await town.mechanic();

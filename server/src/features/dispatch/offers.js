@@ -1,5 +1,4 @@
 // An offer's life. Whoever changes an offer holds its booking's row, except to withdraw a mechanic's offers.
-import { dayOf } from '@doorstep/core/dispatch/day-plan';
 import { isClearedFor, objectionTo } from '@doorstep/core/dispatch/matcher';
 import { OFFER_LIFETIME } from '@doorstep/core/dispatch/offer-policy';
 import { roadKm } from '@doorstep/core/geo';
@@ -19,7 +18,7 @@ export const offerRow = (ctx, job, mechanic) => ({
   mechanicId: mechanic.id,
   cityId: job.booking.cityId,
   distanceKm: mechanic.position.at === null ? null : Math.round(roadKm(mechanic.position, job.point) * 10) / 10,
-  day: dayOf(job, ctx.now),
+  arriveBy: job.arriveBy,
   createdAt: ctx.now,
   expiresAt: ctx.now + OFFER_LIFETIME,
 });

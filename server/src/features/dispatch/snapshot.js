@@ -1,5 +1,5 @@
 // Reads bookings, offers and mechanics into the shapes that the matcher works on, in a fixed number of queries.
-import { FINISHED_STATUSES, OPEN_STATUSES, handoverStatus, lastStepAt } from '@doorstep/core/booking-status';
+import { OPEN_STATUSES, handoverStatus, lastStepAt } from '@doorstep/core/booking-status';
 import { endOfCityDay, startOfCityDay } from '@doorstep/core/city-time';
 import { jobTimes } from '@doorstep/core/dispatch/day-plan';
 import { findRow } from '../../platform/database/rows.js';
@@ -20,6 +20,8 @@ export const isLive = (offer, now) => offer?.state === 'open' && now < offer.exp
 export function toJob(booking, offers, now) {
   const { id, timing, mode, status, createdAt, slotStart, slotEnd, service, address } = booking;
   const times = jobTimes({ timing, mode, createdAt, slotStart, slotEnd, durationMin: service.durationMin });
+  // A refusal was for the time that was offered, and is forgotten when the job moves.
+  const answers = offers.filter((offer) => offer.arriveBy === times.arriveBy);
   return {
     id,
     timing,
@@ -30,7 +32,7 @@ export function toJob(booking, offers, now) {
     arriveBy: times.arriveBy,
     workMillis: booking.returnPending ? 0 : times.workMillis,
     workStartedAt: lastStepAt(booking, handoverStatus(mode)),
-    asked: offers.length > 0 ? new Map(offers.map((offer) => [offer.mechanicId, offer])) : null,
+    asked: answers.length > 0 ? new Map(answers.map((offer) => [offer.mechanicId, offer])) : null,
     offer: offers.find((offer) => isLive(offer, now)) ?? null,
     booking,
   };
@@ -88,6 +90,7 @@ const isHeld = (where) =>
  * Given the condition `wanted`, it skips the other jobs that no one holds, which are most of a week's.
  */
 export async function readCity(ctx, city, wanted) {
+  const today = startOfCityDay(ctx.now);
   const [bookings, offers, rows, finished] = await Promise.all([
     readUnfinished(ctx, 'cityId', city.id, wanted && ((where) => where.or([wanted(where), isHeld(where)]))),
     ctx.db
@@ -104,17 +107,19 @@ export async function readCity(ctx, city, wanted) {
       .innerJoin('bookings', 'bookings.id', 'offers.bookingId')
       .select(['bookings.id', 'bookings.mechanicId', 'bookings.steps', 'bookings.service'])
       .where('offers.cityId', '=', city.id)
-      .where('offers.day', '=', startOfCityDay(ctx.now))
       .where('offers.state', '=', 'accepted')
+      .where('offers.arriveBy', '>=', today)
+      .where('bookings.status', 'not in', [...OPEN_STATUSES, 'cancelled'])
       .execute(),
   ]);
   const offersOf = groupBy(offers, (offer) => offer.bookingId);
   const jobs = bookings.map((booking) => toJob(booking, offersOf(booking.id), ctx.now));
   const jobsOf = groupBy(jobs, holderOf);
-  const doneBy = groupBy(
-    finished.filter(({ steps }) => FINISHED_STATUSES.includes(steps.at(-1).name)),
-    (booking) => booking.mechanicId,
+  // A rescheduled job was accepted more than once.
+  const doneToday = new Map(
+    finished.filter((done) => lastStepAt(done, 'completed') >= today).map((done) => [done.id, done]),
   );
+  const doneBy = groupBy([...doneToday.values()], (booking) => booking.mechanicId);
 
   // Someone who was rejected since, or lent by another city, still shows for as long as they hold a job here.
   const listed = new Set(rows.map(({ id }) => id));

@@ -12,8 +12,8 @@ export default {
       // Null when auto-dispatch made the offer.
       adminId: optional(reference('users')),
       distanceKm: optional(DECIMAL),
-      // The start of the city day that the job is for.
-      day: TIME,
+      // The job's deadline when this was offered. A rescheduled job gets a new one.
+      arriveBy: TIME,
       createdAt: TIME,
       expiresAt: TIME,
       closedAt: optional(TIME),
@@ -23,7 +23,7 @@ export default {
       { on: ['bookingId', 'state'], unique: true, where: `state = 'open'` },
       { on: ['mechanicId', 'state'] },
       { on: ['state', 'expiresAt'] },
-      { on: ['cityId', 'day', 'state'] },
+      { on: ['cityId', 'state', 'arriveBy'] },
     ],
   },
   // One row for each time that an Instant customer was told of a long wait, so that it is told once.
