@@ -54,9 +54,13 @@ export default {
     en: 'Row {{row}} has more cells than the header. Put quotes around anything with a comma, such as "1,499".',
     hi: 'पंक्ति {{row}} में हेडर से ज़्यादा सेल हैं। कॉमा वाले मान को उद्धरण चिह्नों में रखें, जैसे "1,499"।',
   },
+  price_file_no_name: {
+    en: 'Row {{row}} has prices but no Service. Name the service, or delete the row if it is a total.',
+    hi: 'पंक्ति {{row}} में कीमतें हैं पर Service नहीं। सर्विस का नाम लिखें, या यह जोड़ की पंक्ति हो तो इसे हटाएँ।',
+  },
   price_file_bad_name: {
-    en: 'Row {{row}}: Service needs a name of 1 to 80 characters.',
-    hi: 'पंक्ति {{row}}: Service में 1 से 80 अक्षरों का नाम होना चाहिए।',
+    en: 'Row {{row}}: the Service is over 80 characters long, or has invisible control characters. Type it again.',
+    hi: 'पंक्ति {{row}}: Service 80 अक्षरों से लंबा है, या उसमें अदृश्य कंट्रोल अक्षर हैं। इसे फिर से लिखें।',
   },
   price_file_unclear_price: {
     en: 'Row {{row}}, {{column}}: “{{value}}” isn’t a clear price. Write rupees such as 1,499 or 1499.50, or NA if not offered.',

@@ -1,6 +1,7 @@
 import { CAR_CLASSES } from '@doorstep/core/cars';
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Badge, Card, IconTile, Row, Stack, Text, Touchable, useIsTablet } from '../../components';
 import { CATEGORY_LOOK } from '../Services/category-look';
 
@@ -10,7 +11,7 @@ export function PriceRow({ entry, note, trailing, onPress }) {
   const isTablet = useIsTablet();
 
   const title = (
-    <Row gap="md" flex={isTablet}>
+    <Row gap="md" flex={isTablet && 1.3} style={trailing && !isTablet && styles.clearOfCorner}>
       <IconTile {...CATEGORY_LOOK[entry.category]} size={40} />
       <Stack gap="xxs" flex>
         <Text variant="strong">{entry.name}</Text>
@@ -44,15 +45,20 @@ export function PriceRow({ entry, note, trailing, onPress }) {
 
   return (
     <Card pad="md">
-      <Row gap={isTablet ? 'xl' : 'xs'} align={isTablet ? 'center' : 'start'}>
+      <Row gap="xl">
         <Touchable onPress={onPress} style={{ flex: 1 }}>
           <Stack gap="sm" style={isTablet && { flexDirection: 'row', minHeight: 44 }}>
             {title}
             {prices}
           </Stack>
         </Touchable>
-        {trailing}
+        {trailing ? <View style={!isTablet && styles.corner}>{trailing}</View> : null}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: 0, right: 0 },
+  clearOfCorner: { paddingRight: 56 },
+});

@@ -144,7 +144,7 @@ export function buildModelSearch(models) {
 
     /** The listed model that a make and model name beyond doubt, if there is one. */
     recognise({ make, model }) {
-      const words = wordsOf(model).slice(0, MAX_QUERY_WORDS);
+      const words = wordsOf(`${make} ${model}`).slice(0, MAX_QUERY_WORDS);
       const namedMakes = makesIn(wordsOf(make).slice(0, MAX_QUERY_WORDS));
       // A long name spelled exactly settles it under any make, so a Fortuner can't pass as an unlisted hatch.
       const isCertain = (found) => namedMakes.has(found.model.make) || (found.hit.exact && found.hit.letters >= 6);

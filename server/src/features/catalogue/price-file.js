@@ -5,6 +5,7 @@ import { MAX_PRICE_FILE_ROWS, serviceName } from '@doorstep/core/inputs/catalogu
 import { MAX_PRICE, rupeesText } from '@doorstep/core/money';
 import { Refusal } from '@doorstep/core/refusal';
 import { parseRupees } from '@doorstep/core/typed-numbers';
+import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 
@@ -18,6 +19,8 @@ const HEADINGS = {
 };
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 50;
+// Several times what 20,000 rows of prices unpack to.
+const MAX_UNPACKED_BYTES = 24 * 1024 * 1024;
 const NOT_OFFERED = /^(n\/?a|n\.a\.?|not offered)$/i;
 const FREE = 'Free';
 
@@ -58,7 +61,7 @@ export async function readPriceFile(bytes) {
   if (lines.length > MAX_PRICE_FILE_ROWS) throw refuse('price_file_too_long');
 
   const rows = lines.flatMap((line) => readLine(line, header, delimiter) ?? []);
-  if (rows.length === 0) throw refuse('price_file_empty');
+  if (lines.length === 0) throw refuse('price_file_empty');
   return { rows, ignoredColumns: header.ignored };
 }
 
@@ -72,9 +75,17 @@ export async function readPriceFileAsData(bytes) {
   }
 }
 
+/** A small workbook can hold a million rows, so its table of contents is weighed before anything is unpacked. */
+async function sheetsIn(bytes) {
+  let unpacked = 0;
+  unzipSync(bytes, { filter: (entry) => void (unpacked += entry.originalSize) });
+  if (unpacked > MAX_UNPACKED_BYTES) throw refuse('price_file_too_long');
+  return readWorkbook(Buffer.from(bytes));
+}
+
 async function workbookTable(bytes) {
-  const sheets = await readWorkbook(Buffer.from(bytes)).catch(() => {
-    throw refuse('price_file_unreadable');
+  const sheets = await sheetsIn(bytes).catch((error) => {
+    throw error instanceof Refusal ? error : refuse('price_file_unreadable');
   });
   const [first, second] = sheets.filter((sheet) => findHeader(sheet.data) >= 0);
   if (!first) throw refuse('price_file_no_header');
@@ -131,6 +142,7 @@ function readHeader(cells, row) {
   };
 }
 
+/** Null for a repeated header, and for a row without prices, such as a heading or a note. */
 function readLine({ cells, row }, header, delimiter) {
   const cellIn = (column) => cells[header.columns.indexOf(column)];
   if (columnNamed(cellIn('service')) === 'service' && isHeader(cells)) {
@@ -142,7 +154,8 @@ function readLine({ cells, row }, header, delimiter) {
 
   const filled = CAR_CLASSES.filter((carClass) => textOf(cellIn(carClass)));
   const name = unguard(textOf(cellIn('service')));
-  if (!name && filled.length === 0) return null;
+  if (filled.length === 0) return null;
+  if (!name) throw refuse('price_file_no_name', { row });
   const { value: service } = checkInput(serviceName, name);
   if (!service) throw refuse('price_file_bad_name', { row });
 
@@ -163,7 +176,7 @@ function isShifted(cells, header, delimiter) {
 
 function readPrice(cell, place) {
   // A spreadsheet's arithmetic leaves dust such as 1648.9000000000001.
-  const text = typeof cell === 'number' ? String(Number(cell.toFixed(6))) : textOf(cell);
+  const text = typeof cell === 'number' ? String(Number(cell.toFixed(6))) : textOf(cell).normalize('NFKC');
   if (NOT_OFFERED.test(text)) return null;
   if (text.toLowerCase() === FREE.toLowerCase()) return 0;
 

@@ -40,9 +40,7 @@ function planEdits(rows, services) {
   for (const service of services) byName.set(service.nameKey, [...(byName.get(service.nameKey) ?? []), service]);
 
   const rowOfService = new Map();
-  // A row with no prices is a heading or a note.
-  const priced = rows.filter((line) => Object.keys(line.prices).length > 0);
-  return priced.flatMap((line) => {
+  return rows.flatMap((line) => {
     const service = serviceFor(line, byName.get(nameKeyOf(line.service)) ?? []);
     const key = `${service.category} ${service.nameKey}`;
     if (rowOfService.has(key)) {
