@@ -90,7 +90,7 @@ test('check 5: 10% off ₹1,500, capped at ₹100, is ₹100', { tag: '@acceptan
   await expect(page.getByText('Awaiting your approval')).toHaveCount(3);
 
   await button(page, 'Confirm booking · ₹1,400').click();
-  await expect(button(page, 'Confirm booking')).toHaveCount(0);
+  await expect(button(page, 'Track')).toBeVisible();
   const { items } = await owner.get('/bookings');
   expect(items).toMatchObject([{ discount: 100_00, total: 1400_00 }]);
 });
@@ -120,7 +120,7 @@ test('a changed price is shown, old and new, and needs a second confirmation', a
   expect((await owner.get('/bookings')).items).toEqual([]);
 
   await button(page, 'Confirm booking · ₹1,360').click();
-  await expect(button(page, 'Confirm booking')).toHaveCount(0);
+  await expect(button(page, 'Track')).toBeVisible();
   expect((await owner.get('/bookings')).items).toMatchObject([{ total: 1360_00, rewardUsed: 340_00 }]);
 });
 
@@ -136,4 +136,19 @@ test('a coupon that lapses before Confirm comes off with its reason', async ({ w
   await expect(button(page, 'Confirm booking · ₹1,500')).toBeEnabled();
   await expect(page.getByRole('alert').last()).toContainText(/used/);
   expect((await owner.get('/bookings')).items).toHaveLength(1);
+});
+
+test('offline, Confirm says so and keeps the order for a retry', async ({ world, open }) => {
+  const owner = await world.make.owner();
+  const { page } = await openCheckout({ world, open }, owner);
+  await page.getByLabel('Note for the mechanic').fill('Basement 2');
+  await page.context().setOffline(true);
+  await button(page, 'Confirm booking').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'Check your connection' })).toBeVisible();
+  await shots(page, 'checkout-offline');
+
+  await page.context().setOffline(false);
+  await button(page, 'Confirm booking').click();
+  await expect(button(page, 'Track')).toBeVisible();
+  expect((await owner.get('/bookings')).items).toMatchObject([{ notes: 'Basement 2' }]);
 });

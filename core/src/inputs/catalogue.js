@@ -21,6 +21,13 @@ export const oneLine = (max) =>
     .min(1);
 export const serviceName = oneLine(80);
 
+/** "Periodic service", "Tyre" and "BRAKES" each name a category. */
+export function categoryNamed(typed) {
+  const singular = (word) => word.replace(/s$/, '');
+  const [first] = typed.trim().toLowerCase().split(/\s+/);
+  return CATEGORIES.find((category) => singular(category) === singular(first));
+}
+
 const byClass = (value) => z.strictObject(Object.fromEntries(CAR_CLASSES.map((carClass) => [carClass, value])));
 const fuels = z
   .array(z.enum(FUELS))
@@ -34,7 +41,10 @@ export const MAX_LINES = 20;
 const lines = z.array(oneLine(120)).max(MAX_LINES);
 
 export const serviceFields = z.object({
-  category: z.string().trim().toLowerCase().pipe(z.enum(CATEGORIES)),
+  category: z
+    .string()
+    .overwrite((typed) => categoryNamed(typed) ?? typed)
+    .pipe(z.enum(CATEGORIES)),
   name: serviceName,
   summary: freeText(160),
   durationMin: z.int().min(5).max(1440),

@@ -38,6 +38,10 @@ export default {
     en: 'The sheets “{{first}}” and “{{second}}” both hold prices. Keep only one.',
     hi: '“{{first}}” और “{{second}}” दोनों शीट में कीमतें हैं। सिर्फ़ एक रखें।',
   },
+  price_file_stray_cell: {
+    en: 'Cell {{cell}} is far outside the table. Delete it.',
+    hi: 'सेल {{cell}} तालिका से बहुत बाहर है। उसे हटाएँ।',
+  },
   price_file_two_headers: {
     en: 'Row {{row}}: a second header has different columns. Keep one table in the file.',
     hi: 'पंक्ति {{row}}: दूसरे हेडर के कॉलम अलग हैं। फ़ाइल में एक ही तालिका रखें।',

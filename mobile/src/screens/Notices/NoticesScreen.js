@@ -18,6 +18,7 @@ const PLAIN = { icon: 'bell-outline', tone: 'brand' };
 const BOOKING_SCREENS = { customer: 'LiveTracking', admin: 'AdminBooking' };
 
 function opener({ kind, bookingId }, role, navigation) {
+  if (['odometer_lower', 'car_reviewed'].includes(kind)) return () => goToTab(navigation, 'Garage');
   if (kind === 'city_open' && role === 'customer') return () => navigation.navigate('CityCheck');
   if (!bookingId) return undefined;
   // A job in an old notice may since have gone to someone else, and the queue always says what is current.

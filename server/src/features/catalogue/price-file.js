@@ -5,9 +5,8 @@ import { MAX_PRICE_FILE_ROWS, serviceName } from '@doorstep/core/inputs/catalogu
 import { MAX_PRICE, rupeesText } from '@doorstep/core/money';
 import { Refusal } from '@doorstep/core/refusal';
 import { parseRupees } from '@doorstep/core/typed-numbers';
-import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/node';
+import { readWorkbook } from './read-workbook.js';
 
 const HEADINGS = {
   category: 'Category',
@@ -19,8 +18,6 @@ const HEADINGS = {
 };
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 50;
-// Several times what 20,000 rows of prices unpack to.
-const MAX_UNPACKED_BYTES = 24 * 1024 * 1024;
 const NOT_OFFERED = /^(n\/?a|n\.a\.?|not offered)$/i;
 const FREE = 'Free';
 
@@ -31,7 +28,7 @@ const unguard = (text) => (text.startsWith("'") && NEEDS_GUARD.test(text.slice(1
 
 const refuse = (code, params) => new Refusal(code, { field: 'file', params });
 const textOf = (cell) =>
-  String(cell ?? '')
+  String(cell instanceof Date ? cell.toISOString().slice(0, 10) : (cell ?? ''))
     .replace(/\u200b|\ufeff/g, '')
     .trim();
 
@@ -75,18 +72,8 @@ export async function readPriceFileAsData(bytes) {
   }
 }
 
-/** A small workbook can hold a million rows, so its table of contents is weighed before anything is unpacked. */
-async function sheetsIn(bytes) {
-  let unpacked = 0;
-  unzipSync(bytes, { filter: (entry) => void (unpacked += entry.originalSize) });
-  if (unpacked > MAX_UNPACKED_BYTES) throw refuse('price_file_too_long');
-  return readWorkbook(Buffer.from(bytes));
-}
-
 async function workbookTable(bytes) {
-  const sheets = await sheetsIn(bytes).catch((error) => {
-    throw error instanceof Refusal ? error : refuse('price_file_unreadable');
-  });
+  const sheets = await readWorkbook(bytes, HEADER_WITHIN_ROWS + MAX_PRICE_FILE_ROWS);
   const [first, second] = sheets.filter((sheet) => findHeader(sheet.data) >= 0);
   if (!first) throw refuse('price_file_no_header');
   if (second) throw refuse('price_file_two_sheets', { first: first.sheet, second: second.sheet });

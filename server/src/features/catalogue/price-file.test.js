@@ -87,6 +87,11 @@ describe('reading a price file', () => {
     ['text that is not UTF-8', Buffer.from(`${HEADER}\nac,Café,1`, 'latin1'), 'price_file_unreadable'],
     ['half a workbook', workbook({ A: sheet }).subarray(0, 200), 'price_file_unreadable'],
     ['two price sheets', workbook({ Old: sheet, New: sheet }), 'price_file_two_sheets'],
+    [
+      'a stray value far below a workbook’s table',
+      workbook({ A: Object.assign([...sheet], { 999_999: [1] }) }),
+      'price_file_too_long',
+    ],
     ['20,001 rows', `Service,SUV\n${'Wash,500\n'.repeat(20_001)}`, 'price_file_too_long'],
     ['a small workbook that unpacks to 25 MB', workbook({ A: [['x'.repeat(25 << 20)]] }), 'price_file_too_long'],
   ];

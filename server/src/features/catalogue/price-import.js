@@ -1,4 +1,5 @@
 import { CATEGORIES } from '@doorstep/core/categories';
+import { categoryNamed } from '@doorstep/core/inputs/catalogue';
 import { Refusal } from '@doorstep/core/refusal';
 import { newId } from '../../platform/ids.js';
 import { plainHash } from '../../platform/secrets.js';
@@ -14,13 +15,6 @@ export async function readUpload(file) {
   const { sheet, refusal } = await runInWorker(reader, 'readPriceFileAsData', file.bytes);
   if (refusal) throw refuse(refusal.code, refusal.params);
   return sheet;
-}
-
-/** "Periodic service", "Tyre" and "BRAKES" each name a category. */
-function categoryNamed(text) {
-  const singular = (word) => word.replace(/s$/, '');
-  const [first] = nameKeyOf(text).split(' ');
-  return CATEGORIES.find((category) => singular(category) === singular(first));
 }
 
 /** The service that a row means. An unknown name under a known category is a new service, hidden from customers. */

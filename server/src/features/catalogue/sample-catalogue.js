@@ -7,8 +7,7 @@ import { listIn, readTable } from './data/read-table.js';
 import { SAMPLE_PARTS } from './data/sample-parts.js';
 import { nameKeyOf } from './lists.js';
 
-const pricesFrom = (rupees) =>
-  Object.fromEntries(CAR_CLASSES.flatMap((carClass, at) => (rupees[at] ? [[carClass, rupees[at] * 100]] : [])));
+const pricesFrom = (rupees) => Object.fromEntries(CAR_CLASSES.map((carClass, at) => [carClass, rupees[at] * 100]));
 
 /** `tyre:2` is two for every class, and `coolant:3/4/5/6` gives each class its own quantity. */
 function usualPart(text, partIds) {

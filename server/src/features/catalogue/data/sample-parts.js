@@ -15,7 +15,7 @@ const BOOK = {
     airFilter: ['Air filter', MAKER, 'piece', 6, '8421', ENGINE, [320, 450, 700, 2600]],
     petrolFilter: ['Petrol filter', 'Bosch', 'piece', 6, '8421', SPARK, [380, 520, 750, 2800]],
     dieselFilter: ['Diesel filter', 'Bosch', 'piece', 6, '8421', DIESEL, [1100, 1400, 1900, 4800]],
-    cngFilter: ['CNG low-pressure filter', MAKER, 'piece', 6, '8421', ['cng'], [450, 500, 600]],
+    cngFilter: ['CNG low-pressure filter', MAKER, 'piece', 6, '8421', ['cng'], [450, 500, 600, 900]],
     coolant: ['Coolant', 'Valvoline', 'litre', 0, '3820', ENGINE, [280, 300, 320, 850]],
     evCoolant: ['Battery coolant', MAKER, 'litre', 0, '3820', ['ev'], [520, 560, 600, 1300]],
   },
@@ -48,9 +48,9 @@ const BOOK = {
     brakeFluid: ['Brake fluid DOT 4', 'Bosch', 'litre', 0, '3819', ANY, [520, 520, 520, 1100]],
   },
   clutch: {
-    clutchKit: ['Clutch plate and cover', 'Valeo', 'set', 12, '8708', ENGINE, [3600, 5400, 8500]],
-    releaseBearing: ['Clutch release bearing', 'SKF', 'piece', 12, '8482', ENGINE, [750, 1100, 1900]],
-    clutchCable: ['Clutch cable', MAKER, 'piece', 6, '8708', ENGINE, [480, 650, 850]],
+    clutchKit: ['Clutch plate and cover', 'Valeo', 'set', 12, '8708', ENGINE, [3600, 5400, 8500, 32000]],
+    releaseBearing: ['Clutch release bearing', 'SKF', 'piece', 12, '8482', ENGINE, [750, 1100, 1900, 6500]],
+    clutchCable: ['Clutch cable', MAKER, 'piece', 6, '8708', ENGINE, [480, 650, 850, 2400]],
     gearOil: ['Gear oil 75W-90', 'Castrol', 'litre', 0, '2710', ENGINE, [560, 600, 650, 1700]],
   },
   engine: {
