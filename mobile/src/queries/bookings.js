@@ -1,5 +1,5 @@
 import { isUnderWay } from '@doorstep/core/booking-status';
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueries, useQueryClient } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { pagedOptions, useAction, usePagedQuery, useScreenQuery } from './base';
 
@@ -22,17 +22,26 @@ function listed(queryClient, id) {
   return undefined;
 }
 
+const oneOf = (id) => ({
+  queryKey: bookingKey(id),
+  queryFn: () => api.get(`/bookings/${encodeURIComponent(id)}`),
+  meta: { offline: true },
+});
+
 /** One booking, as its owner, its mechanic or an admin may see it. It is polled while it can still change. */
 export function useBooking(id, { pollMs = () => POLL_MS } = {}) {
   const queryClient = useQueryClient();
   return useScreenQuery({
-    queryKey: bookingKey(id),
-    queryFn: () => api.get(`/bookings/${encodeURIComponent(id)}`),
+    ...oneOf(id),
     initialData: () => listed(queryClient, id),
     initialDataUpdatedAt: 0,
     refetchInterval: ({ state }) => Boolean(state.data && canStillChange(state.data)) && pollMs(state.data),
-    meta: { offline: true },
   });
+}
+
+/** Keeps these bookings in the cache, so that they open offline even if they were never looked at. */
+export function useEachKeptOffline(ids) {
+  useQueries({ queries: ids.map(oneOf) });
 }
 
 /** For a write that answers with the booking: the screen shows the result at once, ahead of the next poll. */
@@ -58,7 +67,7 @@ export function useBookings(filter = {}) {
 }
 
 /** Keeps a list in the cache, so that it opens offline even if it was never looked at. */
-export function useBookingsKeptOffline(filter) {
+export function useListKeptOffline(filter) {
   useInfiniteQuery(pagedOptions(listOf(filter)));
 }
 

@@ -25,14 +25,23 @@ export function createQueryClient() {
   });
 }
 
+/** What the server has since withdrawn, such as a job that was taken back, is not kept. */
+const isKeptOffline = ({ meta, state }) =>
+  Boolean(meta?.offline) && state.data !== undefined && ![403, 404].includes(state.error?.status);
+
+/** An admin reads other people's bookings, often at a shared desk, so nothing of theirs is stored. */
+function mayStore(accountId) {
+  const { user } = useSession.getState();
+  return Boolean(user) && user.id === accountId && user.role !== 'admin';
+}
+
 export function persistOptionsFor(accountId) {
-  const isSignedIn = () => accountId !== undefined && useSession.getState().user?.id === accountId;
   return {
     buster: version,
     maxAge: 30 * DAY_MS,
     hydrateOptions: { defaultOptions: { queries: { gcTime: DAY_MS } } },
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) => Boolean(query.meta?.offline) && query.state.data !== undefined,
+      shouldDehydrateQuery: isKeptOffline,
       shouldDehydrateMutation: () => false,
     },
     persister: createAsyncStoragePersister({
@@ -42,7 +51,7 @@ export function persistOptionsFor(accountId) {
         getItem: AsyncStorage.getItem,
         removeItem: AsyncStorage.removeItem,
         // Writes are throttled, so one can fall due after its account has signed out.
-        setItem: (key, value) => isSignedIn() && AsyncStorage.setItem(key, value),
+        setItem: (key, value) => mayStore(accountId) && AsyncStorage.setItem(key, value),
       },
     }),
   };

@@ -40,6 +40,19 @@ test('only marked queries are stored, and a failed refresh keeps the last answer
   expect((await coldStart('bala')).getQueryData(['cars'])).toBeUndefined();
 });
 
+test('what the server has withdrawn is no longer stored', async () => {
+  const client = await clientWithCars();
+  await client.prefetchQuery({ ...cars, queryFn: () => Promise.reject({ status: 404 }) });
+  await save(client, 'asha');
+  expect((await coldStart('asha')).getQueryData(['cars'])).toBeUndefined();
+});
+
+test('nothing is stored for an admin', async () => {
+  startSession({ token: 'token', user: { id: 'meera', role: 'admin' } });
+  await save(await clientWithCars(), 'meera');
+  expect(await cacheKeys()).toEqual([]);
+});
+
 test('signing out erases the cache, and a write that falls due afterwards is dropped', async () => {
   const client = await clientWithCars();
   await save(client, 'asha');

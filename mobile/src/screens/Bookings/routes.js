@@ -1,9 +1,9 @@
-import { useBookingsKeptOffline } from '../../queries/bookings';
+import { useListKeptOffline } from '../../queries/bookings';
 import BookingsScreen from './BookingsScreen';
 
 function OfflineCopy() {
-  useBookingsKeptOffline({ group: 'upcoming' });
-  useBookingsKeptOffline({ group: 'past' });
+  useListKeptOffline({ group: 'upcoming' });
+  useListKeptOffline({ group: 'past' });
   return null;
 }
 
