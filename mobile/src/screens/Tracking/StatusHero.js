@@ -1,4 +1,5 @@
 import { lastStepAt, statusPath } from '@doorstep/core/booking-status';
+import { toMillis } from '@doorstep/core/city-time';
 import { estimateArrival } from '@doorstep/core/eta';
 import { roadKm } from '@doorstep/core/geo';
 import { formatMoney } from '@doorstep/core/money';
@@ -11,10 +12,11 @@ import { useServerNow } from '../../services/server-clock';
 import { radius, space, statusLook, useTheme } from '../../theme';
 
 /** Which entry under `tracking.headline` says where the booking stands. */
-function headlineKey(booking, { arrival, hasPosition, isAsking }) {
+function headlineKey(booking, { arrival, hasPosition, isAsking, isPastSlotStart }) {
   const { status, timing } = booking;
   if (booking.returnPending) return 'returning';
   if (isAsking) return 'asking';
+  if (status === 'requested' && isPastSlotStart) return 'requested_late';
   if (status === 'requested' || status === 'assigned') return `${status}_${timing}`;
   if (status === 'en_route') return hasPosition ? `eta_${arrival.kind}` : 'en_route';
   if (status === 'arrived' && booking.handoverWaived) return 'arrived_waived';
@@ -27,8 +29,10 @@ function headlineKey(booking, { arrival, hasPosition, isAsking }) {
 export function StatusHero({ booking, position, isAsking }) {
   const { t } = useTranslation();
   const { slot, dayTime } = useCityTime();
-  const arrival = estimateArrival(position, booking.address, useServerNow(5000));
-  const key = headlineKey(booking, { arrival, hasPosition: Boolean(position), isAsking });
+  const now = useServerNow(5000);
+  const arrival = estimateArrival(position, booking.address, now);
+  const isPastSlotStart = Boolean(booking.slotStart) && now >= toMillis(booking.slotStart);
+  const key = headlineKey(booking, { arrival, hasPosition: Boolean(position), isAsking, isPastSlotStart });
   const facts = {
     ...arrival,
     name: booking.mechanic?.name,

@@ -1,7 +1,7 @@
 import { statusPath } from '@doorstep/core/booking-status';
 import { startOfCityDay, toMillis } from '@doorstep/core/city-time';
 import { useTranslation } from 'react-i18next';
-import { Card, Text, Timeline } from '../../components';
+import { Card, Section, Timeline } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { statusLook } from '../../theme';
 
@@ -29,11 +29,10 @@ export function StepTimeline({ booking }) {
   const later = toCome.map((name) => ({ title: t(`kit.status.${name}`), state: 'later' }));
 
   return (
-    <Card>
-      <Text variant="subheading" role="heading" aria-level={2}>
-        {t('tracking.steps')}
-      </Text>
-      <Timeline label={t('tracking.steps')} steps={[...taken, ...later]} />
-    </Card>
+    <Section title={t('tracking.steps')}>
+      <Card>
+        <Timeline label={t('tracking.steps')} steps={[...taken, ...later]} />
+      </Card>
+    </Section>
   );
 }

@@ -27,6 +27,7 @@ export function TrackingMap({ booking, position }) {
     <View>
       <CityMap
         fit
+        spanKm={0.6}
         line={isAway}
         cityId={booking.cityId}
         label={t('tracking.map')}
