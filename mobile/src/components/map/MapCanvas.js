@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import LeafletMap from './leaflet/LeafletMap';
 import { NativeMap } from './NativeMap';
 
-const WEB_VIEW = { style: { flex: 1 }, scrollEnabled: false, nestedScrollEnabled: true };
+const WEB_VIEW = { style: { flex: 1 } };
 
 export function MapCanvas(props) {
   // Android's native map crashes without a Google key, so there the browser's map runs in a web view.

@@ -42,7 +42,7 @@ export default function LeafletMap({
   const [map, setMap] = useState(null);
   const placePin = useEffectEvent((point) => onPlacePin?.({ ...point.wrap() }));
   const pressMarker = useEffectEvent((id) => onMarkerPress?.(id));
-  const reportMove = useEffectEvent(() => onUserMove());
+  const reportMove = useEffectEvent(() => view && onUserMove());
   const refit = useEffectEvent((target) => view && showBounds(target, view, false));
 
   useEffect(() => {
