@@ -18,7 +18,8 @@ const samePoint = (a, b) => a?.lat === b?.lat && a?.lng === b?.lng;
 const toMetre = (degrees) => Number(degrees.toFixed(5));
 
 function wantedView({ fit, markers, pin, center = pin, spanKm, area }) {
-  if (fit && markers.length) return boundsAround([...markers, ...(pin ? [pin] : [])], spanKm ?? 1.5);
+  if (fit && markers.length)
+    return boundsAround([...markers, ...(pin ? [pin] : [])], spanKm ?? (markers.length > 1 ? 1.5 : 4));
   if (center) return boundsAround([center], spanKm ?? 4);
   return area ? boundsAround([area.center], spanKm ?? area.radiusKm * 2) : INDIA;
 }

@@ -1,0 +1,56 @@
+import { callerFor } from '../server/test/caller.js';
+import { expect, shots, test } from './support/index.js';
+
+const BRIDGE = { callBridgeNumber: '+918040000000', callBridgeSecret: 'a-secret-for-these-tests-only' };
+
+test('with no bridge, a call becomes a call-back that an admin closes', async ({ world, open }) => {
+  const { owner, admin, booking } = await world.make.job({ status: 'en_route' });
+  const page = await open(owner, `bookings/${booking.id}`);
+  await page.getByRole('button', { name: 'Call the mechanic' }).click();
+  await expect(page.getByText('We will call you back')).toBeVisible();
+  await shots(page, 'call-back');
+
+  const desk = await open(admin, 'admin/requests');
+  await desk.getByRole('button', { name: 'Mark done' }).click();
+  await desk.getByLabel('What came of the call').fill('Connected them');
+  await desk.getByRole('dialog').getByRole('button', { name: 'Mark done' }).click();
+  await expect(desk.getByText('Nothing is waiting')).toBeVisible();
+});
+
+test.describe('with a bridge', () => {
+  test.use({ worldOptions: { settings: BRIDGE } });
+
+  test('the mechanic gets a PIN that the phone system turns into the owner’s number', async ({ world, open }) => {
+    const { owner, mechanic, booking } = await world.make.job();
+    const page = await open(mechanic, `jobs/${booking.id}`);
+    await page.getByRole('button', { name: 'Call the customer' }).click();
+    const pin = await page
+      .getByRole('dialog')
+      .getByText(/^\d{6}$/)
+      .textContent();
+    await expect(page.getByText(BRIDGE.callBridgeNumber)).toBeVisible();
+    expect(await page.content()).not.toContain(owner.phone.slice(3));
+    await shots(page, 'call-bridge');
+
+    const phoneSystem = callerFor(world.app, BRIDGE.callBridgeSecret);
+    expect(await phoneSystem.post('/calls/resolve', { pin })).toEqual({ connectTo: owner.phone });
+  });
+});
+
+test('the map’s pin moves by drag and by keyboard', async ({ world, open }) => {
+  const admin = await world.make.admin();
+  const page = await open(admin, `admin/city?cityId=${admin.cityId}`);
+  const centre = async () => (await page.getByLabel('Centre', { exact: true }).inputValue()).split(',').map(Number);
+  const [lat, lng] = await centre();
+
+  await page.getByRole('img', { name: 'Pin' }).hover();
+  const { x, y } = await page.getByRole('img', { name: 'Pin' }).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 60, y - 20, { steps: 4 });
+  await page.mouse.up();
+  await expect.poll(async () => (await centre())[1]).toBeGreaterThan(lng);
+  expect((await centre())[0]).toBeGreaterThan(lat);
+
+  await page.getByRole('application').press('Enter');
+  await expect.poll(async () => (await centre())[0]).toBeCloseTo(lat, 2);
+});
