@@ -152,8 +152,8 @@ test('nothing that one household can read names the other, and a mechanic never 
 test('each role that a route names is let in', async () => {
   for (const route of guarded()) {
     for (const role of route.access) {
-      const { id } = role === 'admin' ? scene.admin : mine[role];
-      const caller = callerFor(world.app, await openSession(world.ctx(), id));
+      // Someone new each time, since a route may sign its caller out or delete them.
+      const caller = await (role === 'mechanic' ? world.make.mechanic() : world.make.user({ role }));
       // With ids that lead nowhere, a 403 could only come from the route's declared access.
       const nowhere = Object.fromEntries(Object.keys(ids).map((kind) => [kind, [UNKNOWN_ID]]));
       const { status } = await send(caller, route, sampleRequest(route, nowhere));
