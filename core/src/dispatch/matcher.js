@@ -18,7 +18,7 @@ const COST = {
 // How far driving and work typically stray from their estimates, as a share of them.
 const TYPICAL_ERROR = 0.17;
 
-const REFUSED_FOR_GOOD = ['declined', 'given_back', 'taken_back'];
+const REFUSED_FOR_GOOD = ['declined', 'recalled', 'given_back', 'taken_back'];
 
 export const hasFreshPosition = ({ position }, now) => position.at !== null && now - position.at < POSITION_FRESH_FOR;
 export const isClearedFor = (mechanic, job) => mechanic.verified && job.opensAt <= mechanic.licensedUntil;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Row, Stack, Text, useToast } from '../../components';
+import { Banner, Button, Card, Row, Stack, Text, useToast } from '../../components';
 import { useAnswerOffer } from '../../queries/jobs';
 import { useTheme } from '../../theme';
 import { Countdown, useTimeLeft } from './Countdown';
@@ -10,7 +10,11 @@ export function OfferCard({ job }) {
   const { colors } = useTheme();
   const toast = useToast();
   const answer = useAnswerOffer(job.id);
-  if (useTimeLeft(job.offer) === 0) return null;
+  if (useTimeLeft(job.offer) === 0) {
+    return (
+      <Banner tone="neutral" icon="timer-off-outline" message={t('jobQueue.expired', { service: job.service.name })} />
+    );
+  }
 
   // A refusal takes this card off the list, so the outcome is told in a toast.
   const buttonFor = (reply) => ({

@@ -52,7 +52,7 @@ export async function offerJob(ctx, booking, choice) {
 /** Auto-dispatch will not ask that mechanic about this job again. */
 export async function withdrawOffer(ctx, booking) {
   await recordExpiry(ctx, booking);
-  const wasOpen = await setOfferState(ctx, { bookingId: booking.id, state: 'open' }, 'taken_back');
+  const wasOpen = await setOfferState(ctx, { bookingId: booking.id, state: 'open' }, 'recalled');
   if (!wasOpen) throw new Refusal('offer_closed');
 }
 

@@ -7,7 +7,8 @@ export default {
       bookingId: reference('bookings'),
       mechanicId: reference('mechanics'),
       cityId: reference('cities'),
-      // open, then declined, expired, withdrawn or accepted. An accepted one may become given_back or taken_back.
+      // open, then accepted, declined, expired, recalled (by an admin) or withdrawn (for any other cause).
+      // An accepted one may become given_back or taken_back.
       state: TEXT,
       // Null when auto-dispatch made the offer.
       adminId: optional(reference('users')),
