@@ -47,7 +47,7 @@ test(
       await page.goto('offers');
       await expect(text(page, /^Referral reward$/)).toBeVisible();
       await expect(text(page, '+₹100')).toBeVisible();
-      await expect(text(page, 'SERVICE10 · 10% off, up to ₹100')).toBeVisible();
+      await expect(text(page, 'SERVICE10 10% off, up to ₹100')).toBeVisible();
     }
     await shots(mine, 'offers', { height: 1000 });
   },
@@ -186,6 +186,48 @@ test('an admin matches a payment, refunds part of it, records the transfer and e
   expect(csv).toMatch(/Invoice,DCS\/29-30\/000001,.*,1500\r\nCredit note,DCN\/29-30\/000001,.*,-200\r\n$/);
 });
 
+test('an admin closes a stalled job with a credit and a waiver, and the mechanic collects the rest', async ({
+  world,
+  open,
+}) => {
+  const { mechanic, admin, booking } = await world.make.job({ status: 'in_progress' });
+  const desk = await open(admin, `admin/bookings/${booking.id}`);
+  await button(desk, 'Close as completed').click();
+  await desk.getByLabel('Credit for work not done').fill('500');
+  await desk.getByLabel('Reason').fill('The part was out of stock');
+  await shots(desk, 'close-job');
+  await button(desk, 'Close this job').click();
+  await expect(line(desk, 'Due ₹1,000')).toBeVisible();
+  await button(desk, /^Waive$/).click();
+  await desk.getByLabel('Amount to waive').fill('100');
+  await desk.getByLabel('Reason').fill('We were late');
+  await button(desk, 'Waive an amount').click();
+  await expect(line(desk, 'Due ₹900')).toBeVisible();
+
+  const page = await open(mechanic, `jobs/${booking.id}`);
+  await button(page, 'Cash received').click();
+  await expect(text(page, 'Did you receive ₹900 in cash?')).toBeVisible();
+  await button(page, 'Record payment').click();
+  await expect(text(page, '₹900 recorded')).toBeVisible();
+  await shots(page, 'cash-recorded');
+});
+
+test('with no UPI account Online is not offered, and offline a confirmation waits', async ({ world, open }) => {
+  await openForBusiness(world, { upiId: null });
+  const { owner, mechanic, booking } = await world.make.job({ status: 'completed' });
+  const page = await open(owner, `bookings/${booking.id}/invoice`);
+  await expect(text(page, 'Pay your mechanic in cash or by UPI, then confirm it here.')).toBeVisible();
+  await expect(button(page, /online/)).toHaveCount(0);
+
+  await mechanic.post('/payments/cash', { bookingId: booking.id, method: 'upi_to_mechanic' });
+  await page.reload();
+  await expect(button(page, 'Yes, I paid')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Yes, I paid').click();
+  await expect(page.getByRole('alert').filter({ hasText: "You're offline" })).toBeVisible();
+  expect((await owner.get(`/bookings/${booking.id}`)).status).toBe('completed');
+});
+
 test('an admin creates a coupon, sees its use and expires it', async ({ world, open }) => {
   const page = await open(await world.make.admin(), 'admin/coupons');
   await button(page, 'New coupon').click();
@@ -198,7 +240,7 @@ test('an admin creates a coupon, sees its use and expires it', async ({ world, o
   await shots(page, 'coupon-form');
   await page.getByLabel('Percent off').fill('15%');
   await button(page, 'Create coupon').click();
-  await expect(text(page, 'MONSOON15 · 15% off, up to ₹1,000')).toBeVisible();
+  await expect(text(page, 'MONSOON15 15% off, up to ₹1,000')).toBeVisible();
   await expect(text(page, 'Until 31 Jan 2030')).toBeVisible();
 
   const booking = await world.make.booking(await world.make.owner(), { couponCode: 'MONSOON15' });

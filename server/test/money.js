@@ -46,4 +46,12 @@ export async function approvePart({ owner, mechanic, booking }, details) {
   return owner.patch(`/items/${id}`, { approval: 'approved', version });
 }
 
+/** Takes a job that is `in_progress` to its end, and gives the booking as its owner then sees it. */
+export async function finish({ owner, mechanic, booking }) {
+  for (const status of booking.mode === 'pickup' ? ['dropped', 'completed'] : ['completed']) {
+    await mechanic.patch(`/bookings/${booking.id}/status`, { status });
+  }
+  return owner.get(`/bookings/${booking.id}`);
+}
+
 export const pdfText = (bytes) => execFileSync('pdftotext', ['-layout', '-', '-'], { input: bytes }).toString();

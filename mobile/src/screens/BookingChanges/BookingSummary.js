@@ -8,7 +8,7 @@ export function BookingSummary({ booking: { service, car, timing, slotStart, slo
   const when = timing === 'slot' ? times.slot(slotStart, slotEnd) : t('changes.instant');
   return (
     <Card list>
-      <ListRow icon="calendar-clock" title={service.name} note={`${car.make} ${car.model} · ${when}`} />
+      <ListRow icon="calendar-clock" title={service.name} note={`${car.make} ${car.model}\n${when}`} />
     </Card>
   );
 }

@@ -38,8 +38,6 @@ function Terms({ booking }) {
       <Card>
         {amountKept(booking) > 0 ? <AmountRow label={t('changes.cancel.paid')} amount={amountKept(booking)} /> : null}
         <AmountRow label={t('pay.bill.fee')} amount={fee} />
-        {rewardUsed > 0 ? <AmountRow label={t('changes.cancel.rewards')} amount={rewardUsed} /> : null}
-        {couponCode ? <AmountRow label={t('changes.cancel.coupon')} value={couponCode} /> : null}
         <Divider />
         <AmountRow
           total
@@ -47,6 +45,12 @@ function Terms({ booking }) {
           amount={refund || due}
         />
       </Card>
+      {rewardUsed > 0 || couponCode ? (
+        <Card>
+          {rewardUsed > 0 ? <AmountRow label={t('changes.cancel.rewards')} amount={rewardUsed} /> : null}
+          {couponCode ? <AmountRow label={t('changes.cancel.coupon')} value={couponCode} /> : null}
+        </Card>
+      ) : null}
       {booking.status === 'picked_up' ? <Banner icon="car-arrow-left" message={t('changes.cancel.carReturn')} /> : null}
     </>
   );

@@ -29,7 +29,7 @@ function CouponCard({ coupon }) {
         bare
         icon="ticket-percent-outline"
         tone={STATE_TONES[state]}
-        title={`${coupon.code} · ${saving}`}
+        title={`${coupon.code}\n${saving}`}
         note={conditions}
       />
       <Row wrap justify="between">

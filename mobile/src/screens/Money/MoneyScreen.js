@@ -1,5 +1,6 @@
 import { cityDate } from '@doorstep/core/city-time';
 import { formatMoney } from '@doorstep/core/money';
+import { isHeld } from '@doorstep/core/payments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -37,7 +38,7 @@ function Matter({ matter, icon, detail, badge, action, navigation }) {
       <ListRow
         bare
         icon={icon}
-        title={matter.customerName}
+        title={matter.customerName || t('operations.deletedAccount')}
         note={`${matter.bookingReference} · ${times.dayTime(matter.createdAt)}`}
         value={formatMoney(matter.amount)}
       />
@@ -66,7 +67,7 @@ function PaymentMatter({ item: payment, navigation }) {
   const { method, orderRef, bankReference, disputeReason, mechanicName: name } = payment;
   const detail =
     method === 'online'
-      ? t(bankReference ? 'money.detail.held' : 'money.detail.order', { orderRef, bankReference })
+      ? t(isHeld(payment) ? 'money.detail.held' : 'money.detail.order', { orderRef, bankReference })
       : t(disputeReason ? 'money.detail.disputed' : 'money.detail.silent', { name, disputeReason });
   return (
     <Matter
@@ -147,7 +148,7 @@ export default function MoneyScreen({ navigation }) {
           sheet={(close) => <ExportSheet onClose={close} />}
         />
       </Row>
-      <ChipGroup name={t('money.show')} options={options} value={list} onChange={setList} />
+      <ChipGroup scroll name={t('money.show')} options={options} value={list} onChange={setList} />
       {list === 'matches' ? <SearchField label={t('money.search')} value={q} onChange={setQ} maxLength={60} /> : null}
       {list === 'collections' ? <DateField label={t('money.day')} value={date} onChange={setDate} max={today} /> : null}
     </>

@@ -12,7 +12,10 @@ import { SheetButton } from './SheetButton';
 function MatchSheet({ payment, onClose }) {
   const { t } = useTranslation();
   const match = useMatchPayment(payment);
-  const defaultValues = { bankReference: payment.bankReference ?? '', amount: rupeesText(payment.amount) };
+  const defaultValues = {
+    bankReference: isHeld(payment) ? payment.bankReference : '',
+    amount: rupeesText(payment.amount),
+  };
   const form = useForm(bankMatchForm, { defaultValues });
   const field = { control: form.control, disabled: isHeld(payment) };
   return (
@@ -74,10 +77,9 @@ function TransferSheet({ refund, onClose }) {
 
 export function PaymentAction({ payment }) {
   const { t } = useTranslation();
-  if (payment.method === 'online' && !isReceived(payment)) {
-    return (
-      <SheetButton title={t('money.match.open')} sheet={(close) => <MatchSheet payment={payment} onClose={close} />} />
-    );
+  if (payment.method === 'online') {
+    const title = t(isReceived(payment) ? 'money.match.again' : 'money.match.open');
+    return <SheetButton title={title} sheet={(close) => <MatchSheet payment={payment} onClose={close} />} />;
   }
   if (payment.status !== 'created') return null;
   return (

@@ -81,7 +81,7 @@ export default function OffersScreen({ navigation }) {
       key={coupon.id}
       icon="ticket-percent-outline"
       tone="success"
-      title={`${coupon.code} · ${termsOf(coupon).saving}`}
+      title={`${coupon.code}\n${termsOf(coupon).saving}`}
       note={termsOf(coupon).conditions}
       trailing={<CopyButton code={coupon.code} />}
     />

@@ -13,24 +13,29 @@ import { DocumentRow, PaymentRow, RefundRow } from './history';
 import { PendingOrder } from './PendingOrder';
 import { RatingCard } from './RatingCard';
 
-/** The figure at the top, and the key of the words around it. */
+const needsAnswer = ({ payments }) => payments.some((payment) => awaitsConfirmation(payment) && !payment.disputeReason);
+
+/** The figure at the top, and the keys of the words around it. */
 function headline(booking, takesOnline) {
-  const cancelled = booking.status === 'cancelled';
   if (booking.due > 0) {
+    const kind = booking.status === 'cancelled' ? 'fee' : isOpen(booking) ? 'soFar' : 'due';
     const ways = takesOnline ? 'either' : 'mechanic';
-    return { kind: cancelled ? 'fee' : isOpen(booking) ? 'soFar' : 'due', amount: booking.due, ways };
+    return { kind, amount: booking.due, note: needsAnswer(booking) ? 'confirm' : ways };
   }
-  if (booking.paymentStatus === 'refunded') return { kind: 'refund', amount: booking.refunded };
-  if (booking.received === 0) return { kind: 'nothing', amount: 0 };
-  return { kind: isOpen(booking) ? 'prepaid' : 'paid', amount: amountOwed(booking) };
+  if (booking.paymentStatus === 'refunded') {
+    const sent = booking.refunds.every((refund) => refund.transferredAt);
+    return { kind: 'refund', amount: booking.refunded, note: sent ? 'sent' : 'note' };
+  }
+  if (booking.received === 0) return { kind: 'nothing', amount: 0, note: 'note' };
+  return { kind: isOpen(booking) ? 'prepaid' : 'paid', amount: amountOwed(booking), note: 'note' };
 }
 
 /** Where the latest attempt to pay online stands: `pending`, `held`, `failed` or null. */
-function attemptOn({ payments, due }) {
-  const order = payments.findLast(({ method }) => method === 'online');
+function attemptOn(booking) {
+  const order = booking.payments.findLast(({ method }) => method === 'online');
   if (!order || isReceived(order)) return { state: null };
   if (isHeld(order)) return { state: 'held', order };
-  if (order.amount > due) return { state: null };
+  if (order.amount > booking.due || needsAnswer(booking)) return { state: null };
   return { state: order.status === 'failed' ? 'failed' : 'pending', order };
 }
 
@@ -40,11 +45,11 @@ function Invoice({ booking, onRefresh, navigation }) {
   const start = useStartPayment();
   const pay = (retry) => start.mutate({ bookingId: booking.id, retry });
 
-  const { kind, amount, ways } = headline(booking, takesOnline);
+  const { kind, amount, note } = headline(booking, takesOnline);
   const { state, order } = attemptOn(booking);
   const cash = booking.payments.find(awaitsConfirmation);
   const received = booking.payments.filter(isReceived);
-  const mayPay = takesOnline && booking.due > 0 && state !== 'pending' && (!cash || cash.disputeReason);
+  const mayPay = takesOnline && booking.due > 0 && state !== 'pending' && !needsAnswer(booking);
 
   const footer = (
     <>
@@ -79,7 +84,7 @@ function Invoice({ booking, onRefresh, navigation }) {
         icon={booking.due > 0 ? 'receipt-text-outline' : 'check-decagram-outline'}
         label={t(`pay.headline.${kind}.label`)}
         value={formatMoney(amount)}
-        note={t(`pay.headline.${kind}.${ways ?? 'note'}`)}
+        note={t(`pay.headline.${kind}.${note}`)}
       />
       {cash ? <CashConfirmation payment={cash} /> : null}
       {state === 'pending' ? (

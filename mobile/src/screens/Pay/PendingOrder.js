@@ -52,23 +52,28 @@ export function PendingOrder({ order, due, onRetry, retrying }) {
         <Row>
           <Badge tone="warning" icon="clock-outline" label={t('pay.online.pending')} />
         </Row>
-        <QrCode text={order.upiLink} label={t('pay.online.code', { amount })} />
-        <Text variant="strong" align="center">
-          {t('pay.online.scan', { amount })}
-        </Text>
-        <Text variant="caption" color="muted" align="center" selectable>
-          {t('pay.online.waiting', { orderRef: order.orderRef })}
+        <Text variant="caption" color="muted" align="center">
+          {t('pay.online.waiting')}
         </Text>
       </Stack>
       {due > order.amount ? (
         <Banner message={t('pay.online.rest', { amount: formatMoney(due - order.amount) })} />
       ) : null}
-      {hasNoUpiApp ? <Banner tone="warning" message={t('pay.online.noApp')} /> : null}
       <Button
-        title={t('pay.online.open')}
+        title={t('pay.online.open', { amount })}
         icon="open-in-new"
         onPress={() => Linking.openURL(order.upiLink).catch(() => setHasNoUpiApp(true))}
       />
+      {hasNoUpiApp ? <Banner tone="warning" message={t('pay.online.noApp')} /> : null}
+      <Stack align="center" gap="xs">
+        <Text variant="strong" align="center">
+          {t('pay.online.scan')}
+        </Text>
+        <QrCode text={order.upiLink} label={t('pay.online.code', { amount })} />
+        <Text variant="caption" color="muted" selectable>
+          {t('pay.online.order', { orderRef: order.orderRef })}
+        </Text>
+      </Stack>
       <Button variant="ghost" title={t('pay.online.again')} busy={retrying} onPress={onRetry} />
     </Card>
   );

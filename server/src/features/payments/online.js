@@ -79,7 +79,6 @@ export async function matchBankReference(ctx, booking, order, { bankReference, a
   if (known && (isReceived(known) || known.bookingId !== booking.id)) {
     throw new Refusal('bank_reference_used', { field: 'bankReference' });
   }
-  if (!known && isReceived(order)) throw new Refusal('payment_closed');
 
   const payment = known ?? (await paymentFor(ctx, booking, order, { amount, bankReference }));
   // The order was answered with another amount, so nothing more is expected under it.

@@ -33,7 +33,7 @@ export function queuePage(ctx, name, cursor) {
   return pageOf(withBooking(rows(ctx), table), cursor, `${table}.id`);
 }
 
-/** A booking's unsettled orders, lapsed ones too, from the order or booking reference in a bank statement. */
+/** A booking's online payments in any state, from the order or booking reference in a bank statement. */
 export function ordersReferredTo(ctx, typed, cursor) {
   const reference = typed
     .toUpperCase()
@@ -41,8 +41,7 @@ export function ordersReferredTo(ctx, typed, cursor) {
     .slice(0, REFERENCE_LENGTH);
   const orders = withBooking(ctx.db.selectFrom('payments'), 'payments')
     .where('bookings.reference', '=', reference)
-    .where('method', '=', 'online')
-    .where('settledAt', 'is', null);
+    .where('method', '=', 'online');
   return pageOf(orders, cursor, 'payments.id');
 }
 
