@@ -1,7 +1,7 @@
 export { Avatar } from './basics/Avatar';
 export { Badge, StatusChip } from './basics/Badge';
 export { Icon, IconTile } from './basics/Icon';
-export { Divider, Grid, Row, Stack, useIsTablet } from './basics/layout';
+export { Columns, Divider, Grid, Row, Stack, useIsTablet } from './basics/layout';
 export { Text } from './basics/Text';
 export { Touchable } from './basics/Touchable';
 export { Button, IconButton } from './controls/Button';

@@ -20,6 +20,16 @@ export function Row({ gap = 'sm', align = 'center', wrap, style, ...rest }) {
   );
 }
 
+/** Side by side on a tablet and stacked on a phone. It stays one element, so turning the device loses no typed text. */
+export function Columns({ children }) {
+  const style = useIsTablet() && { flexDirection: 'row', alignItems: 'flex-start' };
+  return (
+    <Stack gap="lg" style={style}>
+      {children}
+    </Stack>
+  );
+}
+
 /** Equal columns: `columns` of them, or as many as fit at `minWidth`. */
 export function Grid({ columns, minWidth = 150, gap = 'md', children }) {
   const window = useWindowDimensions();

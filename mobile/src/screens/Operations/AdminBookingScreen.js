@@ -1,5 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Fact, QueryState, Row, Screen, Section, Stack, StatusChip, useIsTablet } from '../../components';
+import {
+  Card,
+  Columns,
+  Fact,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  StatusChip,
+  useIsTablet,
+} from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useBooking } from '../../queries/bookings';
 import { useBookingStory } from '../../queries/operations';
@@ -17,7 +28,6 @@ export default function AdminBookingScreen({
   const query = useBooking(bookingId);
   const story = useBookingStory(bookingId);
   const tablet = useIsTablet();
-  const Columns = tablet ? Row : Stack;
 
   return (
     <Screen
@@ -29,7 +39,7 @@ export default function AdminBookingScreen({
     >
       <QueryState query={query}>
         {(booking) => (
-          <Columns gap="lg" align={tablet ? 'start' : undefined}>
+          <Columns>
             <Stack gap="lg" flex={tablet}>
               <Particulars booking={booking} phones={story.data} />
               {story.data?.requests.map((request) => (

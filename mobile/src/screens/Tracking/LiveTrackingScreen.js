@@ -3,7 +3,7 @@ import { awaitsOwner } from '@doorstep/core/items';
 import * as Haptics from 'expo-haptics';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState, Row, Screen, Stack, useIsTablet } from '../../components';
+import { Columns, QueryState, Screen, Stack, useIsTablet } from '../../components';
 import { useMechanicPosition, useTrackedBooking } from '../../queries/tracking';
 import { EstimatedItems } from '../Approvals/EstimatedItems';
 import { OwnerApprovals } from '../Approvals/OwnerApprovals';
@@ -79,9 +79,8 @@ function Panels({ booking }) {
     </>
   );
 
-  const Columns = tablet ? Row : Stack;
   return (
-    <Columns gap="lg" align={tablet ? 'start' : undefined}>
+    <Columns>
       <Stack gap="lg" flex={tablet && 1.2}>
         {live}
       </Stack>
