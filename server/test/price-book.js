@@ -30,7 +30,7 @@ export async function stockBrakes(world, { serviceName = `Brake service ${readab
     pickupAllowed: true,
     prices: { hatch: 1500_00 },
     inclusions: ['Measure the pads and discs', 'Clean and grease the callipers', 'Road test'],
-    parts: [pads, fluid].map(({ id }) => ({ partId: id, quantities: { hatch: 1 } })),
+    parts: [pads, fluid].map(({ id }) => ({ partId: id, quantities: { hatch: 1, sedan: 1, suv: 1, luxury: 1 } })),
   });
   return { admin, pads, oemPads, fluid, disc, service };
 }
