@@ -37,7 +37,7 @@ test('a pickup job runs from an early start to cash, and the owner sees both end
   await button(page, 'Pick up the car').click();
   await expect(shown(page, 'Last reading: 44,000 km, on 9 Jan 2030')).toBeVisible();
   await page.getByLabel('Handover code').fill(wrongCode(job.booking));
-  await noteCar(page, { km: '45,000 kms', fuel: '½', colour: 'steelblue' });
+  await noteCar(page, { km: '45,000 kms', fuel: '1/2', colour: 'steelblue' });
   await button(page, 'Take the car').click();
   await expect(shown(page, 'That isn’t the handover code. Tries left: 4.')).toBeVisible();
   await shots(page, 'run-handover');
@@ -50,12 +50,12 @@ test('a pickup job runs from an early start to cash, and the owner sees both end
   await page.getByRole('checkbox', { name: 'Road test' }).click();
   await shots(page, 'run-working', { height: 1400 });
   await button(page, 'Drop the car back').click();
-  await noteCar(page, { km: '45012', fuel: '¼', colour: 'slategray' });
+  await noteCar(page, { km: '45012', fuel: '1/4', colour: 'slategray' });
   await button(page, 'Hand the car back').click();
 
   await expect(group(owner, 'Road test: done')).toBeVisible();
-  await expect(group(owner, 'At pickup')).toContainText(/45,000 km.*½/);
-  await expect(group(owner, 'At drop')).toContainText(/45,012 km.*¼/);
+  await expect(group(owner, 'At pickup')).toContainText(/45,000 km.*1\/2/);
+  await expect(group(owner, 'At drop')).toContainText(/45,012 km.*1\/4/);
   await expect(button(owner, 'Enlarge At drop 1')).toBeVisible();
   await expect(shown(owner, 'Driven while away: 12 km')).toBeVisible();
   await shots(owner, 'both-ends', { height: 1500 });

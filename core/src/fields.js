@@ -51,8 +51,15 @@ export const paise = z
   .max(MAX_PRICE, { error: 'amount_too_high' });
 export const kilometres = z.int().min(0).max(20_00_000);
 
+// A minus sign is read, so that the refusal can name it as the fault.
+function parseSignedRupees(typed) {
+  const unsigned = typed.replace(/^[-−]/, '');
+  const size = parseRupees(unsigned);
+  return size && unsigned !== typed ? -size : size;
+}
+
 /** For forms, whose fields hold text: `Rs. 1,499/-` → paise, `45,000 kms` → kilometres. */
-export const typedRupees = parsedText(parseRupees, 'amount_unclear').pipe(paise);
+export const typedRupees = parsedText(parseSignedRupees, 'amount_unclear').pipe(paise);
 export const typedKilometres = parsedText(parseKilometres, 'km_unclear').pipe(kilometres);
 
 const isoDate = z.iso.date();

@@ -5,7 +5,7 @@ import { cityDate, DAY, toMillis } from './city-time.js';
 import { checkInput } from './fields.js';
 import { carForm, itemForm } from './inputs/approvals.js';
 import { aboveList, mostStillToAdd, standingOf, warrantyEnd } from './items.js';
-import { kilometresAway } from './job-sheet.js';
+import { kilometresAway, readingDoubt } from './job-sheet.js';
 
 test('a price is held against the book’s price for the whole quantity', () => {
   assert.equal(aboveList({ listUnitPrice: 480_00, quantity: 3.5, price: 1720_00 }), 40_00);
@@ -44,10 +44,17 @@ test('the distance driven needs two readings that agree', () => {
   assert.deepEqual([away(45_000, 45_012), away(0, 0), away(null, 45_012), away(45_000, 4_501)], [12, 0, null, null]);
 });
 
+test('a reading with a digit too few or too many is doubted', () => {
+  const doubts = [4_500, 45_000, 52_000, 4_50_000, null].map((km) => readingDoubt(km, 45_000));
+  assert.deepEqual(doubts, ['lower', null, null, 'jump', null]);
+  assert.equal(readingDoubt(4_50_000, null), null);
+});
+
 test('the forms read what a mechanic types', () => {
   const terms = { name: ' Wiper ', quantity: 1, urgency: null, essential: false, photoIds: [] };
   assert.equal(checkInput(itemForm, { ...terms, price: 'Rs. 1,499/-' }).value.price, 1499_00);
   assert.equal(checkInput(itemForm, { ...terms, price: '9,99' }).refusals[0].code, 'amount_unclear');
+  assert.equal(checkInput(itemForm, { ...terms, price: '-800' }).refusals[0].code, 'amount_negative');
 
   const form = carForm({ needsCode: true, needsFuel: true });
   const typed = { handoverCode: '१२ ३४', odometerKm: '45,000 kms', fuelLevel: 0, dashboardDead: false };

@@ -14,3 +14,12 @@ export function kilometresAway({ atHandover, atReturn }) {
   const driven = atReturn.odometerKm - atHandover.odometerKm;
   return driven < 0 ? null : driven;
 }
+
+const UNLIKELY_JUMP_KM = 50_000;
+
+/** `lower`, `jump` or null: a reading that may be a typing slip. It is pointed out, and never refused. */
+export function readingDoubt(km, lastKm) {
+  if (km === null || lastKm === null) return null;
+  if (km < lastKm) return 'lower';
+  return km - lastKm > UNLIKELY_JUMP_KM ? 'jump' : null;
+}

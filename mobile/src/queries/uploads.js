@@ -1,6 +1,6 @@
 import { messageFor } from '@doorstep/core/messages';
 import { MAX_UPLOAD_BYTES } from '@doorstep/core/uploads';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { i18n } from '../i18n';
 import { api, ApiError, authHeaders } from '../services/api';
@@ -22,8 +22,13 @@ export function fileRequest(url, { part, size }, maxBytes) {
 
 /** `mutate(picked)`, with what `pickFile` gave → `{id, type}`. */
 export function useUpload() {
-  return useMutation({ mutationFn: async (picked) => api.request(fileRequest('/uploads', picked, MAX_UPLOAD_BYTES)) });
+  return useMutation({
+    mutationKey: ['upload'],
+    mutationFn: async (picked) => api.request(fileRequest('/uploads', picked, MAX_UPLOAD_BYTES)),
+  });
 }
+
+export const useIsUploading = () => useIsMutating({ mutationKey: ['upload'] }) > 0;
 
 /** An expo-image source for a protected picture. On the web each new object is fetched again, hence the memo. */
 export function useUploadSource(id) {

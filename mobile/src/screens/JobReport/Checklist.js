@@ -1,3 +1,4 @@
+import { lastStepAt } from '@doorstep/core/booking-status';
 import { inclusionsLeft } from '@doorstep/core/job-sheet';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Row, Section, Text } from '../../components';
@@ -8,9 +9,13 @@ export function Checklist({ booking, renderLine = (line, position) => <Line key=
   const { t } = useTranslation();
   const all = booking.checklist.length;
   if (all === 0) return null;
+  const isAhead = !lastStepAt(booking, 'in_progress');
   const done = all - inclusionsLeft(booking).length;
   return (
-    <Section title={t('jobReport.checklist.title')} note={t('jobReport.checklist.count', { done, all })}>
+    <Section
+      title={t('jobReport.checklist.title')}
+      note={t(isAhead ? 'jobReport.checklist.ahead' : 'jobReport.checklist.count', { done, all })}
+    >
       <Card>{booking.checklist.map(renderLine)}</Card>
     </Section>
   );

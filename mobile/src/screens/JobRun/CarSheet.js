@@ -1,23 +1,15 @@
 import { carForm } from '@doorstep/core/inputs/approvals';
 import { MAX_PHOTOS } from '@doorstep/core/items';
-import { FUEL_LEVELS } from '@doorstep/core/job-sheet';
+import { FUEL_LEVELS, readingDoubt } from '@doorstep/core/job-sheet';
 import { formatKilometres } from '@doorstep/core/odometer';
 import { parseKilometres } from '@doorstep/core/typed-numbers';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Button,
-  ErrorBanner,
-  FormCheckbox,
-  FormChips,
-  FormField,
-  FormPhotoPicker,
-  Sheet,
-} from '../../components';
+import { Banner, FormCheckbox, FormChips, FormField, FormPhotoPicker, Sheet } from '../../components';
 import { useDraftForm } from '../../forms/useDraftForm';
 import { useCityTime } from '../../i18n/times';
 import { isHandover } from './next-step';
+import { SendButton } from './SendButton';
 
 const BLANK = { handoverCode: '', odometerKm: '', dashboardDead: false, fuelLevel: null, photoIds: [], notes: '' };
 
@@ -41,12 +33,7 @@ export function CarSheet({ booking, step, onSend, onClose }) {
       title={t(`jobRun.step.${step}`)}
       note={`${booking.car.make} ${booking.car.model} · ${booking.car.regNo}`}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={form.failure} />
-          <Button large title={t(isTaking ? 'jobRun.car.take' : 'jobRun.car.give')} busy={form.busy} onPress={send} />
-        </>
-      }
+      footer={<SendButton form={form} title={t(isTaking ? 'jobRun.car.take' : 'jobRun.car.give')} onPress={send} />}
     >
       {needsCode ? (
         <FormField
@@ -86,6 +73,8 @@ function Dials({ booking, control, isTaking }) {
   const { lastOdometer, atHandover } = booking;
   const lastKm = (isTaking ? lastOdometer?.km : atHandover?.odometerKm) ?? null;
 
+  const doubt = readingDoubt(typedKm, lastKm);
+
   function lastReading() {
     if (lastKm === null) return undefined;
     const km = formatKilometres(lastKm);
@@ -105,7 +94,7 @@ function Dials({ booking, control, isTaking }) {
         suffix={t('jobRun.car.km')}
         keypad="number"
       />
-      {typedKm !== null && typedKm < lastKm ? <Banner tone="warning" message={t('jobRun.car.lower')} /> : null}
+      {doubt ? <Banner tone="warning" message={t(`jobRun.car.${doubt}`)} /> : null}
       {booking.mode === 'pickup' ? (
         <FormChips
           control={control}

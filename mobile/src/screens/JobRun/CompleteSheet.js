@@ -3,30 +3,27 @@ import { MAX_PHOTOS } from '@doorstep/core/items';
 import { inclusionsLeft } from '@doorstep/core/job-sheet';
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ErrorBanner, FormField, FormPhotoPicker, Sheet } from '../../components';
+import { Banner, FormField, FormPhotoPicker, Sheet } from '../../components';
 import { useDraftForm } from '../../forms/useDraftForm';
+import { SendButton } from './SendButton';
 
 const BLANK = { odometerKm: '', photoIds: [], notes: '' };
 
 /** The last look before the bill is issued, which can't be undone. */
 export function CompleteSheet({ booking, onSend, onClose }) {
   const { t } = useTranslation();
-  const { control, submit, failure, busy } = useDraftForm(`${booking.id} completed`, completionForm, BLANK);
+  const form = useDraftForm(`${booking.id} completed`, completionForm, BLANK);
+  const { control } = form;
   const unticked = inclusionsLeft(booking).map((line) => line.name);
   const hasReading = [booking.atHandover, booking.atReturn].some((report) => report?.odometerKm != null);
-  const send = submit(({ odometerKm, ...report }) => onSend({ odometerKm, report }));
+  const send = form.submit(({ odometerKm, ...report }) => onSend({ odometerKm, report }));
 
   return (
     <Sheet
       title={t('jobRun.complete.title')}
       note={t('jobRun.complete.note', { total: formatMoney(booking.total) })}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={failure} />
-          <Button large title={t('jobRun.complete.confirm')} busy={busy} onPress={send} />
-        </>
-      }
+      footer={<SendButton form={form} title={t('jobRun.complete.confirm')} onPress={send} />}
     >
       {unticked.length > 0 ? (
         <Banner

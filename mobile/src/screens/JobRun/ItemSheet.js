@@ -4,20 +4,10 @@ import { formatMoney, rupeesText } from '@doorstep/core/money';
 import { parseRupees } from '@doorstep/core/typed-numbers';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ErrorBanner,
-  FormCheckbox,
-  FormChips,
-  FormField,
-  FormPhotoPicker,
-  ListRow,
-  Row,
-  Sheet,
-  Stepper,
-} from '../../components';
+import { FormCheckbox, FormChips, FormField, FormPhotoPicker, ListRow, Row, Sheet, Stepper } from '../../components';
 import { useDraftForm } from '../../forms/useDraftForm';
 import { urgencyLook, useItemWords } from '../Approvals/item-look';
+import { SendButton } from './SendButton';
 
 /** The terms of a new or a revised item. `subject` has its `kind`, and the book's details if it is a book part. */
 export function ItemSheet({ title, subject, draftName, defaults, onSend, onClose, children }) {
@@ -48,12 +38,7 @@ export function ItemSheet({ title, subject, draftName, defaults, onSend, onClose
     <Sheet
       title={title}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={form.failure} />
-          <Button large icon="send" title={t('jobRun.form.send')} busy={form.busy} onPress={send} />
-        </>
-      }
+      footer={<SendButton form={form} icon="send" title={t('jobRun.form.send')} onPress={send} />}
     >
       {subject.partId ? (
         <ListRow bare icon="cog-outline" title={subject.name} note={words.summary({ ...subject, quantity })} />

@@ -26,7 +26,8 @@ export function JobFacts({ booking }) {
       <Row>
         <Stack gap="xxs" flex>
           <Text variant="heading">{car.regNo}</Text>
-          <Text color="muted">{`${car.make} ${car.model} ${car.year} · ${booking.customerName}`}</Text>
+          <Text>{`${car.make} ${car.model} · ${car.year} · ${t(`garage.fuels.${car.fuel}`)}`}</Text>
+          <Text color="muted">{booking.customerName}</Text>
         </Stack>
         {isLive ? <CallButton compact bookingId={booking.id} /> : null}
       </Row>
