@@ -29,7 +29,7 @@ test('from a rejected application, through duty and three offers, to the custome
     await attach(page, 'Photo: Camera', await picture());
     await attach(page, 'Identity document: PDF', PDF);
     await button(page, 'Send for verification').click();
-    await expect(page.getByText('This is needed.')).toBeVisible();
+    await expect(page.getByText('Check: Driving licence')).toBeVisible();
     await shots(page, 'application-missing');
     await attach(page, 'Driving licence: Gallery', await picture());
     await button(page, 'Send for verification').click();
@@ -130,4 +130,8 @@ test('duty explains location before the browser asks, and says what to do when i
   await button(page, 'Continue').click();
   await expect(page.getByText('Location is turned off for Doorstep')).toBeVisible();
   expect((await mechanic.get('/mechanic/profile')).onDuty).toBe(false);
+
+  const { booking } = await world.make.job({ mechanic, status: 'en_route' });
+  await page.goto(`jobs/${booking.id}`);
+  await expect(page.getByText('The customer can’t see where you are')).toBeVisible();
 });

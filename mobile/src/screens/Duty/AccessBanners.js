@@ -7,7 +7,7 @@ import { useSharing, worksInBackground } from '../../services/duty/sharing';
 export function AccessBanners({ access, isSharing, onAsk }) {
   const { t } = useTranslation();
   const failed = useSharing((sharing) => sharing.failed);
-  const { location, alertsBlocked } = access;
+  const { location, isApproximate, alertsBlocked } = access;
   const settings = worksInBackground && { title: t('duty.openSettings'), onPress: () => Linking.openSettings() };
   const banner = (name, action) => (
     <Banner
@@ -26,6 +26,7 @@ export function AccessBanners({ access, isSharing, onAsk }) {
     <>
       {failed ? banner('failed', settings) : null}
       {location === 'in_use' ? banner('in_use', settings) : null}
+      {isApproximate ? banner('approximate', settings) : null}
       {alertsBlocked ? banner('alerts', settings) : null}
       {worksInBackground ? null : <Banner message={t('duty.access.browser')} />}
     </>

@@ -6,6 +6,7 @@ import { goToTab } from '../../navigation/tabs';
 import { useBooking } from '../../queries/bookings';
 import { ItemRecord } from '../Approvals/ItemRecord';
 import { RunningBill } from '../Approvals/RunningBill';
+import { SharingAlert } from '../Duty/SharingAlert';
 import { GiveBackButton } from '../JobQueue/GiveBackButton';
 import { CarCondition } from '../JobReport/CarCondition';
 import { Checklist } from '../JobReport/Checklist';
@@ -52,6 +53,7 @@ function Job({ booking, onReport }) {
   return (
     <>
       {closing ? <Banner tone="warning" {...t(`jobRun.${closing}`, { returnObjects: true })} /> : null}
+      <SharingAlert bookingId={booking.id} />
       <CashPanel booking={booking} />
       <JobFacts booking={booking} />
       {isOnSite(booking) ? <JobItems booking={booking} /> : null}

@@ -9,6 +9,12 @@ import { PaperField, PAPERS } from './papers';
 import { StandingBanner } from './standing';
 import { WorkFields } from './WorkFields';
 
+const FIELD_LABELS = {
+  cityId: 'mechanics.city',
+  skills: 'mechanics.skills',
+  ...Object.fromEntries(PAPERS.map(({ name, words }) => [name, `mechanics.papers.${words}.title`])),
+};
+
 /** `profile` is the earlier application, or null. Its files stay unless they are replaced. */
 export function ApplicationForm({ profile, onSent }) {
   const { t } = useTranslation();
@@ -21,14 +27,17 @@ export function ApplicationForm({ profile, onSent }) {
       ...Object.fromEntries(PAPERS.map(({ name }) => [name, profile?.[name] ?? ''])),
     },
   });
-  const { isDirty, isSubmitted, errors } = form.formState;
+  const { isDirty, errors } = form.formState;
 
   useLeaveGuard(isDirty);
 
-  const isIncomplete = isSubmitted && Object.keys(errors).length > 0;
+  // The form is several screens long, so the footer names what may be out of sight.
+  const fields = Object.keys(errors)
+    .map((name) => t(FIELD_LABELS[name]))
+    .join(', ');
   const footer = (
     <>
-      <ErrorBanner error={form.failure ?? (isIncomplete && { message: t('mechanics.apply.incomplete') })} />
+      <ErrorBanner error={form.failure ?? (fields && { message: t('mechanics.apply.incomplete', { fields }) })} />
       <Button
         large
         title={t('mechanics.apply.send')}

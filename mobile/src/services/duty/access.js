@@ -11,7 +11,8 @@ export async function readAccess() {
   ]);
   if (!inUse.granted) return { location: inUse.status === 'denied' ? 'denied' : 'unasked', alertsBlocked };
   if (!enabled) return { location: 'switched_off', alertsBlocked };
-  return { location: always.granted ? 'always' : 'in_use', alertsBlocked };
+  const isApproximate = inUse.android?.accuracy === 'coarse' || inUse.ios?.accuracy === 'reduced';
+  return { location: always.granted ? 'always' : 'in_use', isApproximate, alertsBlocked };
 }
 
 /** Shows the system's prompts. Both systems offer "always" only after "while in use" is given. */
