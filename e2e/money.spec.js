@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { HOUR } from '@doorstep/core/city-time';
+import { buildDemo } from '../server/src/demo/index.js';
 import { exampleOrder, noticeFor, openForBusiness, pdfText, sendNotice, WITH_BANK } from '../server/test/money.js';
-import { expect, shots, test } from './support/index.js';
+import { expect, shots, signIn, test } from './support/index.js';
 
 test.use({ worldOptions: WITH_BANK });
 test.beforeEach(({ world }) => openForBusiness(world));
@@ -252,4 +253,30 @@ test('an admin creates a coupon, sees its use and expires it', async ({ world, o
   await page.getByLabel('Reason').fill('The budget is spent');
   await button(page, 'Expire now').click();
   await expect(text(page, /^Expired$/)).toBeVisible();
+});
+
+test('someone who signs up again is refused their old referral code, with the reason', async ({ world, open }) => {
+  const user = await world.make.user();
+  await user.delete('/me');
+  const page = await open(null);
+  await signIn(page, world, { phone: user.phone.slice(3), name: user.name, referralCode: user.referralCode });
+  await expect(page.getByRole('alert')).toContainText('You can’t use your own referral code.');
+});
+
+test.describe('in the demo', () => {
+  test.use({ worldOptions: { build: (options) => buildDemo({ ...options, simulation: false }) } });
+
+  test('the simulated bank fails a payment, then settles its retry', async ({ world, open }) => {
+    const { id: cityId } = (await world.stranger.get('/cities')).items.find(({ name }) => name === 'Bengaluru');
+    const owner = await world.make.owner({ cityId });
+    const booking = await world.make.booking(owner, { payMethod: 'online' });
+    const page = await open(owner, `bookings/${booking.id}/invoice`);
+    await button(page, 'Pay ₹1,500 online').click();
+    await button(page, 'Payment fails').click();
+    await expect(text(page, 'The payment did not go through')).toBeVisible();
+    await button(page, 'Try paying ₹1,500 again').click();
+    await shots(page, 'invoice-demo');
+    await button(page, 'Payment succeeds').click();
+    await expect(text(page, 'Paid in advance')).toBeVisible();
+  });
 });

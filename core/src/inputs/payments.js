@@ -89,11 +89,19 @@ const hundredths = z
   .transform((typed) => typed.replace('%', ''))
   .pipe(inRupees(couponTerms.shape.value));
 
+// The form hides a flat coupon's cap, so whatever was left in that field must not be checked.
+const withoutFlatCap = (typed) => (typed.type === 'flat' ? { ...typed, maxDiscount: '' } : typed);
+
 /** The admin's form, whose fields hold text. Gives the body for `newCoupon`, with times as milliseconds. */
 export const newCouponForm = withCouponRules(
-  couponTerms
-    .extend({ value: hundredths, maxDiscount: blankOr(inRupees(paise)), minOrder: blankOr(inRupees(paise)) })
-    .transform((coupon) =>
-      coupon.type === 'flat' ? { ...coupon, maxDiscount: null } : { ...coupon, value: coupon.value / 100 },
-    ),
+  z
+    .preprocess(
+      withoutFlatCap,
+      couponTerms.extend({
+        value: hundredths,
+        maxDiscount: blankOr(inRupees(paise)),
+        minOrder: blankOr(inRupees(paise)),
+      }),
+    )
+    .transform((coupon) => (coupon.type === 'flat' ? coupon : { ...coupon, value: coupon.value / 100 })),
 );

@@ -1,5 +1,5 @@
 import { formatMoney } from '@doorstep/core/money';
-import { isHeld } from '@doorstep/core/payments';
+import { isHeld, isReceived } from '@doorstep/core/payments';
 import { documentFileName } from '@doorstep/core/serials';
 import { useTranslation } from 'react-i18next';
 import { Badge, ErrorBanner, IconButton, ListRow, Row, Stack } from '../../components';
@@ -14,10 +14,11 @@ const STATE_TONES = {
   disputed: 'danger',
   success: 'success',
   failed: 'danger',
-  refunded: 'neutral',
 };
 
 function stateOf(payment) {
+  // Whether money has gone back yet is for the refund's own row to say.
+  if (isReceived(payment)) return 'success';
   if (isHeld(payment)) return 'held';
   return payment.status === 'created' && payment.disputeReason ? 'disputed' : payment.status;
 }

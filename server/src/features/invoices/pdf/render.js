@@ -110,7 +110,7 @@ function numberPages(doc, serial) {
   }
 }
 
-/** A stored invoice or credit note → its PDF. The same document always gives the same bytes. */
+/** A stored invoice or credit note → its PDF. */
 export function renderDocument(document) {
   const info = { Title: `${titleOf(document)} ${document.serial}`, CreationDate: new Date(document.issuedAt) };
   const doc = new PDFDocument({ size: 'A4', margin: 0, font: null, bufferPages: true, lang: 'en-IN', info });
