@@ -87,6 +87,14 @@ for (const database of DATABASES) {
       );
     });
 
+    test('resumed, it passes over a mechanic whom an admin has suspended', async () => {
+      const [admin, suspended] = [await signIn('admin'), await signIn('mechanic')];
+      await admin.post(`/admin/mechanics/${suspended.id}/suspension`, { suspended: true, reason: 'Trying it out' });
+      await world.stranger.put('/demo/simulation', { running: true });
+      const { mechanicId } = await playUntil(await book({ choose: () => true }), ({ status }) => status === 'en_route');
+      assert.notEqual(mechanicId, suspended.id);
+    });
+
     test('its routes answer only direct loopback callers', async () => {
       const strangers = [
         { remoteAddress: '192.0.2.7' },

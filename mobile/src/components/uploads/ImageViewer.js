@@ -75,7 +75,13 @@ function FullScreen({ source, label, onClose }) {
         </Row>
         <View style={styles.stage} {...panHandlers}>
           <Animated.View style={[styles.picture, { transform }]}>
-            <Image source={source} alt={label} contentFit="contain" cachePolicy="memory" style={styles.fill} />
+            <Image
+              source={source}
+              accessibilityLabel={label}
+              contentFit="contain"
+              cachePolicy="memory"
+              style={styles.fill}
+            />
           </Animated.View>
         </View>
       </View>

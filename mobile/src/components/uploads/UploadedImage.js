@@ -29,7 +29,7 @@ export function UploadedImage({ id, label, size, height = size ?? 200 }) {
         {/* Kept in memory only: an ID document must not outlive its viewer's sign-in on disk. */}
         <Image
           source={source}
-          alt={label}
+          accessibilityLabel={label}
           contentFit={size ? 'cover' : 'contain'}
           cachePolicy="memory"
           onLoad={() => setOutcome('loaded')}
