@@ -73,10 +73,10 @@ test('switching car reprices in place, and an EV is refused an oil change', asyn
   await expect(button(page, 'Book for')).toHaveCount(0);
   await button(page, 'See services for this car').click();
   await expect(button(page, 'EV periodic service')).toBeVisible();
-  await page.getByLabel('Search a service').fill('oil change');
+  await page.getByRole('textbox', { name: 'Search a service' }).fill('oil change');
   await expect(button(page, 'EV periodic service')).toHaveCount(0);
   await expect(button(page, 'Oil change')).toHaveCount(0);
-  await page.getByLabel('Search a service').fill('wont start');
+  await page.getByRole('textbox', { name: 'Search a service' }).fill('wont start');
   await expect(button(page, 'Jump start')).toBeVisible();
 });
 

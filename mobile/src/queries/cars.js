@@ -22,7 +22,10 @@ export function useChosenCar(carId) {
 /** Adds a car or, given its id, edits one. The list shows it at once, for the screen that the form returns to. */
 export function useSaveCar(carId) {
   const queryClient = useQueryClient();
-  const withCar = (items, saved) => (carId ? items.map((car) => (car.id === carId ? saved : car)) : [...items, saved]);
+  const withCar = (items, saved) =>
+    items.some((car) => car.id === saved.id)
+      ? items.map((car) => (car.id === saved.id ? saved : car))
+      : [...items, saved];
   return useAction({
     request: (data) =>
       carId ? { method: 'patch', url: `/cars/${carId}`, data } : { method: 'post', url: '/cars', data },
