@@ -33,6 +33,7 @@ test('check 3: an SUV is shown the SUV price', { tag: '@acceptance' }, async ({ 
   const service = await sampleService(world);
   const page = await open(await world.make.user(), 'garage');
   await button(page, 'Add your car').click();
+  await shots(page, 'car-start');
   await page.getByLabel('Search make or model').fill('xuv 700 ax7');
   await expect(button(page, 'Mahindra XUV700')).toBeVisible();
   await shots(page, 'car-search');
@@ -73,10 +74,10 @@ test('switching car reprices in place, and an EV is refused an oil change', asyn
   await expect(button(page, 'Book for')).toHaveCount(0);
   await button(page, 'See services for this car').click();
   await expect(button(page, 'EV periodic service')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Search a service' }).fill('oil change');
+  await page.getByRole('searchbox', { name: 'Search a service' }).fill('oil change');
   await expect(button(page, 'EV periodic service')).toHaveCount(0);
   await expect(button(page, 'Oil change')).toHaveCount(0);
-  await page.getByRole('textbox', { name: 'Search a service' }).fill('wont start');
+  await page.getByRole('searchbox', { name: 'Search a service' }).fill('wont start');
   await expect(button(page, 'Jump start')).toBeVisible();
 });
 

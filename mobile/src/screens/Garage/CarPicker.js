@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components';
 import { carIcon } from './car-look';
@@ -10,11 +10,14 @@ const ADD = 'add';
 export function CarPicker({ cars, value, onChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The car that the screen opened on, or that was just added, leads the row, so that it is in view.
+  const [leading, setLeading] = useState(value);
   const countBeforeAdding = useRef(Infinity);
 
   useEffect(() => {
     if (cars.length <= countBeforeAdding.current) return;
     countBeforeAdding.current = Infinity;
+    setLeading(cars.at(-1).id);
     onChange(cars.at(-1).id);
   }, [cars, onChange]);
 
@@ -24,7 +27,8 @@ export function CarPicker({ cars, value, onChange }) {
     navigation.navigate('CarForm');
   }
 
-  const options = cars.map((car) => ({
+  const ordered = [...cars].sort((a, b) => (b.id === leading) - (a.id === leading));
+  const options = ordered.map((car) => ({
     value: car.id,
     icon: carIcon(car),
     label: car.model,

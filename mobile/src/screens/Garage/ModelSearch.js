@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, QueryState, SearchField, Stack, Text } from '../../components';
+import { Card, Chip, Labelled, ListRow, QueryState, Row, SearchField, Stack, Text } from '../../components';
 import { useDebounced } from '../../forms/useDebounced';
 import { useModelSearch } from '../../queries/cars';
 import { carIcon } from './car-look';
 
 const MATCHES_SHOWN = 6;
+const COMMON_CARS = ['Swift', 'Wagon R', 'Alto', 'Baleno', 'Dzire', 'i20', 'Creta', 'Nexon', 'City', 'Innova'];
 
 /** One box that finds a listed model. `children(typed)` is drawn under the matches. */
 export function ModelSearch({ initialText = '', onPick, children }) {
@@ -36,7 +37,15 @@ export function ModelSearch({ initialText = '', onPick, children }) {
             )
           }
         </QueryState>
-      ) : null}
+      ) : (
+        <Labelled label={t('garage.form.common')}>
+          <Row wrap>
+            {COMMON_CARS.map((name) => (
+              <Chip key={name} label={name} onPress={() => setTyped(name)} />
+            ))}
+          </Row>
+        </Labelled>
+      )}
       {children?.(q)}
     </Stack>
   );
