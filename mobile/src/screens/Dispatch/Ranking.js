@@ -7,16 +7,17 @@ import { useCandidateWords } from './candidate-words';
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 20;
 
-function Mechanics({ entries, initial, moreTitle, renderRow }) {
-  const [limit, setLimit] = useState(initial);
+function Mechanics({ entries, renderRow }) {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(FIRST_SHOWN);
   return (
     <>
-      {limit > 0 ? <Card list>{entries.slice(0, limit).map(renderRow)}</Card> : null}
+      <Card list>{entries.slice(0, limit).map(renderRow)}</Card>
       {entries.length > limit ? (
         <Button
           variant="ghost"
           small
-          title={moreTitle(entries.length - limit)}
+          title={t('dispatch.ranking.more', { count: entries.length - limit })}
           onPress={() => setLimit(limit + MORE_SHOWN)}
         />
       ) : null}
@@ -66,19 +67,18 @@ export function Ranking({ move, candidates, ruledOut, busyId, onChoose }) {
     />
   );
 
-  const more = (count) => t('dispatch.ranking.more', { count });
   return (
     <>
       <Section title={t('dispatch.ranking.title')} gap="sm">
         {candidates.length > 0 ? (
-          <Mechanics entries={candidates} initial={FIRST_SHOWN} moreTitle={more} renderRow={candidateRow} />
+          <Mechanics entries={candidates} renderRow={candidateRow} />
         ) : (
           <Banner tone="warning" title={t('dispatch.noCandidate')} message={t('dispatch.ranking.noneNote')} />
         )}
       </Section>
       {ruledOut.length > 0 ? (
         <Section title={t('dispatch.ranking.ruledOut')} gap="sm">
-          <Mechanics entries={ruledOut} initial={FIRST_SHOWN} moreTitle={more} renderRow={ruledOutRow} />
+          <Mechanics entries={ruledOut} renderRow={ruledOutRow} />
         </Section>
       ) : null}
     </>

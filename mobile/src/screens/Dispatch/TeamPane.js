@@ -14,6 +14,8 @@ import { MechanicDaySheet } from './MechanicDaySheet';
 const STATE_TONES = { working: 'info', free: 'success', silent: 'warning', barred: 'danger', off_duty: 'neutral' };
 const STATES = Object.keys(STATE_TONES);
 
+const LEAST_SPAN_KM = 10;
+
 const byState = (a, b) => STATES.indexOf(a.state) - STATES.indexOf(b.state) || a.name.localeCompare(b.name);
 
 function TeamMap({ city, mechanics, pins, onOpen, onShow }) {
@@ -47,13 +49,13 @@ function TeamMap({ city, mechanics, pins, onOpen, onShow }) {
     else onShow(id);
   }
 
-  // The view stays put as markers move, so that it can be read at a glance. The map's margins take in the rest.
   return (
     <CityMap
       cityId={city.id}
       label={t('dispatch.team.map')}
       height={320}
-      spanKm={city.radiusKm * 1.25}
+      fit
+      spanKm={LEAST_SPAN_KM}
       markers={markers}
       onMarkerPress={open}
     />

@@ -7,20 +7,22 @@ import { serverNow } from '../../services/server-clock';
 export function useCandidateWords() {
   const { t } = useTranslation();
   const { time } = useCityTime();
+
+  function freeTime(from, until) {
+    const shape = from ? (until ? 'freeBetween' : 'freeFrom') : until ? 'freeUntil' : 'free';
+    return t(`dispatch.why.${shape}`, { from: from && time(from), until: until && time(until) });
+  }
+
   return {
     /** 2.1 km, free until 2:00 pm, 2 jobs today */
     why: ({ distanceKm, busyUntil, freeUntil, jobsThatDay, arriveAt }) =>
       [
         distanceKm === null ? t('dispatch.why.noPosition') : t('dispatch.why.km', { km: distanceKm.toFixed(1) }),
-        busyUntil && t('dispatch.why.freeFrom', { time: time(busyUntil) }),
-        freeUntil && t('dispatch.why.freeUntil', { time: time(freeUntil) }),
-        !busyUntil && !freeUntil && t('dispatch.why.free'),
+        freeTime(busyUntil, freeUntil),
         t(toMillis(arriveAt) <= endOfCityDay(serverNow()) ? 'dispatch.why.jobsToday' : 'dispatch.why.jobs', {
           count: jobsThatDay,
         }),
-      ]
-        .filter(Boolean)
-        .join(', '),
+      ].join(', '),
 
     whyNot({ reason, until, arriveAt }) {
       const at = until ?? arriveAt;

@@ -6,7 +6,8 @@ import { nothing } from '../../platform/http/answers.js';
 import { lockBooking, readBooking } from '../bookings/records.js';
 import { bookingAnswer, viewBooking } from '../bookings/view.js';
 import { boardListAnswer, candidatesAnswer, offerAnswer, overviewAnswer } from './board-answers.js';
-import { boardOverview, candidatesFor, listBoard } from './board.js';
+import { boardOverview, listBoard } from './board.js';
+import { candidatesFor } from './candidates.js';
 import { offerJob, withdrawOffer } from './offers.js';
 import { passOn, takeBack } from './reassign.js';
 

@@ -1,4 +1,4 @@
-import { isBeforeHandover, lastStepAt } from '@doorstep/core/booking-status';
+import { lastStepAt } from '@doorstep/core/booking-status';
 import { startOfCityDay } from '@doorstep/core/city-time';
 import { byDeadline, dayOf, planDay, stopsOf } from '@doorstep/core/dispatch/day-plan';
 import { createMatcher, hasFreshPosition } from '@doorstep/core/dispatch/matcher';
@@ -6,14 +6,13 @@ import { hasLapsed, offerDueAt, offerFrom } from '@doorstep/core/dispatch/offer-
 import { findRow, found, rowsByParent } from '../../platform/database/rows.js';
 import { viewBookings } from '../bookings/view.js';
 import { needsAttention } from './attention.js';
-import { asTakeover, isPassable } from './reassign.js';
-import { offersFor, onlyBooking, readCity, toJob } from './snapshot.js';
+import { readCity } from './snapshot.js';
 
 const PAGE_SIZE = 30;
 const ATTENTION_SHOWN = 100;
 const PINS_SHOWN = 200;
 
-async function readBoard(ctx, cityId, wanted) {
+export async function readBoard(ctx, cityId, wanted) {
   const city = found(await findRow(ctx, 'cities', cityId));
   const { jobs, mechanics } = await readCity(ctx, city, wanted);
   const locals = mechanics.filter((mechanic) => mechanic.cityId === city.id);
@@ -86,61 +85,28 @@ function dayOnBoard(plan, now) {
   return { id, name, photoId, state, position: isShared ? position : null, stops: [...finished, ...planned] };
 }
 
-/** The rest of the board: counts, what needs attention, each mechanic's day, and today's jobs for the map. */
+/** Today's jobs that lack a mechanic, and those that one is about to reach. On site, the mechanic marks the place. */
+function isOnMap(job, now) {
+  if (isUnassigned(job)) return dayOf(job, now) === startOfCityDay(now) && !hasLapsed(job, now);
+  return job.status === 'en_route' || (job.status === 'assigned' && offerFrom(job) <= now);
+}
+
+/** The rest of the board: counts, what needs attention, each mechanic's day, and jobs for the map. */
 export async function boardOverview(ctx, cityId) {
   const board = await readBoard(ctx, cityId);
   const { city, jobs, mechanics, named } = board;
   const plans = mechanics.map((mechanic) => planDay(mechanic, ctx.now));
   const attention = await needsAttention(ctx, { ...board, plans });
-  const today = jobs.filter((job) => dayOf(job, ctx.now) === startOfCityDay(ctx.now) && !hasLapsed(job, ctx.now));
   const unassigned = jobs.filter(isUnassigned).length;
   return {
     autoDispatch: city.autoDispatch,
     counts: { unassigned, assigned: jobs.length - unassigned, attention: attention.length },
     attention: attention.slice(0, ATTENTION_SHOWN).map(({ job, ...entry }) => named({ ...headline(job), ...entry })),
     mechanics: plans.map((plan) => dayOnBoard(plan, ctx.now)),
-    pins: today
+    pins: jobs
+      .filter((job) => isOnMap(job, ctx.now))
       .sort(byDeadline)
       .slice(0, PINS_SHOWN)
       .map((job) => ({ ...headline(job), lat: job.point.lat, lng: job.point.lng })),
-  };
-}
-
-/** What an admin can do with the booking now. */
-function moveFor(booking) {
-  if (booking.status === 'requested') return 'offer';
-  if (isBeforeHandover(booking)) return 'reassign';
-  return isPassable(booking) ? 'pass' : null;
-}
-
-/** Every mechanic but the one who has the job: ranked, or with the reason that they are ruled out. */
-export async function candidatesFor(ctx, booking) {
-  const [{ locals, named }, offers] = await Promise.all([
-    readBoard(ctx, booking.cityId, onlyBooking(booking)),
-    offersFor(ctx, booking),
-  ]);
-  const move = moveFor(booking);
-  const held = toJob(booking, offers, ctx.now);
-  const job = move === 'pass' ? asTakeover(held, ctx.now) : { ...held, status: 'requested' };
-
-  const holderId = booking.mechanicId ?? held.offer?.mechanicId;
-  const others = new Map(locals.filter(({ id }) => move && id !== holderId).map((mechanic) => [mechanic.id, mechanic]));
-  const { candidates, ruledOut } = createMatcher([...others.values()], ctx.now).rank(job);
-  const onAJob = ({ mechanicId }) => move === 'pass' && planDay(others.get(mechanicId), ctx.now).current;
-  const shown = (entry) => ({ ...named(entry), photoId: others.get(entry.mechanicId).photoId });
-
-  const objected = ruledOut.map((entry) => ({
-    ...shown(entry),
-    canOverrule: entry.reason !== 'not_verified' && !onAJob(entry),
-  }));
-  const working = candidates
-    .filter(onAJob)
-    .map((entry) => ({ ...shown(entry), reason: 'busy', until: entry.busyUntil, canOverrule: false }));
-  return {
-    move,
-    arriveBy: held.arriveBy,
-    offer: named(held.offer),
-    candidates: candidates.filter((entry) => !onAJob(entry)).map(shown),
-    ruledOut: [...working, ...objected],
   };
 }

@@ -37,11 +37,14 @@ describeOnBoth('the dispatch board', (world) => {
     const { move, candidates, ruledOut } = await town.admin.get(`/admin/bookings/${booking.id}/candidates`);
     assert.deepEqual([move, idsOf(candidates)], ['offer', [near.id, far.id]]);
     assert.deepEqual([candidates[0].distanceKm.toFixed(1), candidates[0].jobsThatDay], ['2.7', 1]);
-    assert.deepEqual(ruledOut.map(({ reason, canOverrule }) => [reason, canOverrule]).sort(), [
-      ['busy', true],
-      ['not_verified', false],
-      ['off_duty', true],
-    ]);
+    assert.deepEqual(
+      ruledOut.map(({ reason, canOverrule }) => [reason, canOverrule]),
+      [
+        ['busy', true],
+        ['off_duty', true],
+        ['not_verified', false],
+      ],
+    );
     assert.equal((await town.board())[0].best.mechanicId, near.id);
   });
 
