@@ -120,7 +120,7 @@ export function JobSheet({ bookingId, title, reason: suggested = REASONS[0], lin
         {({ candidates, ruledOut }) =>
           move ? (
             <>
-              {offer ? <LiveOffer offer={offer} withdraw={buttonFor('withdraw-offer')} /> : null}
+              {offer ? <LiveOffer offer={offer} withdraw={buttonFor('withdraw-offer', { offerId: offer.id })} /> : null}
               {booking.mechanic ? (
                 <Holder booking={booking} takeBack={move === 'reassign' && buttonFor('take-back', { reason })}>
                   <ChipGroup

@@ -1,5 +1,5 @@
 import { id } from '@doorstep/core/fields';
-import { newOffer, passingOn, takingBack } from '@doorstep/core/inputs/dispatch';
+import { newOffer, passingOn, takingBack, withdrawal } from '@doorstep/core/inputs/dispatch';
 import * as z from 'zod';
 import { ADMIN } from '../../platform/http/access.js';
 import { nothing } from '../../platform/http/answers.js';
@@ -66,8 +66,9 @@ export default [
     url: '/admin/bookings/:id/withdraw-offer',
     summary: 'Withdraw a job’s live offer',
     access: ADMIN,
+    body: withdrawal,
     answer: nothing,
-    handle: async (ctx, { params }) => withdrawOffer(ctx, await lockBooking(ctx, params.id)),
+    handle: async (ctx, { params, body }) => withdrawOffer(ctx, await lockBooking(ctx, params.id), body),
   },
   {
     method: 'POST',

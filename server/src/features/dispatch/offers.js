@@ -50,9 +50,13 @@ export async function offerJob(ctx, booking, choice) {
 }
 
 /** Auto-dispatch will not ask that mechanic about this job again. */
-export async function withdrawOffer(ctx, booking) {
+export async function withdrawOffer(ctx, booking, { offerId }) {
   await recordExpiry(ctx, booking);
-  const wasOpen = await setOfferState(ctx, { bookingId: booking.id, state: 'open' }, 'recalled');
+  const wasOpen = await setOfferState(
+    ctx,
+    { bookingId: booking.id, state: 'open', ...(offerId && { id: offerId }) },
+    'recalled',
+  );
   if (!wasOpen) throw new Refusal('offer_closed');
 }
 

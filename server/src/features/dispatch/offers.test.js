@@ -120,7 +120,9 @@ describeOnBoth('offers', (world) => {
     await assertRefused(town.offer(booking, other), 409, 'already_offered');
     assert.equal((await town.offer(booking, other, { replaces: offer.id })).status, 200);
     await assertRefused(answer('accept'), 409, 'offer_closed');
-    await town.admin.post(`/admin/bookings/${booking.id}/withdraw-offer`);
+    const withdraw = (body) => town.admin.try.post(`/admin/bookings/${booking.id}/withdraw-offer`, body);
+    await assertRefused(withdraw({ offerId: offer.id }), 409, 'offer_closed');
+    assert.equal((await withdraw()).status, 200);
     await assertRefused(other.try.post(`/jobs/${booking.id}/accept`), 409, 'offer_closed');
   });
 

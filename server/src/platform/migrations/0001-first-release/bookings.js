@@ -55,6 +55,7 @@ export default {
       { on: ['customerId', 'id'] },
       { on: ['carId', 'id'] },
       { on: ['mechanicId', 'status'], where: '"mechanicId" is not null' },
+      { on: ['mechanicId', 'id'], where: '"mechanicId" is not null' },
       { on: ['status', 'cityId'] },
       { on: ['slotStart', 'createdAt'] },
       { on: ['returnPending', 'mechanicId'], where: '"returnPending"' },
