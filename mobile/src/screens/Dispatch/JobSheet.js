@@ -138,7 +138,12 @@ export function JobSheet({ bookingId, title, reason: suggested = REASONS[0], lin
                   ) : null}
                 </Holder>
               ) : null}
-              <Ranking {...{ move, candidates, ruledOut }} busyId={pending.mechanicId} onChoose={choose} />
+              <Ranking
+                {...{ move, candidates, ruledOut }}
+                isHeld={Boolean(offer ?? booking.mechanic)}
+                busyId={pending.mechanicId}
+                onChoose={choose}
+              />
             </>
           ) : (
             <Banner message={t('dispatch.closed')} />

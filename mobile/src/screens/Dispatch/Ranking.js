@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Banner, Button, Card, ListRow, PersonAvatar, Section } from '../../components';
+import { Badge, Banner, Button, Card, ListRow, PersonAvatar, Section, Text } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useCandidateWords } from './candidate-words';
 
@@ -26,7 +26,7 @@ function Mechanics({ entries, renderRow }) {
 }
 
 /** The candidates, best first, and then why the others are ruled out. `onChoose` gets a mechanic and any objection. */
-export function Ranking({ move, candidates, ruledOut, busyId, onChoose }) {
+export function Ranking({ move, candidates, ruledOut, isHeld, busyId, onChoose }) {
   const { t } = useTranslation();
   const { time } = useCityTime();
   const { why, whyNot } = useCandidateWords();
@@ -69,13 +69,23 @@ export function Ranking({ move, candidates, ruledOut, busyId, onChoose }) {
 
   return (
     <>
-      <Section title={t('dispatch.ranking.title')} gap="sm">
-        {candidates.length > 0 ? (
+      {candidates.length > 0 ? (
+        <Section title={t('dispatch.ranking.title')} gap="sm">
           <Mechanics entries={candidates} renderRow={candidateRow} />
-        ) : (
-          <Banner tone="warning" title={t('dispatch.noCandidate')} message={t('dispatch.ranking.noneNote')} />
-        )}
-      </Section>
+        </Section>
+      ) : isHeld ? (
+        <Text color="muted">{t('dispatch.ranking.noOther')}</Text>
+      ) : (
+        <Banner
+          tone="warning"
+          title={t('dispatch.noCandidate')}
+          message={t(
+            ruledOut.some(({ canOverrule }) => canOverrule)
+              ? 'dispatch.ranking.overrule'
+              : 'dispatch.ranking.rearrange',
+          )}
+        />
+      )}
       {ruledOut.length > 0 ? (
         <Section title={t('dispatch.ranking.ruledOut')} gap="sm">
           <Mechanics entries={ruledOut} renderRow={ruledOutRow} />

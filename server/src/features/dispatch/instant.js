@@ -25,7 +25,7 @@ const carToReturn = (where) =>
     .selectFrom('bookings')
     .select('bookings.id')
     .whereRef('bookings.mechanicId', '=', 'mechanics.id')
-    .where((job) => job.ref('returnPending'))
+    .where('returnPending', '=', true)
     .limit(1)
     .as('returningId');
 

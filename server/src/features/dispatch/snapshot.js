@@ -71,7 +71,7 @@ async function readUnfinished(ctx, column, value, isWanted = (where) => where.li
   const bookings = ctx.db.selectFrom('bookings').select(JOB_COLUMNS).where(column, '=', value);
   const [open, toReturn] = await Promise.all([
     bookings.where('status', 'in', OPEN_STATUSES).where(isWanted).execute(),
-    bookings.where((where) => where.ref('returnPending')).execute(),
+    bookings.where('returnPending', '=', true).where('mechanicId', 'is not', null).execute(),
   ]);
   return [...open, ...toReturn];
 }

@@ -58,7 +58,7 @@ export default {
       { on: ['mechanicId', 'id'], where: '"mechanicId" is not null' },
       { on: ['status', 'cityId'] },
       { on: ['slotStart', 'createdAt'] },
-      { on: ['returnPending', 'mechanicId'], where: '"returnPending"' },
+      { on: ['returnPending', 'mechanicId'], where: '"mechanicId" is not null' },
     ],
   },
 };
