@@ -41,7 +41,9 @@ export async function insertRow(ctx, table, values) {
 }
 
 /** The row as changed. Undefined values are left alone, so a PATCH's body can be passed as it is. */
-export function updateRow(ctx, table, id, changes) {
+export function updateRow(ctx, table, id, values) {
+  // Setting an id, even to itself, makes SQLite search every table that refers to it.
+  const changes = { ...values, id: undefined };
   if (columnsOf(changes).length === 0) return findRow(ctx, table, id);
   return ctx.db.updateTable(table).set(changes).where('id', '=', id).returningAll().executeTakeFirst();
 }

@@ -42,6 +42,6 @@ export default {
       createdAt: TIME,
       toldAt: optional(TIME),
     },
-    indexes: [{ on: ['cityKey', 'userId'], unique: true }],
+    indexes: [{ on: ['cityKey', 'userId'], unique: true }, { on: ['userId'] }],
   },
 };

@@ -21,9 +21,10 @@ export default {
     },
     indexes: [
       { on: ['ownerId', 'regKey'], unique: true, where: '"deletedAt" is null' },
+      { on: ['ownerId'] },
       { on: ['regKey'] },
       { on: ['carModelId'] },
-      { on: ['needsReview', 'id'], where: '"needsReview"' },
+      { on: ['id'], where: '"needsReview"' },
     ],
   },
   odometerReadings: {

@@ -20,7 +20,7 @@ export default {
     indexes: [
       { on: ['bookingId'] },
       { on: ['orderRef'], unique: true },
-      { on: ['bankReference'], unique: true },
+      { on: ['bankReference'], unique: true, where: '"bankReference" is not null' },
       { on: ['status', 'id'] },
       { on: ['createdAt'] },
     ],
@@ -84,7 +84,7 @@ export default {
       bookingId: optional(reference('bookings')),
       at: TIME,
     },
-    indexes: [{ on: ['userId', 'id'] }],
+    indexes: [{ on: ['userId', 'id'] }, { on: ['bookingId'] }],
   },
   // Each phone number's first paid booking, which is the only one that can earn a referral reward.
   firstPaidBookings: {
