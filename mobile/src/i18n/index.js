@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { storagePrefix } from '../services/host';
+import { declareLanguage, storagePrefix } from '../services/host';
 import { localeFiles } from './locale-files';
 
 /** Each language under its own name, which is never translated. */
@@ -20,6 +20,7 @@ for (const path of localeFiles.keys()) {
 }
 
 export const i18n = createInstance();
+i18n.on('languageChanged', declareLanguage);
 
 i18n.use(initReactI18next).init({
   resources,

@@ -17,12 +17,14 @@ export function useCityTime() {
 
   return useMemo(() => {
     const show = (at, pattern) => format(cityWallClock(at), pattern, { locale });
-    const time = (at) => show(at, 'h:mm aaa');
+    // Hindi speakers write am and pm too. The locale's own words for them are bookish.
+    const clock = (at, pattern) => format(cityWallClock(at), pattern);
+    const time = (at) => clock(at, 'h:mm aaa');
     const day = (at) => {
       const near = NEAR_DAYS[(startOfCityDay(toMillis(at)) - startOfCityDay(serverNow())) / DAY];
       return near ? t(`common.time.${near}`) : show(at, 'EEE, d MMM');
     };
-    const hours = (start, end) => `${show(start, 'h aaa')} – ${show(end, 'h aaa')}`;
+    const hours = (start, end) => `${clock(start, 'h aaa')} – ${clock(end, 'h aaa')}`;
     return {
       /** Any date-fns pattern. */
       show,

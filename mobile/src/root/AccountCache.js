@@ -13,8 +13,11 @@ export function AccountCache({ accountId, children }) {
     if (!accountId) eraseFiles();
   }, [accountId]);
 
+  // What was stored is shown at once but always asked for again, however recent the phone's clock thinks it is.
+  const markStale = () => client.invalidateQueries({ refetchType: 'none' });
+
   return (
-    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+    <PersistQueryClientProvider client={client} persistOptions={persistOptions} onSuccess={markStale}>
       {children}
     </PersistQueryClientProvider>
   );

@@ -12,3 +12,6 @@ export function forgetLocation() {}
 
 /** A phone runs one copy of the app. */
 export function onChangedElsewhere() {}
+
+/** A phone's screen reader picks its voice from the script. */
+export function declareLanguage() {}

@@ -20,3 +20,8 @@ export const restartApp = () => window.location.reload();
 export function onChangedElsewhere(key, handler) {
   window.addEventListener('storage', (event) => event.key === key && handler());
 }
+
+/** Lets a screen reader pick the right voice. */
+export function declareLanguage(code) {
+  document.documentElement.lang = code;
+}

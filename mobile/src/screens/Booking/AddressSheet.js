@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, CityMap, ErrorBanner, FormChips, FormField, Labelled, Sheet } from '../../components';
 import { useForm } from '../../forms/useForm';
-import { useSaveAddress } from '../../queries/addresses';
+import { useAddresses, useSaveAddress } from '../../queries/addresses';
 import { useCities } from '../../queries/cities';
 import { useMe } from '../../queries/me';
 import { useLocate } from '../../queries/position';
@@ -16,7 +16,9 @@ export function AddressSheet({ address, onSaved, onClose }) {
   const { cityId } = useMe();
   const cities = useCities().data?.items;
   const saving = useSaveAddress(address?.id);
-  const { label = 'home', text = '', notes, lat: savedLat = null, lng: savedLng = null } = address ?? {};
+  const others = useAddresses().data?.items ?? [];
+  const freeLabel = ADDRESS_LABELS.find((name) => !others.some((other) => other.label === name)) ?? 'other';
+  const { label = freeLabel, text = '', notes, lat: savedLat = null, lng: savedLng = null } = address ?? {};
   const form = useForm(newAddress, {
     defaultValues: { label, text, notes: notes ?? '', lat: savedLat, lng: savedLng },
   });
@@ -54,7 +56,7 @@ export function AddressSheet({ address, onSaved, onClose }) {
         {/* A tap on the whole city is only roughly right, so the first pin opens a closer map around it. */}
         <CityMap
           key={pin ? 'street' : 'city'}
-          spanKm={pin ? 1.5 : 14}
+          spanKm={pin ? 3 : 14}
           cityId={pinCity?.id ?? cityId}
           label={t('booking.address.map')}
           height={240}
