@@ -80,6 +80,10 @@ test('a notice shows as it arrives, counts on the bell and stays in the inbox', 
   const { owner, mechanic, booking } = await world.make.job();
   const page = await open(owner, 'account');
   await expect(button(page, 'Notices, 1 unread')).toBeVisible();
+  // What the first poll finds is history, so the news has to come after it.
+  await expect
+    .poll(() => page.evaluate(() => performance.getEntriesByName(`${location.origin}/notices`).length))
+    .toBe(1);
   await mechanic.patch(`/bookings/${booking.id}/status`, { status: 'en_route' });
   await expect(page.getByRole('status')).toHaveText(/Your mechanic is on the way/, { timeout: 10_000 });
 

@@ -134,3 +134,15 @@ test('admins are added and removed, down to the last', async ({ world, open }) =
   await button(page.getByRole('dialog'), 'Remove Kiran Das').click();
   await expect(button(page, /^Remove/)).toHaveCount(0);
 });
+
+test('a long list fetches its next page as it is scrolled', async ({ world, open }) => {
+  const admin = await world.make.admin();
+  for (let radiusKm = 1; radiusKm <= 40; radiusKm += 1)
+    await admin.patch(`/admin/cities/${admin.cityId}`, { radiusKm });
+  const page = await open(admin, 'admin/audit');
+  await page.getByText(/radiusKm: 40$/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText(/radiusKm: 1$/)).toBeVisible({ timeout: 500 });
+  }).toPass();
+});

@@ -20,7 +20,7 @@ export function Chip({ label, note, icon, selected, role = 'button', ...rest }) 
       {...rest}
     >
       {icon ? <Icon name={icon} size={18} color={ink} /> : null}
-      <View style={styles.words}>
+      <View style={[styles.words, icon && styles.besideIcon]}>
         <Text variant="label" color={ink}>
           {label}
         </Text>
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   },
   tall: { paddingVertical: space.sm, borderRadius: radius.md },
   words: { alignItems: 'center', flexShrink: 1 },
+  besideIcon: { alignItems: 'flex-start' },
   bleed: { flexGrow: 0, marginHorizontal: -space.lg },
   gutter: { paddingHorizontal: space.lg },
 });

@@ -11,17 +11,19 @@ export function ChoiceCard({ title, note, icon, trailing, selected, compact, ...
   const surface = selected
     ? { backgroundColor: tones.brand.tint, borderColor: colors.brand }
     : { backgroundColor: colors.card, borderColor: colors.border };
+  // Not faded, since the note of a disabled choice says why it can't be had.
+  const unavailable = { opacity: 1, backgroundColor: colors.sunken };
   const accent = selected ? 'brand' : 'muted';
   return (
     <Touchable
       role="radio"
       aria-checked={Boolean(selected)}
-      style={[styles.card, compact && styles.compact, surface]}
+      style={[styles.card, compact && styles.compact, surface, rest.disabled && unavailable]}
       {...rest}
     >
       {icon ? <Icon name={icon} size={24} color={accent} /> : null}
       <Stack gap="xxs" flex={!compact}>
-        <Text variant="strong" color={selected ? 'brand' : 'text'}>
+        <Text variant="strong" color={selected || rest.disabled ? accent : 'text'}>
           {title}
         </Text>
         {note ? (
@@ -32,7 +34,7 @@ export function ChoiceCard({ title, note, icon, trailing, selected, compact, ...
       </Stack>
       {trailing}
       <Icon
-        name={selected ? 'check-circle' : 'circle-outline'}
+        name={selected ? 'check-circle' : rest.disabled ? 'minus-circle-outline' : 'circle-outline'}
         color={selected ? 'brand' : 'outline'}
         style={compact && styles.corner}
       />

@@ -9,7 +9,7 @@ import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
 import { answerQuestion, useOverlays } from './overlays';
 
-const ABOVE_FOOTER = 100;
+const ABOVE_FOOTER = 144;
 const TOAST_ICONS = { success: 'check-circle', danger: 'alert-circle', warning: 'alert' };
 
 /** Every sheet has one too, and the topmost draws: iOS can show a modal only from inside the one that is open. */

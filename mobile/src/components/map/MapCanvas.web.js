@@ -1,10 +1,11 @@
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { Loading } from '../feedback/states';
 
-// Offline, the chunk can't be fetched. The screen is still of use around an empty frame.
-const LeafletMap = lazy(() => import('./leaflet/LeafletMap').catch(() => ({ default: () => null })));
+// Offline, the chunk can't be fetched. The screen is still of use around an empty frame, and the next map tries again.
+const loadMap = () => lazy(() => import('./leaflet/LeafletMap').catch(() => ({ default: () => null })));
 
 export function MapCanvas(props) {
+  const [LeafletMap] = useState(loadMap);
   return (
     <Suspense fallback={<Loading />}>
       <LeafletMap {...props} />

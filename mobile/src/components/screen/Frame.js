@@ -3,7 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useContext, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
@@ -53,9 +53,10 @@ export function Frame({ header, footer, gradient, wide, onFooterHeight, children
   const { colors, dark } = useTheme();
   const { left, right } = useSafeAreaInsets();
   const showing = useIsShowing();
+  const scrollbars = Platform.select({ web: { colorScheme: dark ? 'dark' : 'light' } });
   const Ground = gradient ? Gradient : View;
   return (
-    <Ground style={[styles.fill, { backgroundColor: colors.page, paddingLeft: left, paddingRight: right }]}>
+    <Ground style={[styles.fill, scrollbars, { backgroundColor: colors.page, paddingLeft: left, paddingRight: right }]}>
       {showing ? <StatusBar style={dark || gradient || header ? 'light' : 'dark'} /> : null}
       {header ?? <Header wide={wide} {...bar} />}
       {showing ? <OfflineStrip /> : null}

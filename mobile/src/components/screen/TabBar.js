@@ -47,13 +47,7 @@ function Tab({ options: { title, icon, activeIcon = icon, raised, tabBarBadge },
           <CountDot count={tabBarBadge} style={styles.count} />
         </View>
       )}
-      <Text
-        variant="tiny"
-        color={raised ? 'brand' : ink}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.title}
-      >
+      <Text variant="tiny" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
         {title}
       </Text>
     </Touchable>

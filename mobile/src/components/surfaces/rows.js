@@ -5,7 +5,6 @@ import { Icon, IconTile } from '../basics/Icon';
 import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
-import { Card } from './Card';
 
 const Note = ({ children }) =>
   children ? (
@@ -78,21 +77,8 @@ export function Fact({ label, value, note, icon, tone, flex }) {
   );
 }
 
-/** A figure with its name, for a row or a grid of counts. */
-export function StatTile({ label, value, tone, onPress }) {
-  return (
-    <Card gap="xxs" pad="md" onPress={onPress} style={styles.tile}>
-      <Text variant="title" color={tone}>
-        {value}
-      </Text>
-      <Note>{label}</Note>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 44 },
   padded: { minHeight: 60, paddingVertical: space.md, paddingHorizontal: space.lg },
   value: { maxWidth: '55%', flexShrink: 0, fontVariant: ['tabular-nums'] },
-  tile: { flexGrow: 1 },
 });

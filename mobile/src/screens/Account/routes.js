@@ -1,10 +1,11 @@
-import { lazy } from 'react';
 import AccountScreen from './AccountScreen';
+import DeleteAccountScreen from './DeleteAccountScreen';
+import PrivacyScreen from './PrivacyScreen';
 
 const roles = ['customer', 'mechanic', 'admin'];
 
 export default [
   { name: 'Account', path: 'account', roles, screen: AccountScreen },
-  { name: 'Privacy', path: 'privacy', roles: [...roles, 'visitor'], screen: lazy(() => import('./PrivacyScreen')) },
-  { name: 'DeleteAccount', path: 'account/delete', roles, screen: lazy(() => import('./DeleteAccountScreen')) },
+  { name: 'Privacy', path: 'privacy', roles: [...roles, 'visitor'], screen: PrivacyScreen },
+  { name: 'DeleteAccount', path: 'account/delete', roles, screen: DeleteAccountScreen },
 ];

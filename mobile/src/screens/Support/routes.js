@@ -1,13 +1,14 @@
-import { lazy } from 'react';
+import HelpScreen from './HelpScreen';
+import ReportProblemScreen from './ReportProblemScreen';
 
 const SIGNED_IN = ['customer', 'mechanic', 'admin'];
 
 export default [
-  { name: 'Help', path: 'help', roles: [...SIGNED_IN, 'visitor'], screen: lazy(() => import('./HelpScreen')) },
+  { name: 'Help', path: 'help', roles: [...SIGNED_IN, 'visitor'], screen: HelpScreen },
   {
     name: 'ReportProblem',
     path: 'bookings/:bookingId/problem',
     roles: ['customer', 'mechanic'],
-    screen: lazy(() => import('./ReportProblemScreen')),
+    screen: ReportProblemScreen,
   },
 ];
