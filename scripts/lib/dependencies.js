@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { ROOT, SetupError, mustRun, run, step } from './run.js';
+import { ROOT, SetupError, mustRun, quietStep, run } from './run.js';
 
 const readJson = (...path) => JSON.parse(readFileSync(join(ROOT, ...path), 'utf8'));
 
@@ -31,12 +31,12 @@ async function sqliteLoads() {
 export async function installDependencies() {
   checkNodeVersion();
   if (!matchesLockfile()) {
-    await step('Installing packages (once; about half a minute)', () =>
+    await quietStep('Installing packages (once; about a minute)', () =>
       mustRun('npm', ['ci', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund', '--loglevel=error']),
     );
   }
   if (await sqliteLoads()) return;
-  await step('Preparing SQLite (once; two minutes if it has to be compiled)', () =>
+  await quietStep('Preparing SQLite (once; two minutes if it has to be compiled)', () =>
     run('npm', ['rebuild', 'better-sqlite3', '--ignore-scripts=false', '--loglevel=error'], { env: { JOBS: 'max' } }),
   );
   if (!(await sqliteLoads())) {

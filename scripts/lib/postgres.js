@@ -32,7 +32,8 @@ function untilReady(server) {
 export async function startPostgres({ fsync = false } = {}) {
   const bin = await requireProgram('postgresql');
   const user = unprivilegedUser();
-  const folder = mkdtempSync(join(tmpdir(), 'doorstep-postgres-'));
+  // Root's own temporary folder may be closed to that user.
+  const folder = mkdtempSync(join(user.uid ? '/tmp' : tmpdir(), 'doorstep-postgres-'));
   const password = randomBytes(12).toString('hex');
   writeFileSync(join(folder, 'password'), password);
   if (user.uid) for (const path of [folder, join(folder, 'password')]) chownSync(path, user.uid, user.gid);

@@ -15,7 +15,6 @@ export async function run(command, args, { env, ...options } = {}) {
     cwd: ROOT,
     stdio: 'inherit',
     env: { ...process.env, ...env },
-    shell: process.platform === 'win32' && command === 'npm',
     ...options,
   });
   const [code] = await once(child, 'close');
@@ -34,6 +33,14 @@ export async function step(title, work) {
   console.error(`  ${title}: ${Math.round((Date.now() - startedAt) / 1000)} s`);
   return result;
 }
+
+/** For a step that prints nothing for minutes. */
+export const quietStep = (title, work) =>
+  step(title, () => {
+    let seconds = 0;
+    const ticker = setInterval(() => console.error(`  still working (${(seconds += 15)} s)`), 15_000);
+    return work().finally(() => clearInterval(ticker));
+  });
 
 /** Runs a script's body, which may return an exit code. */
 export async function main(body) {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { isTest, sourceFiles } from './files.js';
-import { EXPO_ENV, ROOT, mustRun, step } from './run.js';
+import { EXPO_ENV, ROOT, mustRun, quietStep } from './run.js';
 
 const STAMP = join(ROOT, 'mobile/dist/.sources');
 
@@ -18,8 +18,11 @@ function sourcesDigest() {
 export async function buildWebApp() {
   const digest = sourcesDigest();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest) return;
-  await step('Building the web app (up to a minute)', () =>
-    mustRun('npm', ['run', '--silent', 'export:web', '-w', 'mobile'], { env: EXPO_ENV, stdio: ['ignore', 2, 2] }),
+  await quietStep('Building the web app (up to a minute)', () =>
+    mustRun('npm', ['run', '--silent', 'export:web', '-w', 'mobile'], {
+      env: EXPO_ENV,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    }),
   );
   writeFileSync(STAMP, digest);
 }
