@@ -29,6 +29,7 @@ for (const [mode, status, quote, raised] of [
       await button(mechanic, 'Send to the owner').click();
 
       const card = group(owner, 'Decide on Brake pad');
+      await expect(shown(owner, 'Your approval is needed: Brake pad, ₹800.')).toBeVisible();
       await expect(group(card, `If you approve ${raised}`)).toBeVisible();
       for (const page of [owner, mechanic]) await expect(group(page, `Total ${quote}`)).toBeVisible();
 
@@ -94,7 +95,8 @@ test('the card carries the evidence, and a revision or an alternative is put to 
   await button(mechanic, 'Send to the owner').click();
   await expect(group(mechanic, 'Brake pad')).toContainText('Awaiting approval');
 
-  const owner = await open(job.owner, `bookings/${job.booking.id}`);
+  const owner = await open(job.owner);
+  await owner.getByRole('button', { name: /1 item needs your approval/ }).click();
   const card = group(owner, 'Decide on Brake pad');
   for (const evidence of [
     'Price: was ₹800, now ₹840',
@@ -158,7 +160,8 @@ test('the record reaches the report, the car and the office', async ({ world, op
 
   world.clock.advance(15 * MINUTE);
   const office = await open(admin, 'admin/dispatch');
-  await expect(shown(office, /approval/i).first()).toBeVisible();
+  await office.getByRole('tab', { name: /Attention/ }).click();
+  await expect(shown(office, 'Approval waiting')).toBeVisible();
 
   await owner.patch(`/items/${pads.id}`, { approval: 'approved', version: 2 });
   await owner.patch(`/items/${fluid.id}`, { approval: 'declined', version: 2 });

@@ -19,8 +19,14 @@ export const TERMS = ['name', 'price', 'quantity', 'reason', 'priceReason', 'urg
 
 export const termsOf = (item) => Object.fromEntries(TERMS.map((term) => [term, item[term]]));
 
-export const changedTerms = (before, after) =>
-  TERMS.filter((term) => JSON.stringify(before[term]) !== JSON.stringify(after[term]));
+const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+/** Each term that differs across `versions`, oldest first, with every value that it has had in turn. */
+export function changesAcross(versions) {
+  const valuesOf = (term) =>
+    versions.map((terms) => terms[term]).filter((value, at, all) => at === 0 || !isSame(value, all[at - 1]));
+  return TERMS.map((term) => ({ term, values: valuesOf(term) })).filter(({ values }) => values.length > 1);
+}
 
 export const isPending = (item) => item.approval === 'pending';
 

@@ -4,13 +4,21 @@ import fc from 'fast-check';
 import { cityDate, DAY, toMillis } from './city-time.js';
 import { checkInput } from './fields.js';
 import { carForm, itemForm } from './inputs/approvals.js';
-import { aboveList, mostStillToAdd, standingOf, warrantyEnd } from './items.js';
+import { aboveList, changesAcross, mostStillToAdd, standingOf, warrantyEnd } from './items.js';
 import { kilometresAway, readingDoubt } from './job-sheet.js';
 
 test('a price is held against the book’s price for the whole quantity', () => {
   assert.equal(aboveList({ listUnitPrice: 480_00, quantity: 3.5, price: 1720_00 }), 40_00);
   assert.equal(aboveList({ listUnitPrice: 100_01, quantity: 1.1, price: 110_01 }), 0);
   assert.equal(aboveList({ listUnitPrice: null, quantity: 1, price: 800_00 }), null);
+});
+
+test('a later revision can’t hide an earlier price', () => {
+  const versions = [{ price: 800 }, { price: 600 }, { price: 600, reason: 'Worn' }, { price: 800, reason: 'Worn' }];
+  assert.deepEqual(changesAcross(versions), [
+    { term: 'price', values: [800, 600, 800] },
+    { term: 'reason', values: [undefined, 'Worn'] },
+  ]);
 });
 
 test('a warranty holds through its last day in the city, and a short month cuts it short', () => {

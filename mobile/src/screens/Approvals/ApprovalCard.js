@@ -17,12 +17,12 @@ import {
 } from '../../components';
 import { useChangeItem } from '../../queries/items';
 import { useItemWords } from './item-look';
-import { ItemEvidence, useChangeLines } from './ItemEvidence';
+import { ItemEvidence } from './ItemEvidence';
+import { useChangeLines } from './useChangeLines';
 
 /** One decision: a pending item, or several `options` of which the owner takes at most one. */
 export function ApprovalCard({ booking, options, steady = true }) {
   const { t } = useTranslation();
-  const changeLines = useChangeLines();
   const [chosenId, setChosenId] = useState();
   const isChoice = options.length > 1;
   const item = options.find((option) => option.id === chosenId) ?? options[0];
@@ -45,14 +45,7 @@ export function ApprovalCard({ booking, options, steady = true }) {
         </Row>
       </Stack>
       {isChoice ? <Options options={options} value={item.id} onChange={setChosenId} /> : null}
-      {item.previous ? (
-        <Banner
-          tone="warning"
-          icon="pencil-outline"
-          title={t('approvals.card.revised')}
-          message={changeLines(item.previous, item).join('\n')}
-        />
-      ) : null}
+      <Revision item={item} />
       <ItemEvidence item={item} />
       <Divider />
       <Totals before={booking.total} after={booking.total + item.price} />
@@ -117,6 +110,16 @@ function useDecision(booking, options) {
     sending: change.isPending ? change.variables.approval : null,
     failure: change.error?.status === 409 ? null : change.error,
   };
+}
+
+/** Old beside new. Evidence that was merely added is on the card already. */
+function Revision({ item }) {
+  const { t } = useTranslation();
+  const changeLines = useChangeLines();
+  const replaced = changeLines([...item.earlierVersions, item]).filter((line) => !line.isAddition);
+  if (replaced.length === 0) return null;
+  const message = replaced.map((line) => line.text).join('\n');
+  return <Banner tone="warning" icon="pencil-outline" title={t('approvals.card.revised')} message={message} />;
 }
 
 function Options({ options, ...choice }) {

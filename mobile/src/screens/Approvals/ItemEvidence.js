@@ -1,5 +1,5 @@
 import { toMillis } from '@doorstep/core/city-time';
-import { aboveList, changedTerms, listPriceOf } from '@doorstep/core/items';
+import { aboveList, listPriceOf } from '@doorstep/core/items';
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
 import { Badge, Banner, Icon, PhotoStrip, Row, Stack, Text } from '../../components';
@@ -49,12 +49,12 @@ function Point({ icon, text }) {
 }
 
 /** A part that is still under warranty is the one thing that an owner should question, so it stands out. */
-export function LastFitted({ item: { lastFitted, askedAt } }) {
+export function LastFitted({ item: { kind, lastFitted, askedAt } }) {
   const { t } = useTranslation();
   const { date } = useCityTime();
   if (!lastFitted) return null;
   const { at, price, warrantyUntil } = lastFitted;
-  const last = t('approvals.last.fitted', { date: date(at), price: formatMoney(price) });
+  const last = t(`approvals.last.${kind}`, { date: date(at), price: formatMoney(price) });
   if (!warrantyUntil) return <Point icon="history" text={last} />;
 
   const until = date(warrantyUntil);
@@ -64,20 +64,4 @@ export function LastFitted({ item: { lastFitted, askedAt } }) {
   return (
     <Banner tone="warning" icon="shield-alert-outline" title={t('approvals.last.covered', { until })} message={last} />
   );
-}
-
-/** Gives a function from two versions to a line for each term that differs: the old value, then the new. */
-export function useChangeLines() {
-  const { t } = useTranslation();
-  const shown = {
-    price: formatMoney,
-    urgency: (urgency) => urgency && t(`approvals.urgency.${urgency}`),
-    essential: (essential) => t(essential ? 'approvals.yes' : 'approvals.no'),
-    photoIds: (ids) => ids.length,
-  };
-  const show = (term, terms) => (shown[term] ? shown[term](terms[term]) : terms[term]) ?? t('approvals.none');
-  return (before, after) =>
-    changedTerms(before, after).map((term) =>
-      t('approvals.change', { term: t(`approvals.term.${term}`), was: show(term, before), now: show(term, after) }),
-    );
 }

@@ -6,7 +6,8 @@ import { Badge, Card, ListRow, QueryState, Section, Sheet, Timeline } from '../.
 import { useCityTime } from '../../i18n/times';
 import { useItemHistory } from '../../queries/items';
 import { standingLook, useItemWords } from './item-look';
-import { ItemEvidence, useChangeLines } from './ItemEvidence';
+import { ItemEvidence } from './ItemEvidence';
+import { useChangeLines } from './useChangeLines';
 
 const ACTION_LOOK = {
   ...standingLook,
@@ -54,11 +55,15 @@ function HistorySheet({ item, onClose }) {
   const changeLines = useChangeLines();
   const history = useItemHistory(item);
 
-  const stepOf = ({ action, at, byName, terms, note }, index, entries) => ({
-    ...ACTION_LOOK[action],
-    title: t(`approvals.action.${action}`, { name: byName, price: formatMoney(terms.price) }),
-    note: [dayTime(at), note, ...changeLines(entries[index - 1]?.terms ?? terms, terms)].filter(Boolean).join('\n'),
-  });
+  function stepOf({ action, at, byName, terms, note }, index, entries) {
+    const changes = changeLines([entries[index - 1]?.terms ?? terms, terms]).map((line) => line.text);
+    const name = byName || t('approvals.formerUser');
+    return {
+      ...ACTION_LOOK[action],
+      title: t(`approvals.action.${action}`, { name, price: formatMoney(terms.price) }),
+      note: [dayTime(at), note, ...changes].filter(Boolean).join('\n'),
+    };
+  }
 
   return (
     <Sheet title={item.name} note={formatMoney(item.price)} onClose={onClose}>

@@ -7,7 +7,6 @@ export function CarReturn({ booking }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const confirmBack = useConfirmCarBack(booking.id);
-  const stage = booking.atReturn ? 'here' : 'away';
 
   async function sayItIsBack() {
     if (await confirm(t('jobReport.return.ask', { returnObjects: true }))) confirmBack.mutate();
@@ -15,7 +14,9 @@ export function CarReturn({ booking }) {
 
   return (
     <>
-      <Banner icon="car-arrow-left" {...t(`jobReport.return.${stage}`, { returnObjects: true })} />
+      {booking.atReturn ? (
+        <Banner icon="car-arrow-left" {...t('jobReport.return.here', { returnObjects: true })} />
+      ) : null}
       <ErrorBanner error={confirmBack.error} />
       <Button
         large

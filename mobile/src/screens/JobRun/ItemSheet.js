@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormCheckbox, FormChips, FormField, FormPhotoPicker, ListRow, Row, Sheet, Stepper } from '../../components';
 import { useDraftForm } from '../../forms/useDraftForm';
-import { urgencyLook, useItemWords } from '../Approvals/item-look';
+import { useItemWords } from '../Approvals/item-look';
 import { SendButton } from './SendButton';
 
 /** The terms of a new or a revised item. `subject` has its `kind`, and the book's details if it is a book part. */
@@ -80,7 +80,6 @@ export function ItemSheet({ title, subject, draftName, defaults, onSend, onClose
         options={URGENCIES.map((value) => ({
           value,
           label: t(`approvals.urgency.${value}`),
-          icon: urgencyLook[value].icon,
         }))}
       />
       <FormField control={control} name="reason" label={t('jobRun.form.reason')} />

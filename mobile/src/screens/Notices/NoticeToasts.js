@@ -12,7 +12,8 @@ export function NoticeToasts() {
       pushChannel.onMessage(({ kind, text, bookingId }) => {
         const { name, params } = navigation.getCurrentRoute() ?? {};
         const inView = name === 'Notices' || (kind === 'offer' ? name === 'JobQueue' : params?.bookingId === bookingId);
-        if (!inView) toast(text, { tone: 'info' });
+        // A part's card may be far down the screen, and someone is waiting on it.
+        if (!inView || kind.startsWith('item_')) toast(text, { tone: 'info' });
       }),
     [navigation, toast],
   );

@@ -76,8 +76,8 @@ describeOnBoth('proposing and deciding', (world) => {
     const url = `/items/${(await propose({ ...PADS, reason: 'Worn to 2 mm', urgency: 'safety' })).id}`;
     assert.equal((await mechanic.patch(url, { price: 800_00, version: 1 })).version, 1);
 
-    const { version, previous, reason, urgency } = await mechanic.patch(url, { price: 1200_00, version: 1 });
-    assert.deepEqual([version, previous.price, reason, urgency], [2, 800_00, 'Worn to 2 mm', 'safety']);
+    const { version, earlierVersions, reason, urgency } = await mechanic.patch(url, { price: 1200_00, version: 1 });
+    assert.deepEqual([version, earlierVersions[0].price, reason, urgency], [2, 800_00, 'Worn to 2 mm', 'safety']);
     await assertRefused(owner.try.patch(url, APPROVE), 409, 'item_changed');
     await owner.patch(url, { approval: 'approved', version: 2 });
     assert.equal(await total(), 2700_00);

@@ -1,3 +1,4 @@
+import { isPending } from '@doorstep/core/items';
 import * as z from 'zod';
 import { rowsByParent } from '../../platform/database/rows.js';
 import { isoTime } from '../../platform/http/answers.js';
@@ -22,7 +23,7 @@ export const itemAnswer = termsAnswer.extend({
   kind: z.string(),
   approval: z.string(),
   version: z.int(),
-  previous: termsAnswer.nullable(),
+  earlierVersions: z.array(termsAnswer),
   notFitted: z.boolean(),
   partId: optionalText,
   brand: optionalText,
@@ -37,11 +38,12 @@ export const itemAnswer = termsAnswer.extend({
   decidedAt: isoTime.nullable(),
 });
 
-/** An item ready for `itemAnswer`, with the terms of the version before this one. */
-export const viewItem = (item) => ({
-  ...item,
-  previous: item.history.find((entry) => entry.version === item.version - 1)?.terms ?? null,
-});
+/** An item ready for `itemAnswer`. A pending one has all its earlier terms, so one revision can't hide another. */
+export function viewItem(item) {
+  const termsAt = (version) => item.history.find((entry) => entry.version === version).terms;
+  const length = isPending(item) ? item.version - 1 : 0;
+  return { ...item, earlierVersions: Array.from({ length }, (_, index) => termsAt(index + 1)) };
+}
 
 export default {
   fields: { items: z.array(itemAnswer) },

@@ -1,6 +1,6 @@
 // The mechanic's side. Nothing here can raise a total.
 import { unitPriceFor } from '@doorstep/core/estimate';
-import { aboveList, changedTerms, isEstimate, MAX_ITEMS, MAX_VERSIONS, termsOf } from '@doorstep/core/items';
+import { aboveList, changesAcross, isEstimate, MAX_ITEMS, MAX_VERSIONS, termsOf } from '@doorstep/core/items';
 import { Refusal } from '@doorstep/core/refusal';
 import { findRow, found, insertRow } from '../../platform/database/rows.js';
 import { lockWorkingMechanic } from '../mechanics/standing.js';
@@ -68,7 +68,7 @@ export async function revise(ctx, { booking, item }, { version, ...terms }) {
   refuseUnlessCurrent(item, version);
   await lockWorkingMechanic(ctx, ctx.user.id);
   const revised = { ...item, ...terms, priceReason: priceReasonOf({ ...item, ...terms }) };
-  const isChanged = changedTerms(item, revised).length > 0;
+  const isChanged = changesAcross([item, revised]).length > 0;
   if (!isChanged && !isEstimate(item)) return item;
   if (isChanged && version >= MAX_VERSIONS) throw new Refusal('too_many_versions', { params: { limit: MAX_VERSIONS } });
 
