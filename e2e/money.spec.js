@@ -72,7 +72,8 @@ test(
     await expect(text(page, 'Paid in advance')).toBeVisible();
 
     world.clock.set(Date.parse(booking.slotStart) - 3 * HOUR);
-    await page.goto(`bookings/${booking.id}/cancel`);
+    await page.goto('bookings');
+    await button(page, /^Cancel$/).click();
     await expect(line(page, 'Your refund ₹1,279.20')).toBeVisible();
     await shots(page, 'cancel');
     await button(page, 'Cancel for free').click();

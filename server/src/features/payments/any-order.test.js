@@ -208,7 +208,7 @@ describeOnBoth(
       const referrer = await world.make.user();
       const owner = await world.make.owner({ referredBy: referrer.id, rewardBalance: START_BALANCE });
       const couponCode = (await world.make.coupon()).code;
-      const job = await world.make.job({ owner, couponCode, useRewards: true, status: 'en_route' });
+      const job = await world.make.job({ owner, couponCode, useRewards: true, timing: 'instant', status: 'en_route' });
       return { ...job, world, referrer, url: `/bookings/${job.booking.id}` };
     }
 
