@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import { MINUTE } from '@doorstep/core/city-time';
@@ -82,6 +83,7 @@ export async function buildApp({ settings, clock = systemClock, extraRoutes = []
   }
   await app.register(serveWebApp, { prefix: '/app', settings });
   app.get('/', (request, reply) => reply.redirect('/app/'));
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   for (const route of app.routeList) addRoute(app, route);
   return app;
 }

@@ -18,10 +18,16 @@ function admitted(ctx, booking, parts) {
 /** A booking that the caller has a part in, and one of `parts` if those are given. */
 export const readBooking = async (ctx, id, parts) => admitted(ctx, await findRow(ctx, 'bookings', id), parts);
 
-/** The same, held until the transaction ends. Every change to a booking or its items and payments starts here. */
-export const lockBooking = async (ctx, id, parts) => admitted(ctx, await lockRow(ctx, 'bookings', id), parts);
-
 export const saveBooking = (ctx, booking, changes) => updateRow(ctx, 'bookings', booking.id, changes);
+
+/**
+ * The same as `readBooking`, held until the transaction ends. Every change that someone makes to a booking, its items
+ * or its payments starts here, so this raises its `revision`, which tells a tracking app to read it again.
+ */
+export async function lockBooking(ctx, id, parts) {
+  const booking = admitted(ctx, await lockRow(ctx, 'bookings', id), parts);
+  return saveBooking(ctx, booking, { revision: booking.revision + 1 });
+}
 
 /** The only way that a status changes: with its step, and a notice to an owner who did not make the change. */
 export async function moveBooking(ctx, booking, status, { reason, ...changes } = {}) {

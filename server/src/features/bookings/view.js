@@ -35,6 +35,7 @@ export const bookingAnswer = z.object({
   slotStart: isoTime.nullable(),
   slotEnd: isoTime.nullable(),
   status: z.enum(STATUSES),
+  revision: z.int(),
   steps: z.array(z.object({ name: text, at: isoTime, reason: text.optional() })),
   notes: orNull(text),
   createdAt: isoTime,

@@ -27,7 +27,9 @@ export default [
       lng: orNull(z.number()),
       at: orNull(isoTime),
       status: z.enum(STATUSES),
+      revision: z.int(),
     }),
+    compress: false,
     handle: (ctx, { params }) => readTrack(ctx, params.id),
   },
 ];

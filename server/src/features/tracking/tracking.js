@@ -55,11 +55,11 @@ export async function readTrack(ctx, bookingId) {
     'read a track',
     { bookingId },
     (db, $) => sql`
-      select status, "returnPending", "customerId", lat, lng, "locatedAt" as at
+      select status, revision, "returnPending", "customerId", lat, lng, "locatedAt" as at
       from bookings left join mechanics on mechanics.id = "mechanicId" and "positionJobId" = bookings.id
       where bookings.id = ${$.bookingId}
     `,
   );
   found(track && partIn(track, ctx.user));
-  return isUnderWay(track) ? track : { status: track.status };
+  return isUnderWay(track) ? track : { status: track.status, revision: track.revision };
 }

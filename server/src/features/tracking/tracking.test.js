@@ -16,11 +16,35 @@ describeOnBoth('tracking', (world) => {
       ...job,
       id,
       post: (lat, offset) => job.mechanic.try.post(`/jobs/${id}/location`, fix(lat, offset)),
-      track: () => job.owner.get(`/bookings/${id}/track`),
+      async track() {
+        const { lat, lng, at, status } = await job.owner.get(`/bookings/${id}/track`);
+        return { lat, lng, at, status };
+      },
       step: (status) => job.mechanic.patch(`/bookings/${id}/status`, { status, handoverCode }),
       fix,
     };
   }
+
+  test('the track’s revision is the booking’s, and rises with each change but not with a fix or a refusal', async () => {
+    const job = await trackedJob({ status: 'in_progress' });
+    const url = `/bookings/${job.id}`;
+    let seen = job.booking.revision;
+    async function rises(change) {
+      const before = seen;
+      await change();
+      seen = (await job.owner.get(`${url}/track`)).revision;
+      assert.equal((await job.owner.get(url)).revision, seen);
+      return seen > before;
+    }
+
+    assert.equal(await rises(() => job.post(12.95)), false);
+    assert.equal(await rises(() => job.mechanic.put(`${url}/checklist/0`, { done: true })), true);
+    assert.equal(
+      await rises(() => job.mechanic.post(`${url}/items`, { kind: 'extra', name: 'Horn', price: 100 })),
+      true,
+    );
+    assert.equal(await rises(() => job.mechanic.try.patch(`${url}/status`, { status: 'completed' })), false);
+  });
 
   test('a position shows only from setting off until completion', async () => {
     const job = await trackedJob({ status: 'assigned' });

@@ -65,6 +65,8 @@ export function addRoute(app, route) {
     method: route.method,
     url: route.url,
     bodyLimit: route.bodyLimit,
+    // Reads are what repeats and what is large.
+    compress: route.method === 'GET' ? route.compress : false,
     config: { route },
     // Before the body is read, so that a stranger can't make us parse anything.
     async onRequest(request, reply) {

@@ -18,6 +18,7 @@ export default {
       slotEnd: optional(TIME),
       status: TEXT,
       steps: JSON_VALUE,
+      revision: withDefault(INTEGER, 0),
       notes: optional(TEXT),
       createdAt: TIME,
 
