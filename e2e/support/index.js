@@ -7,7 +7,7 @@ export { shots } from './shots.js';
 export { codeSentTo, signIn } from './sign-in.js';
 
 /** What the app stores after signing in. */
-async function storedSession(origin, user) {
+export async function storedSession(origin, user) {
   const value = JSON.stringify({ state: { token: user.token, user: await user.get('/me') }, version: 0 });
   return { cookies: [], origins: [{ origin, localStorage: [{ name: 'doorstep.session', value }] }] };
 }

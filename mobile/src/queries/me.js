@@ -18,7 +18,8 @@ export function useMeRefresh() {
       updateSessionUser(user);
       return user;
     },
-    refetchInterval: 60_000,
+    // Notices refresh it as things happen. This catches a change that has none.
+    refetchInterval: 5 * 60_000,
   });
 }
 

@@ -1,19 +1,16 @@
 import { isUnderWay } from '@doorstep/core/booking-status';
-import { toMillis } from '@doorstep/core/city-time';
+import { MINUTE, toMillis } from '@doorstep/core/city-time';
 import { steadyMarker, TRACK_POLL } from '@doorstep/core/positions';
 import { api } from '../services/api';
+import { pushChannel } from '../services/push-channel';
 import { useScreenQuery } from './base';
 import { bookingKey, useBooking } from './bookings';
 
-const SLOW_POLL = 6 * TRACK_POLL;
-
-// On the road only the position changes, and at the car only the booking does. The other is read slowly, to save data.
-const isOnTheRoad = ({ status, returnPending }) => ['en_route', 'picked_up'].includes(status) || returnPending;
-const isAtTheDoor = ({ status, mode }) =>
-  ['arrived', 'dropped'].includes(status) || (status === 'in_progress' && mode === 'doorstep');
+// The track says when a booking under way was changed. This catches what time alone changes, such as a waived fee.
+const UNDER_WAY_POLL = 2 * MINUTE;
 
 export const useTrackedBooking = (id) =>
-  useBooking(id, { pollMs: (booking) => (isOnTheRoad(booking) ? SLOW_POLL : TRACK_POLL) });
+  useBooking(id, { pollMs: (booking) => (isUnderWay(booking) ? UNDER_WAY_POLL : TRACK_POLL) });
 
 /** The mechanic's `{lat, lng, at}`, without GPS jumps, or undefined. When a poll fails, the last one stays. */
 export function useMechanicPosition(booking) {
@@ -21,13 +18,15 @@ export function useMechanicPosition(booking) {
   const { data } = useScreenQuery({
     queryKey: ['track', booking.id, booking.mechanicId],
     async queryFn({ client, queryKey }) {
-      const { lat, lng, at, status } = await api.get(`/bookings/${booking.id}/track`);
-      if (status !== booking.status) client.invalidateQueries({ queryKey: bookingKey(booking.id) });
+      const { lat, lng, at, status, revision } = await api.get(`/bookings/${booking.id}/track`);
+      const isUnchanged = status === booking.status && revision === booking.revision;
+      pushChannel.hint(isUnchanged);
+      // A read that is already on its way is left to finish, or on a slow network none ever would.
+      if (!isUnchanged) client.invalidateQueries({ queryKey: bookingKey(booking.id) }, { cancelRefetch: false });
       return at ? steadyMarker(client.getQueryData(queryKey), { lat, lng, at: toMillis(at) }) : {};
     },
     enabled: isTracked,
-    refetchInterval: ({ state }) =>
-      isAtTheDoor(booking) && state.data?.shown && !state.data.doubted ? SLOW_POLL : TRACK_POLL,
+    refetchInterval: TRACK_POLL,
     meta: { offline: true },
   });
   return isTracked ? data?.shown : undefined;

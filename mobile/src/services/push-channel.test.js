@@ -30,3 +30,24 @@ test('delivers each new notice once and in order, across a failed poll, until it
   await nextPoll();
   expect(heard).toEqual(['b', 'c']);
 });
+
+test('rests for a minute at most while the track poll sees no change, and asks again when it does', async () => {
+  api.get.mockReset().mockResolvedValue({ items: [] });
+  const channel = createPollingChannel();
+  const stop = channel.register();
+  async function pollsAfter(hints) {
+    api.get.mockClear();
+    for (const isQuiet of hints) {
+      channel.hint(isQuiet);
+      await nextPoll();
+    }
+    return api.get.mock.calls.length;
+  }
+
+  expect(await pollsAfter(Array(24).fill(true))).toBe(2);
+  expect(await pollsAfter([false, true, true])).toBe(1);
+  api.get.mockClear();
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(api.get).toHaveBeenCalledTimes(3);
+  stop();
+});
