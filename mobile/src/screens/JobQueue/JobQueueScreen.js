@@ -1,4 +1,5 @@
 import { isUnderWay } from '@doorstep/core/booking-status';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, GradientHeader, IconButton, QueryState, Screen, Section } from '../../components';
 import { useEachKeptOffline } from '../../queries/bookings';
@@ -41,9 +42,20 @@ function Queue({ jobs }) {
   );
 }
 
+/** Offers sit at the top, where a mechanic who has scrolled down would miss them. */
+function useScrollToNewOffer(jobs = []) {
+  const scroller = useRef(null);
+  const offerIds = jobs.flatMap(({ offer }) => offer?.id ?? []).join();
+  useEffect(() => {
+    if (offerIds) scroller.current?.scrollTo({ y: 0 });
+  }, [offerIds]);
+  return scroller;
+}
+
 export default function JobQueueScreen({ navigation }) {
   const { t } = useTranslation();
   const jobs = useJobs();
+  const scroller = useScrollToNewOffer(jobs.data?.items);
   const profile = useMechanicProfile().data;
   const isOffDuty = profile?.onDuty === false;
   const toAvailability = { title: t('jobQueue.empty.goOnDuty'), onPress: () => navigation.navigate('Availability') };
@@ -63,6 +75,7 @@ export default function JobQueueScreen({ navigation }) {
         />
       }
       onRefresh={jobs.refetch}
+      scrollRef={scroller}
     >
       <QueryState query={jobs}>
         {({ items }) =>
