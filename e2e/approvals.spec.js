@@ -22,6 +22,7 @@ for (const [mode, status, quote, raised] of [
     async ({ world, open }) => {
       await stockBrakes(world);
       const [owner, mechanic] = await bothOnScreen(world, open);
+      await expect(group(owner, `Total ${quote}`)).toBeVisible();
 
       // Three taps.
       await button(mechanic, 'Add a part or extra work').click();

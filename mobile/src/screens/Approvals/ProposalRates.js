@@ -40,7 +40,7 @@ export function MechanicRates({ userId }) {
   const counts = data?.items.find(({ id }) => id === userId);
   if (!counts) return null;
   return (
-    <Section title={t('approvals.rates.title')} note={t('approvals.rates.period', { days: data.days })}>
+    <Section title={t('approvals.rates.title')} note={t('approvals.rates.latest', { latest: data.latest })}>
       <RateCard counts={counts} />
     </Section>
   );

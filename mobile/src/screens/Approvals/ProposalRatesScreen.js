@@ -9,12 +9,12 @@ const COUNTS = ['proposed', ...Object.entries(RATES).flat()];
 export default function ProposalRatesScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useProposalRates();
-  const { items = [], days } = query.data ?? {};
+  const { items = [], latest } = query.data ?? {};
   const everyone = Object.fromEntries(COUNTS.map((count) => [count, sum(items.map((row) => row[count]))]));
   return (
     <ListScreen
       title={t('approvals.rates.title')}
-      subtitle={days && t('approvals.rates.period', { days })}
+      subtitle={latest && t('approvals.rates.latest', { latest })}
       query={query}
       top={items.length > 1 ? <RateCard tone="brand" title={t('approvals.rates.everyone')} counts={everyone} /> : null}
       empty={{ icon: 'scale-balance', ...t('approvals.rates.empty', { returnObjects: true }) }}

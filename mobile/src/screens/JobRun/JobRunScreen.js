@@ -1,5 +1,6 @@
 import { isFinished, isOnSite, isOpen } from '@doorstep/core/booking-status';
 import { isBeingWorkedOn } from '@doorstep/core/job-sheet';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, QueryState, Screen } from '../../components';
 import { goToTab } from '../../navigation/tabs';
@@ -21,6 +22,13 @@ export default function JobRunScreen({ navigation, route }) {
   const query = useBooking(route.params.bookingId);
   const toQueue = { title: t('jobRun.toQueue'), onPress: () => goToTab(navigation, 'JobQueue') };
 
+  // What a new step needs, such as the cash to collect, is at the top.
+  const scroll = useRef(null);
+  const status = query.data?.status;
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0 });
+  }, [status]);
+
   // The cached copy of a job that was taken back must not go on showing the owner's address.
   if (query.error?.status === 404) {
     return (
@@ -36,6 +44,7 @@ export default function JobRunScreen({ navigation, route }) {
     <Screen
       title={booking?.service.name ?? t('jobRun.title')}
       subtitle={booking?.reference}
+      scrollRef={scroll}
       onRefresh={query.refetch}
       footer={booking && <NextStep booking={booking} toQueue={toQueue} />}
     >

@@ -84,7 +84,7 @@ export default [
     url: '/admin/proposal-rates',
     summary: 'Count each mechanic’s above-book prices and declined proposals',
     access: ADMIN,
-    answer: listOf(rateAnswer).extend({ days: z.int() }),
+    answer: listOf(rateAnswer).extend({ latest: z.int() }),
     handle: proposalRates,
   },
 ];

@@ -128,11 +128,11 @@ describeOnBoth('the record of items', (world) => {
     assert.deepEqual(await advice(), []);
   });
 
-  test('admins see each mechanic’s above-book prices and declined proposals, for 90 days', async () => {
-    const { admin, mechanic, propose, decide, settle } = await startJob({ serviceId: book.service.id });
+  test('admins see each mechanic’s above-book prices and declined proposals, over their latest 50', async () => {
+    const { admin, mechanic, propose, decide, settle, complete } = await startJob();
     await settle(bookPart(book.disc, { price: 2700_00, priceReason: 'Express delivery' }), 'declined');
     await settle(bookPart(book.fluid, { priceReason: 'Not above the book' }), 'approved');
-    await propose({ kind: 'part', name: 'Clip', price: 20_00 });
+    const clip = await propose({ kind: 'part', name: 'Clip', price: 20_00 });
     const cheap = await propose(bookPart(book.pads));
     const dear = await propose(bookPart(book.oemPads, { alternativeTo: cheap.id }));
     await decide(dear, 'declined');
@@ -141,11 +141,12 @@ describeOnBoth('the record of items', (world) => {
     const rates = async () => (await admin.get('/admin/proposal-rates')).items.find(({ id }) => id === mechanic.id);
     const counts = { proposed: 5, parts: 5, fromBook: 4, offBook: 1, aboveBook: 1, answered: 3, declined: 1 };
     assert.deepEqual(await rates(), { id: mechanic.id, name: 'Ravi Kumar', ...counts });
-    world.clock.advance(91 * DAY);
-    const { items } = await (await world.make.admin()).get('/admin/proposal-rates');
-    assert.equal(
-      items.find(({ id }) => id === mechanic.id),
-      undefined,
-    );
+
+    await decide(clip, 'approved');
+    await complete();
+    const next = await startJob({ mechanic });
+    for (let count = 0; count < 46; count += 1) await next.propose(FLUSH);
+    const { proposed, aboveBook } = await rates();
+    assert.deepEqual({ proposed, aboveBook }, { proposed: 50, aboveBook: 0 });
   });
 });
