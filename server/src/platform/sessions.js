@@ -1,4 +1,4 @@
-import { runCompiled } from './database/compiled.js';
+import { sharedRead } from './database/shared-reads.js';
 import { plainHash, randomToken } from './secrets.js';
 
 export async function openSession(ctx, userId) {
@@ -10,17 +10,16 @@ export async function openSession(ctx, userId) {
   return token;
 }
 
+const readSessionUser = sharedRead('users of sessions', (db, tokenHashes) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['tokenHash as key', 'users.id', 'users.role', 'users.name'])
+    .where('tokenHash', 'in', tokenHashes),
+);
+
 /** Read on every request, so that a revoked token or a changed role bites at once. */
-export async function userOfSession(ctx, token) {
-  const [user] = await runCompiled(ctx, 'user of a session', { tokenHash: plainHash(token) }, (db, $) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['users.id', 'users.role', 'users.name'])
-      .where('tokenHash', '=', $.tokenHash),
-  );
-  return user;
-}
+export const userOfSession = (ctx, token) => readSessionUser(ctx, plainHash(token));
 
 export const closeSession = (ctx, token) =>
   ctx.db.deleteFrom('sessions').where('tokenHash', '=', plainHash(token)).execute();

@@ -5,6 +5,7 @@ import { Refusal } from '@doorstep/core/refusal';
 import { sql } from 'kysely';
 import { runCompiled } from '../../platform/database/compiled.js';
 import { found, updateRow } from '../../platform/database/rows.js';
+import { sharedRead } from '../../platform/database/shared-reads.js';
 import { transact } from '../../platform/database/transact.js';
 import { partIn, readBooking } from '../bookings/records.js';
 import { lockMechanic } from '../mechanics/standing.js';
@@ -48,18 +49,18 @@ export async function recordFix(ctx, jobId, fix) {
   await transact(ctx, (ctx) => weighFix(ctx, jobId, fix));
 }
 
-/** Only a position taken for this job is joined, so one from duty or from another job can never show. */
+// Only a position taken for this job is joined, so one from duty or from another job can never show.
+const readPosition = sharedRead(
+  'tracks',
+  (db, bookingIds) => sql`
+    select bookings.id as key, status, "returnPending", "customerId", lat, lng, "locatedAt" as at
+    from bookings left join mechanics on mechanics.id = "mechanicId" and "positionJobId" = bookings.id
+    where bookings.id in (${sql.join(bookingIds)})
+  `,
+);
+
 export async function readTrack(ctx, bookingId) {
-  const [track] = await runCompiled(
-    ctx,
-    'read a track',
-    { bookingId },
-    (db, $) => sql`
-      select status, revision, "returnPending", "customerId", lat, lng, "locatedAt" as at
-      from bookings left join mechanics on mechanics.id = "mechanicId" and "positionJobId" = bookings.id
-      where bookings.id = ${$.bookingId}
-    `,
-  );
+  const track = await readPosition(ctx, bookingId);
   found(track && partIn(track, ctx.user));
   return isUnderWay(track) ? track : { status: track.status, revision: track.revision };
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { callerFor } from '../../../test/caller.js';
 import { describeOnBoth } from '../../../test/world.js';
 import { findRow, pageOf, updateRow } from './rows.js';
 import { transact } from './transact.js';
@@ -41,6 +42,16 @@ describeOnBoth('the database', (world) => {
       assert.equal(await radiusSeenOutside(), 1);
     });
     assert.equal(await radiusSeenOutside(), 2);
+  });
+
+  it('gives each of many simultaneous callers their own account', async () => {
+    const users = await Promise.all(Array.from({ length: 40 }, () => world.make.user()));
+    const callers = [...users, callerFor(world.app, 'unknown'), users[0]];
+    const answers = await Promise.all(callers.map((caller) => caller.try.get('/me')));
+    assert.deepEqual(
+      answers.map(({ body }) => body.id),
+      callers.map(({ id }) => id),
+    );
   });
 
   it('pages through every row once, newest first', async () => {
