@@ -147,6 +147,21 @@ test('an approval of a price that has just changed is refused, and the new one i
   await expect(group(owner, 'Total ₹1,500')).toBeVisible();
 });
 
+test('an owner may decide an estimate early, and a changed quantity keeps the book’s rate', async ({ world, open }) => {
+  const { service } = await stockBrakes(world);
+  const job = await world.make.job({ status: 'arrived', serviceId: service.id });
+  const owner = await open(job.owner, `bookings/${job.booking.id}`);
+  await owner.getByRole('button', { name: /^Brake pad/ }).click();
+  await button(owner, 'Approve ₹800').click();
+  await expect(group(owner, 'Total ₹2,300')).toBeVisible();
+
+  const mechanic = await open(job.mechanic, `jobs/${job.booking.id}`);
+  await button(group(mechanic, 'Brake fluid'), 'Revise').click();
+  await button(mechanic, 'Increase Quantity').click();
+  await button(mechanic, 'Send to the owner').click();
+  await expect(group(mechanic, 'Brake fluid')).toContainText(/1\.5 litres.*₹675.*Awaiting approval/);
+});
+
 test('the record reaches the report, the car and the office', async ({ world, open }) => {
   const book = await stockBrakes(world, { serviceName: 'Brake service' });
   const { owner, mechanic, admin, booking } = await world.make.job({
@@ -186,6 +201,10 @@ test('the record reaches the report, the car and the office', async ({ world, op
   await shots(page, 'advice');
   await button(page, 'Book this').click();
   await expect(page).toHaveURL(new RegExp(book.service.id));
+  await page.goBack();
+  await button(page, 'Dismiss').click();
+  await button(page, 'Dismiss it').click();
+  await expect(shown(page, 'Advice for this car')).toBeHidden();
 
   await office.goto('admin/proposal-rates');
   await expect(office.getByRole('button', { name: /Ravi Kumar/ })).toContainText(/Above the book50%.*Declined50%/);

@@ -1,15 +1,15 @@
 import * as z from 'zod';
-import { freeText, id, kilometres, optionalText, paise, text, typedKilometres, typedRupees } from '../fields.js';
+import { freeText, id, kilometres, optionalText, paise, typedKilometres, typedRupees } from '../fields.js';
 import { ITEM_KINDS, MAX_PHOTOS, URGENCIES } from '../items.js';
 import { FUEL_LEVELS } from '../job-sheet.js';
 import { asciiDigits } from '../typed-numbers.js';
-import { quantity } from './catalogue.js';
+import { oneLine, quantity } from './catalogue.js';
 
 const photoIds = z.array(id).max(MAX_PHOTOS);
 
 const terms = z.object({
   // A name made of invisible characters would put a blank line on the bill.
-  name: text(80).refine((name) => /[\p{L}\p{N}]/u.test(name), { error: 'required' }),
+  name: oneLine(80).refine((name) => /[\p{L}\p{N}]/u.test(name), { error: 'required' }),
   price: paise,
   quantity,
   reason: optionalText(300),

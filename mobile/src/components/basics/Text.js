@@ -12,7 +12,7 @@ export function Text({ variant = 'body', color = 'text', align, flex, strike, st
       style={[
         styles[variant],
         { color: useColor(color), textAlign: align, flexShrink: 1 },
-        flex && { flex: 1 },
+        flex && { flex: 1, minWidth: 0 },
         strike && { textDecorationLine: 'line-through' },
         style,
       ]}
