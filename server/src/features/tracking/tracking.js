@@ -53,7 +53,7 @@ export async function recordFix(ctx, jobId, fix) {
 const readPosition = sharedRead(
   'tracks',
   (db, bookingIds) => sql`
-    select bookings.id as key, status, "returnPending", "customerId", lat, lng, "locatedAt" as at
+    select bookings.id as key, status, revision, "returnPending", "customerId", lat, lng, "locatedAt" as at
     from bookings left join mechanics on mechanics.id = "mechanicId" and "positionJobId" = bookings.id
     where bookings.id in (${sql.join(bookingIds)})
   `,
