@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { Suspense, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { ErrorBoundary } from '../root/ErrorBoundary';
 import { Loading, Screen, TabBar } from '../components';
 import { useMe, useMeRefresh } from '../queries/me';
@@ -16,6 +17,10 @@ const Tabs = createBottomTabNavigator();
 
 // Without the flex, a card on the web grows with its content and nothing scrolls.
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+// On the web a covered tab only lies behind the open one, where the Tab key would still reach it.
+const COVERED = Platform.select({ web: { visibility: 'hidden' } });
+const tabOptions = ({ navigation }) => ({ headerShown: false, sceneStyle: navigation.isFocused() ? null : COVERED });
 
 /** The signed-in user's role picks the screens. */
 export function AppNavigator() {
@@ -74,7 +79,7 @@ function RoleTabs({ tabs }) {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={tabOptions}
       screenLayout={GuardedScreen}
     >
       {tabs.map(({ name, screen = NoScreen, icon, activeIcon, opens }) => (
