@@ -17,6 +17,7 @@ export { ReasonSheet } from './feedback/ReasonSheet';
 export { Sheet } from './feedback/Sheet';
 export { EmptyState, Loading, QueryState } from './feedback/states';
 export { useOnline } from './feedback/useOnline';
+export { useOpenLink } from './feedback/useOpenLink';
 export {
   FormCheckbox,
   FormChips,

@@ -1,18 +1,19 @@
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, space, useTheme } from '../../theme';
 import { Icon, IconTile } from '../basics/Icon';
 import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
+import { Overlay } from './Overlay';
 import { answerQuestion, useOverlays } from './overlays';
 
 const ABOVE_FOOTER = 144;
 const TOAST_ICONS = { success: 'check-circle', danger: 'alert-circle', warning: 'alert' };
 
-/** Every sheet has one too, and the topmost draws: iOS can show a modal only from inside the one that is open. */
+/** Every sheet has one too, and the topmost draws, since nothing outside an open modal can cover it. */
 export function DialogProvider({ children }) {
   const id = useId();
   const { hosts, question, toast } = useOverlays();
@@ -30,17 +31,23 @@ export function DialogProvider({ children }) {
   );
 }
 
+/** An answer often closes the sheet beneath too, and iOS, told to close two modals at once, leaves one stuck. */
+const QuestionLayer = Platform.OS === 'ios' ? InPlace : Overlay;
+
+function InPlace({ onClose, children }) {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
 function Question({ title, message, icon, confirmLabel, cancelLabel, danger }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answerQuestion(false)}
-    >
+    <QuestionLayer label={title} animationType="none" onClose={() => answerQuestion(false)}>
       <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <ScrollView style={[styles.dialog, { backgroundColor: colors.card }]}>
           <Stack gap="lg" pad="xxl">
@@ -66,13 +73,17 @@ function Question({ title, message, icon, confirmLabel, cancelLabel, danger }) {
           </Stack>
         </ScrollView>
       </View>
-    </Modal>
+    </QuestionLayer>
   );
 }
 
 function Toast({ message, tone }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
     <View style={[styles.toastLane, { bottom: bottom + ABOVE_FOOTER }]}>
       <Row role="status" aria-live="polite" style={[styles.toast, { backgroundColor: colors.inverse }]}>

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Ground, radius, space, useTheme } from '../../theme';
 import { Row, Stack, useIsTablet } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
-import { KeyboardAvoidingView } from '../screen/keyboard';
+import { KeyboardAvoidingView, ShrinkingScrollView } from '../screen/keyboard';
 import { DialogProvider } from './DialogProvider';
+import { Overlay } from './Overlay';
 import { useConfirm } from './overlays';
 
 /** A panel at the foot of a phone, or centred on a tablet. With `dirty`, closing it asks first. */
@@ -31,14 +32,7 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Overlay label={title} onClose={close}>
       <DialogProvider>
         <KeyboardAvoidingView
           behavior="padding"
@@ -69,9 +63,9 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
               </Stack>
               <IconButton icon="close" label={t('kit.close')} onPress={close} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ShrinkingScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}
-            </ScrollView>
+            </ShrinkingScrollView>
             {footer ? (
               <Stack gap="sm" style={styles.foot}>
                 {footer}
@@ -80,7 +74,7 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
           </View>
         </KeyboardAvoidingView>
       </DialogProvider>
-    </Modal>
+    </Overlay>
   );
 }
 

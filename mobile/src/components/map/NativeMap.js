@@ -49,7 +49,7 @@ export function NativeMap({
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      onPress={place}
+      onPress={(event) => event.nativeEvent.action !== 'marker-press' && place(event)}
       onPanDrag={onUserMove}
     >
       {tileUrl ? <UrlTile urlTemplate={tileUrl} shouldReplaceMapContent /> : null}

@@ -3,4 +3,5 @@ export {
   View as KeyboardAvoidingView,
   ScrollView as KeyboardAwareScrollView,
   View as KeyboardStickyView,
+  ScrollView as ShrinkingScrollView,
 } from 'react-native';

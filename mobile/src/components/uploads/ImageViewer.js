@@ -1,12 +1,13 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, PanResponder, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, PanResponder, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Ground, useTheme } from '../../theme';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
+import { Overlay } from '../feedback/Overlay';
 
 const MAX_ZOOM = 5;
 const ZOOM_STEP = 1.6;
@@ -57,13 +58,7 @@ function FullScreen({ source, label, onClose }) {
   const frame = useWindowDimensions();
   const [{ adjust, panHandlers, transform }] = useState(() => createZoom(frame));
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onClose={onClose}>
       <View style={[styles.fill, { backgroundColor: colors.page, paddingTop: top, paddingBottom: bottom }]}>
         <Row pad="lg">
           <Text variant="heading" role="heading" numberOfLines={2} flex>
@@ -85,7 +80,7 @@ function FullScreen({ source, label, onClose }) {
           </Animated.View>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

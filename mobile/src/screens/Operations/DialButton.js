@@ -1,11 +1,11 @@
 import { formatPhone } from '@doorstep/core/phones';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { Button } from '../../components';
+import { Button, useOpenLink } from '../../components';
 
 /** Shows the number itself, since an admin at a desk dials it on another phone. */
 export function DialButton({ name, phone }) {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   if (!phone) return null;
   const title = formatPhone(phone);
   return (
@@ -14,7 +14,7 @@ export function DialButton({ name, phone }) {
       variant="tinted"
       title={title}
       label={t('operations.dial', { name, phone: title })}
-      onPress={() => Linking.openURL(`tel:${phone}`)}
+      onPress={() => openLink(`tel:${phone}`)}
     />
   );
 }

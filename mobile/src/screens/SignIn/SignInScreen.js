@@ -1,8 +1,8 @@
 import { MINUTE } from '@doorstep/core/city-time';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { Button, Screen, Stack, Text } from '../../components';
 import { LANGUAGES, setLanguage } from '../../i18n';
 import { useRequestCode } from '../../queries/sign-in';
@@ -20,6 +20,17 @@ export default function SignInScreen() {
   const requestCode = useRequestCode();
   const [flow, setFlow] = useState({ step: 'phone' });
   const moveTo = (step, facts) => setFlow((known) => ({ ...known, ...facts, step }));
+  const isFirstStep = flow.step === 'phone';
+
+  // The steps are one screen to the navigator, so Android's Back would leave the app.
+  useEffect(() => {
+    if (isFirstStep || Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setFlow((known) => ({ ...known, step: 'phone' }));
+      return true;
+    });
+    return () => listener.remove();
+  }, [isFirstStep]);
 
   async function sendCode(phone) {
     await requestCode.mutateAsync({ phone });
@@ -27,7 +38,7 @@ export default function SignInScreen() {
   }
 
   return (
-    <Screen gradient center back={flow.step !== 'phone' && (() => moveTo('phone'))} actions={<LanguageSwitch />}>
+    <Screen gradient center back={!isFirstStep && (() => moveTo('phone'))} actions={<LanguageSwitch />}>
       <Stack gap="xxl" style={styles.column}>
         <Stack gap="xs" align="center">
           <Image source={require('../../../assets/splash-icon.png')} alt="" accessibilityLabel="" style={styles.logo} />

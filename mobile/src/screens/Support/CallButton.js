@@ -1,7 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { Button, Card, EmptyState, ErrorBanner, Fact, IconButton, Loading, Sheet, Text } from '../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ErrorBanner,
+  Fact,
+  IconButton,
+  Loading,
+  Sheet,
+  Text,
+  useOpenLink,
+} from '../../components';
 import { useMe } from '../../queries/me';
 import { useStartCall } from '../../queries/support';
 
@@ -44,8 +54,9 @@ export function CallButton({ bookingId, compact, ...button }) {
 
 function Bridge({ bridgeNumber, pin }) {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   // Each comma makes the dialler pause, and it then keys in the PIN.
-  const dial = () => Linking.openURL(`tel:${bridgeNumber},,${pin}`);
+  const dial = () => openLink(`tel:${bridgeNumber},,${pin}`);
   return (
     <>
       <Text color="muted">{t('support.call.bridgeMessage')}</Text>

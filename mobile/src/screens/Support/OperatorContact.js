@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { Card, ListRow, Section } from '../../components';
+import { Card, ListRow, Section, useOpenLink } from '../../components';
 import { useConfig } from '../../queries/config';
 
 /** Draws nothing until the operator has given a phone number or an email address. */
 export function OperatorContact({ title }) {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   const { name, phone, email } = useConfig().data?.support ?? {};
   if (!phone && !email) return null;
   return (
@@ -16,7 +16,7 @@ export function OperatorContact({ title }) {
             icon="phone-outline"
             title={t('support.help.phone')}
             note={phone}
-            onPress={() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+            onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
           />
         ) : null}
         {email ? (
@@ -24,7 +24,7 @@ export function OperatorContact({ title }) {
             icon="email-outline"
             title={t('support.help.email')}
             note={email}
-            onPress={() => Linking.openURL(`mailto:${email}`)}
+            onPress={() => openLink(`mailto:${email}`)}
           />
         ) : null}
       </Card>
