@@ -13,4 +13,5 @@ export const CATEGORIES = [
   'suspension',
   'electrical',
   'body',
+  'other',
 ];

@@ -157,8 +157,8 @@ export function createMatcher(mechanics, now) {
 
 /** What an admin must knowingly overrule to offer this mechanic the job, or null. */
 export function objectionTo(mechanic, job, now) {
-  if (!hasSkill(mechanic, job.category)) return 'lacks_skill';
-  if (!mechanic.onDuty) return 'off_duty';
   const { reason } = fitInto(planDay(mechanic, now, dayOf(job, now)), job, now);
-  return reason === 'busy' || reason === 'clash' ? 'clash' : null;
+  if (reason === 'busy' || reason === 'clash') return 'clash';
+  if (!hasSkill(mechanic, job.category)) return 'lacks_skill';
+  return mechanic.onDuty ? null : 'off_duty';
 }

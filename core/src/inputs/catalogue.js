@@ -21,11 +21,18 @@ export const oneLine = (max) =>
     .min(1);
 export const serviceName = oneLine(80);
 
-/** "Periodic service", "Tyre" and "BRAKES" each name a category. */
+const OTHER_NAMES = { wash: 'washing', tire: 'tyres', batterie: 'battery' };
+
+/** "Periodic service", "Tyre", "Car wash" and "BRAKES" each name a category. */
 export function categoryNamed(typed) {
   const singular = (word) => word.replace(/s$/, '');
-  const [first] = typed.trim().toLowerCase().split(/\s+/);
-  return CATEGORIES.find((category) => singular(category) === singular(first));
+  const named = (word) => CATEGORIES.find((category) => singular(category) === word || OTHER_NAMES[word] === category);
+  return typed
+    .toLowerCase()
+    .split(/[\s_-]+/)
+    .map(singular)
+    .map(named)
+    .find(Boolean);
 }
 
 const byClass = (value) => z.strictObject(Object.fromEntries(CAR_CLASSES.map((carClass) => [carClass, value])));
@@ -43,7 +50,7 @@ const lines = z.array(oneLine(120)).max(MAX_LINES);
 export const serviceFields = z.object({
   category: z
     .string()
-    .overwrite((typed) => categoryNamed(typed) ?? typed)
+    .overwrite((typed) => typed.trim() && (categoryNamed(typed) ?? 'other'))
     .pipe(z.enum(CATEGORIES)),
   name: serviceName,
   summary: freeText(160),

@@ -4,7 +4,7 @@ import { id, reason } from '../fields.js';
 const overrule = z.boolean().default(false);
 
 /** `replaces` names another admin's live offer that this one should withdraw. */
-export const newOffer = z.object({ mechanicId: id, overrule, replaces: id.optional() });
+export const newOffer = z.object({ mechanicId: id, overrule: z.boolean().optional(), replaces: id.optional() });
 /** With `offerId`, a newer offer that the admin has not seen is left alone. */
 export const withdrawal = z.object({ offerId: id.optional() });
 export const givingBack = z.object({ reason });

@@ -16,15 +16,13 @@ export const application = z.object({
   licenceId: id,
 });
 
-export const decision = z
-  .object({
-    verified: z.enum(['verified', 'rejected']),
-    reason: optionalText(300),
-    licenceExpiresAt: time.nullish(),
-    /** The application that was on screen. If a newer one has come since, the decision is refused. */
-    appliedAt: time.nullish(),
-  })
-  .refine((given) => given.verified === 'verified' || given.reason, { path: ['reason'], error: 'required' });
+export const decision = z.object({
+  verified: z.enum(['verified', 'rejected']),
+  reason: optionalText(300),
+  licenceExpiresAt: time.nullish(),
+  /** The application that was on screen. If a newer one has come since, the decision is refused. */
+  appliedAt: time.nullish(),
+});
 
 /** An admin's form always asks for the expiry, and sends the date as it was chosen. */
 export const approvalForm = z.object({ licenceExpiresAt: text(10) });

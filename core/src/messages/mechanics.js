@@ -43,8 +43,8 @@ export default {
   },
   applicant_has_booking: {
     status: 409,
-    en: 'Their own booking {{reference}} must be paid or cancelled before they can become a mechanic.',
-    hi: 'मैकेनिक बनने से पहले इनकी अपनी बुकिंग {{reference}} का भुगतान या रद्द होना ज़रूरी है।',
+    en: 'Their own booking {{reference}} must be closed and paid before they can become a mechanic.',
+    hi: 'मैकेनिक बनने से पहले इनकी अपनी बुकिंग {{reference}} का बंद होना और पूरा भुगतान ज़रूरी है।',
   },
   applicant_is_admin: {
     status: 409,
@@ -66,8 +66,8 @@ export default {
     hi: 'अब आप सत्यापित मैकेनिक हैं। काम पाने के लिए ड्यूटी शुरू करें।',
   },
   notice_application_rejected: {
-    en: 'Your application was not approved: {{reason}}',
-    hi: 'आपका आवेदन मंज़ूर नहीं हुआ: {{reason}}',
+    en: 'Your application was not approved. {{reason}}',
+    hi: 'आपका आवेदन मंज़ूर नहीं हुआ। {{reason}}',
   },
   notice_suspended: { en: 'Your work is suspended: {{reason}}', hi: 'आपका काम रोका गया है: {{reason}}' },
   notice_reinstated: { en: 'Your suspension has been lifted.', hi: 'आपके काम पर लगी रोक हटा ली गई है।' },

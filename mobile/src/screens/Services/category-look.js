@@ -12,4 +12,5 @@ export const CATEGORY_LOOK = {
   suspension: { icon: 'car-traction-control', tone: 'neutral' },
   electrical: { icon: 'car-light-high', tone: 'accent' },
   body: { icon: 'spray', tone: 'success' },
+  other: { icon: 'toolbox-outline', tone: 'neutral' },
 };

@@ -20,14 +20,20 @@ export const readBooking = async (ctx, id, parts) => admitted(ctx, await findRow
 
 export const saveBooking = (ctx, booking, changes) => updateRow(ctx, 'bookings', booking.id, changes);
 
+const raiseRevision = (ctx, booking) => saveBooking(ctx, booking, { revision: booking.revision + 1 });
+
 /**
  * The same as `readBooking`, held until the transaction ends. Every change that someone makes to a booking, its items
  * or its payments starts here, so this raises its `revision`, which tells a tracking app to read it again.
  */
-export async function lockBooking(ctx, id, parts) {
-  const booking = admitted(ctx, await lockRow(ctx, 'bookings', id), parts);
-  return saveBooking(ctx, booking, { revision: booking.revision + 1 });
-}
+export const lockBooking = async (ctx, id, parts) =>
+  raiseRevision(ctx, admitted(ctx, await lockRow(ctx, 'bookings', id), parts));
+
+/** The same for the bank, a timed task or a mechanic with an offer, none of whom has a part in the booking. */
+export const holdBooking = async (ctx, id) => raiseRevision(ctx, found(await lockRow(ctx, 'bookings', id)));
+
+/** For a booking that goes back to the board. A waiver and wrong tries belong to the mechanic who had it. */
+export const WITHOUT_MECHANIC = { mechanicId: null, handoverTries: 0, handoverWaived: false };
 
 /** The only way that a status changes: with its step, and a notice to an owner who did not make the change. */
 export async function moveBooking(ctx, booking, status, { reason, ...changes } = {}) {

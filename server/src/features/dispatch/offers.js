@@ -3,10 +3,10 @@ import { isClearedFor, objectionTo } from '@doorstep/core/dispatch/matcher';
 import { OFFER_LIFETIME } from '@doorstep/core/dispatch/offer-policy';
 import { roadKm } from '@doorstep/core/geo';
 import { Refusal } from '@doorstep/core/refusal';
-import { found, insertRow, lockRow } from '../../platform/database/rows.js';
-import { moveBooking } from '../bookings/records.js';
+import { found, insertRow } from '../../platform/database/rows.js';
+import { holdBooking, moveBooking } from '../bookings/records.js';
 import { activeJobIdOf } from '../mechanics/duty.js';
-import { lockWorkingMechanic } from '../mechanics/standing.js';
+import { lockMechanic, lockWorkingMechanic } from '../mechanics/standing.js';
 import { notifyAbout } from '../notices/notices.js';
 import { recordExpiry, setOfferState } from './offer-state.js';
 import { isLive, offersFor, readJob, readMechanic } from './snapshot.js';
@@ -29,19 +29,25 @@ export async function openOffer(ctx, job, mechanic, adminId) {
   return insertRow(ctx, 'offers', { ...offerRow(ctx, job, mechanic), state: 'open', adminId });
 }
 
-/** Locks an admin's choice of mechanic. Any objection may be overruled, but never a lack of verification. */
+/**
+ * Locks an admin's choice of mechanic. Any objection may be overruled, but never a lack of verification.
+ * Without `overrule`, the choice stands unless it would double-book the mechanic.
+ */
 export async function lockChosenMechanic(ctx, job, { mechanicId, overrule }) {
   await lockWorkingMechanic(ctx, mechanicId);
   const mechanic = await readMechanic(ctx, mechanicId);
   if (!isClearedFor(mechanic, job)) throw new Refusal('mechanic_not_verified');
-  const objection = mechanic.cityId === job.booking.cityId ? objectionTo(mechanic, job, ctx.now) : 'other_city';
-  if (objection && !overrule) throw new Refusal(`mechanic_${objection}`, { params: { name: mechanic.name } });
+  const objection = objectionTo(mechanic, job, ctx.now) ?? (mechanic.cityId !== job.booking.cityId && 'other_city');
+  if (objection && !(overrule ?? objection !== 'clash'))
+    throw new Refusal(`mechanic_${objection}`, { params: { name: mechanic.name } });
   return mechanic;
 }
 
 /** An admin's offer. It replaces auto-dispatch's, but another admin's only if it names that one. */
 export async function offerJob(ctx, booking, choice) {
   if (booking.status !== 'requested') throw new Refusal('already_offered');
+  // Before any offer's row, as a suspension takes them.
+  await lockMechanic(ctx, choice.mechanicId);
   await recordExpiry(ctx, booking);
   const job = await readJob(ctx, booking);
   if (job.offer?.adminId && job.offer.id !== choice.replaces) throw new Refusal('already_offered');
@@ -61,7 +67,7 @@ export async function withdrawOffer(ctx, booking, { offerId }) {
 }
 
 async function lockMyOffer(ctx, bookingId) {
-  const booking = found(await lockRow(ctx, 'bookings', bookingId));
+  const booking = await holdBooking(ctx, bookingId);
   const offer = found((await offersFor(ctx, booking)).findLast(({ mechanicId }) => mechanicId === ctx.user.id));
   if (!isLive(offer, ctx.now)) throw new Refusal('offer_closed');
   return { booking, offer };

@@ -109,7 +109,7 @@ describeOnBoth('offers', (world) => {
     };
     for (const [code, profile] of Object.entries(objections)) {
       const [booking, mechanic] = [await town.booking(), await town.mechanic(profile)];
-      await assertRefused(town.offer(booking, mechanic), 409, code);
+      await assertRefused(town.offer(booking, mechanic, { overrule: false }), 409, code);
       assert.equal((await town.offer(booking, mechanic, { overrule: true })).status, 200);
     }
   });

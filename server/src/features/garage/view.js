@@ -25,6 +25,7 @@ export const carAnswer = z.object({
   year: z.int(),
   regNo: text,
   carClass: text,
+  deletedAt: orNull(isoTime),
   carModelId: orNull(text),
   needsReview: z.boolean(),
   odometerKm: orNull(z.int()),

@@ -1,10 +1,10 @@
-/** Keeps a running total, so that showing a rating reads no bookings. Call it before `booking.rating` is saved. */
+/** Keeps a running total, so that showing a rating reads no bookings. */
 export const countRating = (ctx, booking, stars) =>
   ctx.db
     .updateTable('mechanics')
     .set((column) => ({
-      ratingSum: column('ratingSum', '+', stars - (booking.rating ?? 0)),
-      ratingCount: column('ratingCount', '+', booking.rating ? 0 : 1),
+      ratingSum: column('ratingSum', '+', stars),
+      ratingCount: column('ratingCount', '+', 1),
     }))
     .where('id', '=', booking.mechanicId)
     .execute();
