@@ -25,6 +25,9 @@ export const isOnSite = ({ status }) => ON_SITE_STATUSES.includes(status);
 export const isBeforeHandover = ({ status }) => BEFORE_HANDOVER.includes(status);
 export const isCancellable = (booking) => isBeforeHandover(booking) || booking.status === 'picked_up';
 
+/** The job is open, or its car is still away. For this long its mechanic has the address, and either side may call. */
+export const isOngoing = (booking) => isOpen(booking) || booking.returnPending === true;
+
 /** The mechanic is busy and tracked. A car picked up and then cancelled counts until it is back. */
 export const isUnderWay = (booking) => UNDER_WAY_STATUSES.includes(booking.status) || booking.returnPending === true;
 

@@ -8,7 +8,7 @@ export const SERVICE_TAX_CODE = '998714';
 /** HSN for motor parts that have no heading of their own. */
 export const PART_TAX_CODE = '8708';
 
-export const AMOUNT_FIELDS = ['price', 'discount', 'taxable', 'cgst', 'sgst', 'total'];
+const AMOUNT_FIELDS = ['price', 'discount', 'taxable', 'cgst', 'sgst', 'total'];
 
 /** CGST and SGST must be equal, so one half is rounded and the taxable value takes up the difference. */
 export function splitTax(total, taxRate) {

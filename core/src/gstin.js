@@ -13,7 +13,7 @@ const STATES = {
 };
 
 /** Luhn mod 36, over a GSTIN's first 14 characters. */
-export function gstinCheckCharacter(first14) {
+function gstinCheckCharacter(first14) {
   const total = [...first14].reduce((sum, character, index) => {
     const product = ALPHABET.indexOf(character) * (index % 2 === 0 ? 1 : 2);
     return sum + Math.floor(product / 36) + (product % 36);

@@ -15,7 +15,7 @@ export const REMIND_AFTER = 5 * MINUTE;
 export const ESCALATE_AFTER = 15 * MINUTE;
 
 /** What the owner decides on. A change to any of these makes a new version. */
-export const TERMS = ['name', 'price', 'quantity', 'reason', 'priceReason', 'urgency', 'essential', 'photoIds'];
+const TERMS = ['name', 'price', 'quantity', 'reason', 'priceReason', 'urgency', 'essential', 'photoIds'];
 
 export const termsOf = (item) => Object.fromEntries(TERMS.map((term) => [term, item[term]]));
 

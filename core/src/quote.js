@@ -10,7 +10,7 @@ export function labourFor(service, car) {
 }
 
 /** Why a coupon can't be used on this order, or null. `uses` counts the customer's uncancelled uses. */
-export function couponRefusal(coupon, { order, uses, now }) {
+function couponRefusal(coupon, { order, uses, now }) {
   const refusal = (code, params) => new Refusal(code, { field: 'couponCode', params });
   if (!coupon.active) return refusal('coupon_inactive');
   if (now < coupon.validFrom) return refusal('coupon_not_started', { from: coupon.validFrom });

@@ -6,7 +6,7 @@ export const at = (hour) => startOfCityDate('2027-03-10') + hour * HOUR;
 export const NOW = at(10);
 
 /** A point that many straight kilometres north of the city's centre. */
-export const north = (km) => ({ lat: 12.97 + km / 111.195, lng: 77.59 });
+const north = (km) => ({ lat: 12.97 + km / 111.195, lng: 77.59 });
 
 /** An Instant job booked now, or with `slot` a job in the window that starts at that hour. */
 export function aJob({ slot, km = 0, durationMin = 60, mode = 'doorstep', createdAt = NOW, ...rest } = {}) {

@@ -30,8 +30,8 @@ export default {
   },
   admin_has_jobs: {
     status: 409,
-    en: 'That account has a job that is still open. Make it an admin once the job has closed.',
-    hi: 'इस खाते का एक काम अभी खुला है। काम बंद होने के बाद इसे एडमिन बनाएँ।',
+    en: 'That account has a booking that is open or unpaid. Make it an admin once that is settled.',
+    hi: 'इस खाते की एक बुकिंग अभी खुली है या उसका भुगतान बाकी है। वह निपटने के बाद इसे एडमिन बनाएँ।',
   },
   admin_is_mechanic: {
     en: 'That number belongs to a mechanic. An admin needs a number of their own.',

@@ -1,4 +1,4 @@
-import { isOpen } from '@doorstep/core/booking-status';
+import { isOngoing } from '@doorstep/core/booking-status';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
@@ -8,7 +8,7 @@ import { JobSheet } from './JobSheet';
 export function DispatchPanel({ booking }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  if (!isOpen(booking) && !booking.returnPending) return null;
+  if (!isOngoing(booking)) return null;
   return (
     <>
       <Button

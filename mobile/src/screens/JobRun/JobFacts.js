@@ -1,4 +1,4 @@
-import { isOpen, statusPath } from '@doorstep/core/booking-status';
+import { isOngoing, isOpen, statusPath } from '@doorstep/core/booking-status';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Divider, Fact, Row, Stack, StatusChip, Text } from '../../components';
@@ -15,7 +15,7 @@ export function JobFacts({ booking }) {
   const { t } = useTranslation();
   const { slot } = useCityTime();
   const { car, address, notes, slotStart, slotEnd } = booking;
-  const isLive = isOpen(booking) || booking.returnPending;
+  const isLive = isOngoing(booking);
   return (
     <Card>
       <Row justify="between" wrap>

@@ -1,4 +1,4 @@
-import { isOpen } from '@doorstep/core/booking-status';
+import { isOngoing } from '@doorstep/core/booking-status';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Icon, PersonAvatar, Row, Stack, Text } from '../../components';
 import { useCityTime } from '../../i18n/times';
@@ -22,7 +22,7 @@ export function MechanicCard({ booking }) {
           </Row>
           {verifiedAt ? <Badge tone="success" label={t('tracking.verified', { date: date(verifiedAt) })} /> : null}
         </Stack>
-        {isOpen(booking) || booking.returnPending ? <CallButton compact bookingId={booking.id} /> : null}
+        {isOngoing(booking) ? <CallButton compact bookingId={booking.id} /> : null}
       </Row>
     </Card>
   );

@@ -1,50 +1,12 @@
-import { amountDue } from '@doorstep/core/balance';
-import { isOpen } from '@doorstep/core/booking-status';
-import { sum } from '@doorstep/core/money';
-import { Refusal } from '@doorstep/core/refusal';
-import { lockRow, updateRow } from '../../platform/database/rows.js';
+import { lockRow, rowsWhere, updateRow } from '../../platform/database/rows.js';
 import { closeAllSessions } from '../../platform/sessions.js';
 import { eraseMechanic } from '../mechanics/applications.js';
 import { removeAdmin } from './admins.js';
-
-const ownBookingIds = (ctx) => ctx.db.selectFrom('bookings').select('id').where('customerId', '=', ctx.user.id);
-
-/** Cash that a mechanic took keeps the job open for them until the owner confirms it. */
-async function refuseUnfinishedJobs(ctx) {
-  const jobs = await ctx.db
-    .selectFrom('bookings')
-    .leftJoin('payments', (join) =>
-      join
-        .onRef('bookingId', '=', 'bookings.id')
-        .on('payments.status', '=', 'created')
-        .on('payments.mechanicId', '=', ctx.user.id),
-    )
-    .select(['reference', 'bookings.status', 'returnPending', 'payments.id as unconfirmed'])
-    .where('bookings.mechanicId', '=', ctx.user.id)
-    .where('bookings.status', '!=', 'paid')
-    .execute();
-  const job = jobs.find((job) => isOpen(job) || job.returnPending || job.unconfirmed);
-  if (job) throw new Refusal('account_has_open_job', { params: { reference: job.reference } });
-}
-
-async function refuseUnsettledBookings(ctx, bookings) {
-  for (const booking of bookings) {
-    const [{ reference }, due] = [booking, amountDue(booking)];
-    if (isOpen(booking) || booking.returnPending) throw new Refusal('account_has_open_job', { params: { reference } });
-    if (due > 0) throw new Refusal('account_has_dues', { params: { reference, due } });
-  }
-  const owed = await ctx.db
-    .selectFrom('refunds')
-    .select('amount')
-    .where('bookingId', 'in', ownBookingIds(ctx))
-    .where('transferredAt', 'is', null)
-    .execute();
-  if (owed.length > 0)
-    throw new Refusal('account_has_refund', { params: { amount: sum(owed.map(({ amount }) => amount)) } });
-}
+import { refuseLooseEnds } from './loose-ends.js';
 
 /** A booking stays for its amounts, which its invoice and the accounts rest on. Who, where and which car do not. */
-async function anonymiseBookings(ctx, bookings) {
+async function anonymiseBookings(ctx) {
+  const bookings = await rowsWhere(ctx, 'bookings', 'customerId', [ctx.user.id]);
   const roughly = (degrees) => Number(degrees.toFixed(1));
   for (const { id, car, address, steps } of bookings) {
     await updateRow(ctx, 'bookings', id, {
@@ -56,7 +18,7 @@ async function anonymiseBookings(ctx, bookings) {
       steps: steps.map(({ name, at }) => ({ name, at })),
     });
   }
-  const own = ownBookingIds(ctx);
+  const own = ctx.db.selectFrom('bookings').select('id').where('customerId', '=', ctx.user.id);
   await ctx.db.updateTable('payments').set({ disputeReason: null }).where('bookingId', 'in', own).execute();
   await ctx.db.updateTable('lineItems').set({ photoIds: [] }).where('bookingId', 'in', own).execute();
   await ctx.db.deleteFrom('jobSheets').where('id', 'in', own).execute();
@@ -115,10 +77,8 @@ export async function deleteAccount(ctx) {
   const user = await lockRow(ctx, 'users', ctx.user.id);
   await eraseGarage(ctx);
 
-  await refuseUnfinishedJobs(ctx);
-  const bookings = await ctx.db.selectFrom('bookings').selectAll().where('customerId', '=', user.id).execute();
-  await refuseUnsettledBookings(ctx, bookings);
+  await refuseLooseEnds(ctx);
 
-  await anonymiseBookings(ctx, bookings);
+  await anonymiseBookings(ctx);
   await eraseUser(ctx, user);
 }

@@ -59,8 +59,10 @@ export default [
     answer: userAnswer,
     async handle(ctx, { body }) {
       if (body.cityId) found(await findRow(ctx, 'cities', body.cityId));
+      const user = await updateRow(ctx, 'users', ctx.user.id, body);
+      // After the user's row, which is the order in which booking and deleting a car lock the two.
       if (body.defaultCarId) await ownCar(ctx, body.defaultCarId);
-      return updateRow(ctx, 'users', ctx.user.id, body);
+      return user;
     },
   },
 ];

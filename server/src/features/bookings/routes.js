@@ -1,28 +1,19 @@
-import { FINISHED_STATUSES, OPEN_STATUSES } from '@doorstep/core/booking-status';
+import { FINISHED_STATUSES } from '@doorstep/core/booking-status';
 import { id } from '@doorstep/core/fields';
 import * as z from 'zod';
 import { pageOf } from '../../platform/database/rows.js';
 import { CUSTOMER, SIGNED_IN } from '../../platform/http/access.js';
 import { listOf, pageQuery } from '../../platform/http/answers.js';
 import { ownCar } from '../garage/cars.js';
+import { whereOpen, whereUnsettled } from './conditions.js';
 import { readBooking } from './records.js';
 import { bookingAnswer, viewBooking, viewBookings } from './view.js';
 
-const isUpcoming = (where) => where('status', 'in', OPEN_STATUSES);
-const owesFee = (where) =>
-  where('status', '=', 'cancelled').and(
-    where('fee', '-', where.ref('credit')),
-    '>',
-    where('received', '-', where.ref('refunded')),
-  );
-
 const GROUPS = {
-  upcoming: isUpcoming,
-  past: (where) => where.not(isUpcoming(where)),
+  upcoming: whereOpen,
+  past: (where) => where.not(whereOpen(where)),
   finished: (where) => where('status', 'in', FINISHED_STATUSES),
-  // What Home shows: anything that is unfinished, unpaid or still away.
-  active: (where) =>
-    where.or([isUpcoming(where), where('status', '=', 'completed'), where('returnPending', '=', true), owesFee(where)]),
+  active: whereUnsettled,
 };
 
 export default [

@@ -1,5 +1,5 @@
 import { amountDue } from '@doorstep/core/balance';
-import { isCancellable, isOpen, MODES, STATUSES } from '@doorstep/core/booking-status';
+import { isCancellable, isOngoing, MODES, STATUSES } from '@doorstep/core/booking-status';
 import { cancellationTerms } from '@doorstep/core/cancellation';
 import * as z from 'zod';
 import { isoTime, orNull } from '../../platform/http/answers.js';
@@ -72,14 +72,19 @@ export const bookingAnswer = z.object({
   ...Object.assign({}, ...SECTIONS.map((section) => section.fields)),
 });
 
+/** A mechanic has the address and the owner's notes from accepting until the job closes, and otherwise the area. */
+export const withPlaceFor = (part, booking) =>
+  part === 'mechanic' && isOngoing(booking)
+    ? booking
+    : { ...booking, address: { area: booking.address.area }, notes: null };
+
 function seenAs(part, { handoverCode, ...booking }, now) {
   const view = { ...booking, due: amountDue(booking) };
   if (part === 'owner') {
     const { fee, waiver } = isCancellable(booking) ? cancellationTerms(booking, now) : { fee: 0, waiver: null };
     return { ...view, handoverCode, cancellationFee: fee, cancellationWaiver: waiver };
   }
-  const seesAddress = part === 'admin' || (part === 'mechanic' && (isOpen(booking) || booking.returnPending));
-  return seesAddress ? view : { ...view, address: { area: booking.address.area }, notes: null };
+  return part === 'admin' ? view : withPlaceFor(part, view);
 }
 
 /** Bookings as the caller may see them, ready for `bookingAnswer`. */

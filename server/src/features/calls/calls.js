@@ -1,4 +1,4 @@
-import { isOpen } from '@doorstep/core/booking-status';
+import { isOngoing } from '@doorstep/core/booking-status';
 import { HOUR, MINUTE } from '@doorstep/core/city-time';
 import { parsePhone } from '@doorstep/core/phones';
 import { Refusal } from '@doorstep/core/refusal';
@@ -13,7 +13,7 @@ const WRONG_PINS = { name: 'wrong call PINs', max: 5, window: 15 * MINUTE };
 
 /** Whom `callerId` would reach now, if anyone. */
 function otherParty(booking, callerId) {
-  if (!isOpen(booking) && !booking.returnPending) return null;
+  if (!isOngoing(booking)) return null;
   if (callerId === booking.customerId) return booking.mechanicId;
   return callerId === booking.mechanicId ? booking.customerId : null;
 }

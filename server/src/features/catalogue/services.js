@@ -21,7 +21,7 @@ export const SERVICE_DEFAULTS = {
   sample: false,
 };
 
-export const byCategory = (a, b) => CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category);
+const byCategory = (a, b) => CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category);
 
 /** Services by category, then in the order in which they were added. With `q`, the best match comes first. */
 export async function listServices(ctx, { q, category, activeOnly } = {}) {

@@ -21,10 +21,10 @@ async function offerIfStillRight(ctx, { jobId, mechanicId }) {
   await openOffer(ctx, job, mechanic, null);
 }
 
-async function dispatchCity(ctx, city, wanted) {
+async function dispatchCity(ctx, city, wanted, isToOffer = needsOffer) {
   const { jobs, mechanics } = await readCity(ctx, city, wanted);
   const locals = mechanics.filter(({ cityId }) => cityId === city.id);
-  for (const choice of chooseOffers(jobs.filter(needsOffer), locals, ctx.now)) {
+  for (const choice of chooseOffers(jobs.filter(isToOffer), locals, ctx.now)) {
     await transact(ctx, (ctx) => offerIfStillRight(ctx, choice));
   }
 }
@@ -33,7 +33,9 @@ async function dispatchCity(ctx, city, wanted) {
 export async function dispatchAtOnce(ctx, booking) {
   if (booking.timing === 'slot' && booking.slotStart > ctx.now + EARLY_LEAD) return;
   const city = await findRow(ctx, 'cities', booking.cityId);
-  if (city.autoDispatch) await dispatchCity(ctx, city, onlyBooking(booking));
+  // The caller's transaction holds this booking, and so must not wait for another whose offer has just lapsed.
+  const isThisJob = (job) => job.id === booking.id && needsOffer(job);
+  if (city.autoDispatch) await dispatchCity(ctx, city, onlyBooking(booking), isThisJob);
 }
 
 /** One round, over the cities that have a job to offer. */

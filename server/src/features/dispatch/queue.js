@@ -1,23 +1,24 @@
 // A mechanic's own list: live offers, the job under way, the jobs to come, then finished jobs still to be paid.
 import { amountDue } from '@doorstep/core/balance';
-import { FINISHED_STATUSES, isOpen } from '@doorstep/core/booking-status';
+import { FINISHED_STATUSES } from '@doorstep/core/booking-status';
 import { byDeadline, dayOf, isWaiting, planDay } from '@doorstep/core/dispatch/day-plan';
 import { pageOf, rowsByParent } from '../../platform/database/rows.js';
+import { partIn } from '../bookings/records.js';
+import { withPlaceFor } from '../bookings/view.js';
 import { readMechanic } from './snapshot.js';
 
 const NEEDED = ['pending', 'approved'];
 
 const myBookings = (ctx) => ctx.db.selectFrom('bookings').selectAll().where('mechanicId', '=', ctx.user.id);
 
-/** Until they accept, and once the job closes, a mechanic sees the area and not the owner, plate or address. */
+/** Until they accept, a mechanic sees neither the owner nor the plate. */
 function seenByMechanic(ctx, booking) {
-  const isMine = booking.mechanicId === ctx.user.id;
-  const seesAddress = isMine && (isOpen(booking) || booking.returnPending);
+  const part = partIn(booking, ctx.user);
+  const isMine = part === 'mechanic';
   return {
-    ...booking,
+    ...withPlaceFor(part, booking),
     customerName: isMine ? booking.customerName : null,
     car: { ...booking.car, regNo: isMine ? booking.car.regNo : null },
-    address: seesAddress ? booking.address : { area: booking.address.area },
     due: isMine ? amountDue(booking) : null,
   };
 }

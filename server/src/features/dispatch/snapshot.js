@@ -2,7 +2,7 @@
 import { OPEN_STATUSES, handoverStatus, lastStepAt } from '@doorstep/core/booking-status';
 import { endOfCityDay, startOfCityDay } from '@doorstep/core/city-time';
 import { jobTimes } from '@doorstep/core/dispatch/day-plan';
-import { findRow } from '../../platform/database/rows.js';
+import { findRow, rowsWhere } from '../../platform/database/rows.js';
 import { mayWork } from '../mechanics/standing.js';
 
 const JOB_COLUMNS = [
@@ -156,7 +156,6 @@ export async function readMechanic(ctx, mechanicId) {
   return toMechanic(row, { jobs, city }, ctx.now);
 }
 
-export const offersFor = (ctx, booking) =>
-  ctx.db.selectFrom('offers').selectAll().where('bookingId', '=', booking.id).orderBy('id').execute();
+export const offersFor = (ctx, booking) => rowsWhere(ctx, 'offers', 'bookingId', [booking.id]);
 
 export const readJob = async (ctx, booking) => toJob(booking, await offersFor(ctx, booking), ctx.now);

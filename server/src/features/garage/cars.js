@@ -1,8 +1,8 @@
-import { OPEN_STATUSES } from '@doorstep/core/booking-status';
 import { cityDate } from '@doorstep/core/city-time';
 import { parsePlate } from '@doorstep/core/plates';
 import { Refusal } from '@doorstep/core/refusal';
 import { findRow, found, insertRow, lockRow, updateRow } from '../../platform/database/rows.js';
+import { whereOngoing } from '../bookings/conditions.js';
 import { classify } from '../catalogue/car-models.js';
 import { recordOwnerReading } from './odometer.js';
 
@@ -78,7 +78,7 @@ export async function deleteCar(ctx, carId) {
     .selectFrom('bookings')
     .select('id')
     .where('carId', '=', car.id)
-    .where((where) => where('status', 'in', OPEN_STATUSES).or('returnPending', '=', true))
+    .where(whereOngoing)
     .executeTakeFirst();
   if (openBooking) throw new Refusal('car_has_open_booking');
 

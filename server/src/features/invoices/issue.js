@@ -2,14 +2,11 @@ import { creditLines, sumLines } from '@doorstep/core/gst';
 import { gstinState } from '@doorstep/core/gstin';
 import { sum } from '@doorstep/core/money';
 import { financialYear, formatSerial } from '@doorstep/core/serials';
-import { findRow, insertRow } from '../../platform/database/rows.js';
+import { findRow, insertRow, rowsWhere } from '../../platform/database/rows.js';
 import { readBusiness } from '../business/business.js';
 import { invoiceLines } from './lines.js';
 
 const UNNAMED_BUSINESS = 'Doorstep Car Service';
-
-const rowsOf = (ctx, table, booking) =>
-  ctx.db.selectFrom(table).selectAll().where('bookingId', '=', booking.id).orderBy('id').execute();
 
 /** The count rises in the transaction that stores the document, so a rollback leaves no gap. */
 async function nextSerial(ctx, kind) {
@@ -41,7 +38,7 @@ function placeOfSupply({ name, gstin }) {
 async function issueInvoice(ctx, booking) {
   const business = await readBusiness(ctx);
   const city = await findRow(ctx, 'cities', booking.cityId);
-  const items = await rowsOf(ctx, 'lineItems', booking);
+  const items = await rowsWhere(ctx, 'lineItems', 'bookingId', [booking.id]);
   const gstin = city.gstin ?? business.gstin;
   const { couponCode, discount, rewardUsed, car } = booking;
   return store(ctx, booking, 'invoice', {
@@ -75,7 +72,7 @@ function issueCreditNote(ctx, booking, { invoice, earlierNotes, amount, reason }
  * The invoice less its credit notes is then what the customer owes.
  */
 export async function issueDocuments(ctx, booking, reason = 'Credit given before the invoice was issued') {
-  const issued = await rowsOf(ctx, 'invoices', booking);
+  const issued = await rowsWhere(ctx, 'invoices', 'bookingId', [booking.id]);
   const invoice = issued.find(({ kind }) => kind === 'invoice') ?? (await issueInvoice(ctx, booking));
   const earlierNotes = issued.filter(({ kind }) => kind === 'credit_note');
   const amount = Math.min(booking.credit, invoice.total) - sum(earlierNotes.map((note) => note.total));

@@ -1,6 +1,6 @@
-import { OPEN_STATUSES } from '@doorstep/core/booking-status';
 import { Refusal } from '@doorstep/core/refusal';
 import { found, lockRow, updateRow } from '../../platform/database/rows.js';
+import { unsettledBookingOf } from '../bookings/conditions.js';
 import { notify } from '../notices/notices.js';
 import { endDuty } from './duty.js';
 import { hasExpired, lockMechanic } from './standing.js';
@@ -8,13 +8,8 @@ import { hasExpired, lockMechanic } from './standing.js';
 /** A mechanic's app has no customer screens, so a booking of their own would be stranded. */
 async function makeMechanic(ctx, user) {
   if (user.role === 'admin') throw new Refusal('applicant_is_admin');
-  const booking = await ctx.db
-    .selectFrom('bookings')
-    .select('reference')
-    .where('customerId', '=', user.id)
-    .where('status', 'in', [...OPEN_STATUSES, 'completed'])
-    .executeTakeFirst();
-  if (booking) throw new Refusal('applicant_has_booking', { params: booking });
+  const booking = await unsettledBookingOf(ctx, user.id);
+  if (booking) throw new Refusal('applicant_has_booking', { params: { reference: booking.reference } });
   await updateRow(ctx, 'users', user.id, { role: 'mechanic' });
 }
 

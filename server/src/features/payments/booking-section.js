@@ -31,6 +31,9 @@ export const refundAnswer = z.object({
 
 const invoiceAnswer = z.object({ id: text, kind: text, serial: text, total: z.int(), issuedAt: isoTime });
 
+/** The owner's bank reference is none of the mechanic's business. */
+export const paymentSeenAs = (part, payment) => (part === 'mechanic' ? { ...payment, bankReference: null } : payment);
+
 const hasPayments = (booking) => booking.paymentStatus !== 'unpaid' || booking.received > 0;
 
 export default {
@@ -55,7 +58,7 @@ export default {
       rowsIn('invoices', isInvoiced),
     ]);
     return ({ id }, part) => ({
-      payments: paymentsOf(id),
+      payments: paymentsOf(id).map((payment) => paymentSeenAs(part, payment)),
       refunds: part === 'mechanic' ? [] : refundsOf(id),
       invoices: part === 'mechanic' ? [] : invoicesOf(id),
     });

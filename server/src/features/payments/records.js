@@ -1,6 +1,6 @@
-import { findRow, found, insertRow, lockRow, updateRow } from '../../platform/database/rows.js';
+import { findRow, found, insertRow, updateRow } from '../../platform/database/rows.js';
 import { readableCode } from '../../platform/ids.js';
-import { lockBooking, saveBooking } from '../bookings/records.js';
+import { holdBooking, lockBooking, saveBooking } from '../bookings/records.js';
 import { settle } from './settle.js';
 
 /** Starts with the booking's reference, so a line in a bank statement leads to its booking. */
@@ -21,9 +21,9 @@ export async function lockPayment(ctx, id, parts) {
   return { booking, payment: await findRow(ctx, 'payments', id) };
 }
 
-/** The same for the bank, a timed task or an admin at work, none of whom needs a part in the booking. */
+/** The same for the bank or a timed task. */
 export async function holdPayment(ctx, { id, bookingId }) {
-  const booking = await lockRow(ctx, 'bookings', bookingId);
+  const booking = await holdBooking(ctx, bookingId);
   return { booking, payment: await findRow(ctx, 'payments', id) };
 }
 

@@ -2,8 +2,8 @@ import { bankNotice, cashRecord, dispute, onlineOrder } from '@doorstep/core/inp
 import * as z from 'zod';
 import { findRow, found } from '../../platform/database/rows.js';
 import { ANYONE, CUSTOMER, MECHANIC, SIGNED_IN } from '../../platform/http/access.js';
-import { lockBooking, readBooking } from '../bookings/records.js';
-import { paymentAnswer } from './booking-section.js';
+import { lockBooking, partIn, readBooking } from '../bookings/records.js';
+import { paymentAnswer, paymentSeenAs } from './booking-section.js';
 import { confirmCash, disputeCash, recordCash } from './cash.js';
 import { applyBankNotice, orderOnline } from './online.js';
 import { lockPayment } from './records.js';
@@ -26,8 +26,7 @@ export default [
     answer: paymentAnswer,
     async handle(ctx, { params }) {
       const payment = found(await findRow(ctx, 'payments', params.id));
-      await readBooking(ctx, payment.bookingId);
-      return payment;
+      return paymentSeenAs(partIn(await readBooking(ctx, payment.bookingId), ctx.user), payment);
     },
   },
   {

@@ -1,13 +1,12 @@
 import { amountDue } from '@doorstep/core/balance';
 import { isFullyRefunded, isInvoiced, paymentStatusOf } from '@doorstep/core/payments';
-import { insertRow } from '../../platform/database/rows.js';
+import { insertRow, rowsWhere } from '../../platform/database/rows.js';
 import { moveBooking, saveBooking } from '../bookings/records.js';
 import { issueDocuments } from '../invoices/issue.js';
 import { notifyAbout } from '../notices/notices.js';
 import { reverseReferral, rewardReferral } from '../rewards/referrals.js';
 
-export const paymentsOf = (ctx, booking) =>
-  ctx.db.selectFrom('payments').selectAll().where('bookingId', '=', booking.id).orderBy('id').execute();
+export const paymentsOf = (ctx, booking) => rowsWhere(ctx, 'payments', 'bookingId', [booking.id]);
 
 /** Counts as refunded at once, and stays owed to the customer until an admin records the transfer. */
 export async function oweRefund(ctx, booking, amount, reason) {

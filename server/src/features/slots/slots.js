@@ -10,7 +10,7 @@ import {
 } from '@doorstep/core/slots';
 import * as z from 'zod';
 import { runCompiled } from '../../platform/database/compiled.js';
-import { findRow, found } from '../../platform/database/rows.js';
+import { findRow, found, lockRow } from '../../platform/database/rows.js';
 import { isoTime } from '../../platform/http/answers.js';
 import { newId } from '../../platform/ids.js';
 
@@ -82,6 +82,15 @@ export async function takeSeat(ctx, slotId, cityId) {
   if (!isSlotOpen(slot, ctx.now)) throw refusal('slot_closed');
   if (!taken) throw refusal('slot_full');
   return { slotId, slotStart: slot.start, slotEnd: slot.end };
+}
+
+/** Takes the two slots in a fixed order, or owners who swap in opposite directions would deadlock. */
+export async function swapSeat(ctx, booking, slotId) {
+  for (const id of [booking.slotId, slotId].filter(Boolean).sort()) await lockRow(ctx, 'slots', id);
+  const seat = await takeSeat(ctx, slotId, booking.cityId);
+  if (!(await findRow(ctx, 'cities', booking.cityId)).active) throw new Refusal('outside_service_area');
+  await releaseSeat(ctx, booking);
+  return seat;
 }
 
 export async function releaseSeat(ctx, { slotId }) {
