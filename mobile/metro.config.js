@@ -7,6 +7,8 @@ const UNUSED_ZOD =
 
 module.exports = cutFonts().then((cutFiles) => {
   const config = getDefaultConfig(__dirname);
+  // The cache is shared by the whole machine, and the map's web view entry in it holds this checkout's path.
+  config.cacheVersion = __dirname;
   config.resolver.assetExts.push('woff2');
 
   // A release gets the cut-down fonts. Development keeps the whole ones, so that a new icon shows without a restart.
