@@ -29,13 +29,14 @@ const oneOf = (id) => ({
 });
 
 /** One booking, as its owner, its mechanic or an admin may see it. It is polled while it can still change. */
-export function useBooking(id, { pollMs = () => POLL_MS } = {}) {
+export function useBooking(id, { underWayPollMs = POLL_MS } = {}) {
   const queryClient = useQueryClient();
   return useScreenQuery({
     ...oneOf(id),
     initialData: () => listed(queryClient, id),
     initialDataUpdatedAt: 0,
-    refetchInterval: ({ state }) => Boolean(state.data && canStillChange(state.data)) && pollMs(state.data),
+    refetchInterval: ({ state: { data } }) =>
+      Boolean(data && canStillChange(data)) && (isUnderWay(data) ? underWayPollMs : POLL_MS),
   });
 }
 

@@ -1,13 +1,14 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { useScreenQuery } from './base';
 
 export const servicesKey = ['services'];
+const listKey = (carId, q) => [...servicesKey, 'list', carId, q];
 
 /** The services offered for a car, each with its `price`. Without a car: all of them, with no `price`. */
 export function useServices(carId, { q = '', enabled = true } = {}) {
   return useScreenQuery({
-    queryKey: [...servicesKey, 'list', carId, q],
+    queryKey: listKey(carId, q),
     queryFn: () => api.get('/services', { carId, q }),
     // Another search may stand in while this one loads, but never another car's prices.
     placeholderData: (data, query) => (query?.queryKey[2] === carId ? data : undefined),
@@ -16,12 +17,17 @@ export function useServices(carId, { q = '', enabled = true } = {}) {
   });
 }
 
-/** One service, with its `price` and `estimatedParts` for a car. While `isPlaceholderData`, those are the last car's. */
+/**
+ * One service, with its `price` and `estimatedParts` for a car. It opens from the list, so while
+ * `isPlaceholderData` its parts are missing, or they and the price are the last car's.
+ */
 export function useService(serviceId, carId, { enabled = true } = {}) {
+  const queryClient = useQueryClient();
+  const listed = () => queryClient.getQueryData(listKey(carId, ''))?.items.find(({ id }) => id === serviceId);
   return useScreenQuery({
     queryKey: [...servicesKey, 'one', serviceId, carId],
     queryFn: () => api.get(`/services/${encodeURIComponent(serviceId)}`, { carId }),
-    placeholderData: keepPreviousData,
+    placeholderData: (previous) => previous ?? listed(),
     enabled,
   });
 }

@@ -7,10 +7,7 @@ import { useScreenQuery } from './base';
 import { bookingKey, useBooking } from './bookings';
 
 // The track says when a booking under way was changed. This catches what time alone changes, such as a waived fee.
-const UNDER_WAY_POLL = 2 * MINUTE;
-
-export const useTrackedBooking = (id) =>
-  useBooking(id, { pollMs: (booking) => (isUnderWay(booking) ? UNDER_WAY_POLL : TRACK_POLL) });
+export const useTrackedBooking = (id) => useBooking(id, { underWayPollMs: 5 * MINUTE });
 
 /** The mechanic's `{lat, lng, at}`, without GPS jumps, or undefined. When a poll fails, the last one stays. */
 export function useMechanicPosition(booking) {

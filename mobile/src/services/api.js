@@ -32,6 +32,8 @@ export function authHeaders() {
 export const client = axios.create({
   baseURL: apiUrl,
   timeout: TIMEOUT_MS,
+  // Shorter than axios' own list, which an hour of tracking would send 800 times.
+  headers: { Accept: '*/*' },
   validateStatus: () => true,
   transitional: { clarifyTimeoutError: true },
 });

@@ -1,10 +1,10 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazy-screen';
 
 export default [
   {
     name: 'ProposalRates',
     path: 'admin/proposal-rates',
     roles: ['admin'],
-    screen: lazy(() => import('./ProposalRatesScreen')),
+    screen: lazyScreen(() => import('./ProposalRatesScreen')),
   },
 ];

@@ -1,10 +1,10 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazy-screen';
 
 export default [
   {
     name: 'DispatchBoard',
     path: 'admin/dispatch',
     roles: ['admin'],
-    screen: lazy(() => import('./DispatchBoardScreen')),
+    screen: lazyScreen(() => import('./DispatchBoardScreen')),
   },
 ];

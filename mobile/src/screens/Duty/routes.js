@@ -1,11 +1,12 @@
 import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazy-screen';
 
 export default [
   {
     name: 'Availability',
     path: 'availability',
     roles: ['mechanic'],
-    screen: lazy(() => import('./AvailabilityScreen')),
+    screen: lazyScreen(() => import('./AvailabilityScreen')),
   },
 ];
 

@@ -1,10 +1,10 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazy-screen';
 
 export default [
   {
     name: 'JobReport',
     path: 'bookings/:bookingId/report',
     roles: ['customer'],
-    screen: lazy(() => import('./JobReportScreen')),
+    screen: lazyScreen(() => import('./JobReportScreen')),
   },
 ];

@@ -1,4 +1,5 @@
 import { isFinished, isOnSite, isOpen } from '@doorstep/core/booking-status';
+import { MINUTE } from '@doorstep/core/city-time';
 import { isBeingWorkedOn } from '@doorstep/core/job-sheet';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,8 @@ import { NextStep } from './NextStep';
 
 export default function JobRunScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useBooking(route.params.bookingId);
+  // What the owner or the office does during a job comes as a notice, which refreshes it.
+  const query = useBooking(route.params.bookingId, { underWayPollMs: MINUTE });
   const toQueue = { title: t('jobRun.toQueue'), onPress: () => goToTab(navigation, 'JobQueue') };
 
   // What a new step needs, such as the cash to collect, is at the top.

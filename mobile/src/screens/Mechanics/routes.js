@@ -1,17 +1,22 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazy-screen';
 
 export default [
   {
     name: 'MechanicApplication',
     path: 'mechanic-application',
     roles: ['customer', 'mechanic'],
-    screen: lazy(() => import('./ApplicationScreen')),
+    screen: lazyScreen(() => import('./ApplicationScreen')),
   },
-  { name: 'Mechanics', path: 'admin/mechanics', roles: ['admin'], screen: lazy(() => import('./MechanicsScreen')) },
+  {
+    name: 'Mechanics',
+    path: 'admin/mechanics',
+    roles: ['admin'],
+    screen: lazyScreen(() => import('./MechanicsScreen')),
+  },
   {
     name: 'AdminMechanic',
     path: 'admin/mechanics/:userId',
     roles: ['admin'],
-    screen: lazy(() => import('./VerificationScreen')),
+    screen: lazyScreen(() => import('./VerificationScreen')),
   },
 ];

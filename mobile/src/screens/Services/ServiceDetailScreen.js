@@ -16,9 +16,11 @@ import {
   Section,
   Text,
 } from '../../components';
+import { useAddresses } from '../../queries/addresses';
 import { useChosenCar } from '../../queries/cars';
 import { useMe } from '../../queries/me';
 import { useService } from '../../queries/services';
+import { useTimesAhead } from '../../queries/slots';
 import { CarPicker } from '../Garage/CarPicker';
 import { CATEGORY_LOOK } from './category-look';
 import { EstimatedParts } from './EstimatedParts';
@@ -31,6 +33,9 @@ export default function ServiceDetailScreen({ navigation, route }) {
   const { cars, car } = useChosenCar(carId);
   const query = useService(serviceId, car?.id, { enabled: Boolean(cars.data) });
   const service = query.data;
+  // Booking setup needs these, and they arrive while this page is read.
+  useAddresses();
+  useTimesAhead(cityId);
   // Worked out here, so that switching car reprices at once. The parts follow from the server.
   const labour = service && car ? labourFor(service, car) : null;
 

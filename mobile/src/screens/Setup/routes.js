@@ -1,3 +1,5 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazy-screen';
 
-export default [{ name: 'Setup', path: 'admin/setup', roles: ['admin'], screen: lazy(() => import('./SetupScreen')) }];
+export default [
+  { name: 'Setup', path: 'admin/setup', roles: ['admin'], screen: lazyScreen(() => import('./SetupScreen')) },
+];

@@ -1,0 +1,33 @@
+import { lazy, useEffect, useState } from 'react';
+
+// Long enough for the first screen's own requests to go first.
+const PRELOAD_AFTER_MS = 1500;
+
+/** React's `lazy`, which shows a spinner at first even if the code is there. Once preloaded, this draws at once. */
+export function lazyScreen(load) {
+  let Loaded;
+  async function preload() {
+    const module = await load();
+    Loaded = module.default;
+    return module;
+  }
+  const Lazy = lazy(preload);
+
+  function LazyScreen(props) {
+    // Chosen once, since swapping one for the other would reset the screen.
+    const [Screen] = useState(() => Loaded ?? Lazy);
+    return <Screen {...props} />;
+  }
+  return Object.assign(LazyScreen, { preload });
+}
+
+/** Fetches a role's screens ahead, so that on the web none waits for its code and then its data, or fails offline. */
+export function usePreloaded(routes) {
+  useEffect(() => {
+    const timer = setTimeout(
+      () => Promise.allSettled(routes.map(({ screen }) => screen?.preload?.())),
+      PRELOAD_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [routes]);
+}
