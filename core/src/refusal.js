@@ -1,14 +1,18 @@
 import { messageFor, statusFor } from './messages.js';
 
-/** A rule said no. `code` names an entry under messages/, and `params` fills in its sentence. */
+/**
+ * A rule said no. `code` names an entry under messages/, and `params` fills in its sentence.
+ * `others` are further refusals of the same input.
+ */
 export class Refusal extends Error {
-  constructor(code, { field, params } = {}) {
+  constructor(code, { field, params, others } = {}) {
     super(code);
-    Object.assign(this, { code, field, params, status: statusFor(code) });
+    Object.assign(this, { code, field, params, others, status: statusFor(code) });
   }
 
   describe(language) {
     const { code, field, params } = this;
-    return { code, message: messageFor(code, params, language), field, params };
+    const others = this.others?.map((other) => messageFor(other.code, other.params, language));
+    return { code, message: messageFor(code, params, language), field, params, ...(others && { others }) };
   }
 }

@@ -54,5 +54,10 @@ export const weeklyTemplate = z.object({
 });
 export const closedDay = z.object({ date, reason });
 
-export const bookingSearch = z.object({ q: optionalText(60), cursor: id.optional() });
+export const bookingSearch = z.object({
+  q: optionalText(60),
+  cityId: id.optional(),
+  date: date.optional(),
+  cursor: id.optional(),
+});
 export const newAdmin = z.object({ phone, name: personName });

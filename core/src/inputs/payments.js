@@ -14,6 +14,7 @@ const billAmount = z
   .min(0, { error: 'amount_negative' });
 const someAmount = billAmount.min(1, { error: 'amount_zero' });
 const inRupees = (amount) => parsedText(parseRupees, 'amount_unclear').pipe(amount);
+const blankOr = (schema) => z.preprocess((typed) => typed.trim() || undefined, schema.optional());
 const bankReference = parsedText((typed) => parseBankReference(asciiDigits(typed)), 'bank_reference_invalid');
 
 export const onlineOrder = z.object({ bookingId: id, retry: z.boolean().default(false) });
@@ -39,6 +40,10 @@ export const bankMatchForm = bankMatch.extend({ amount: inRupees(someAmount) });
 
 export const adjustment = z.object({ amount: someAmount, reason });
 export const adjustmentForm = adjustment.extend({ amount: inRupees(someAmount) });
+
+/** Without a bank reference, it was cash. */
+export const receipt = adjustment.extend({ bankReference: bankReference.optional() });
+export const receiptForm = adjustmentForm.extend({ bankReference: blankOr(bankReference) });
 
 /** `amount` is the credit, which may be nothing. */
 export const jobClosure = z.object({ amount: billAmount.default(0), reason });
@@ -82,7 +87,6 @@ const withCouponRules = (schema) =>
 
 export const newCoupon = withCouponRules(couponTerms);
 
-const blankOr = (schema) => z.preprocess((typed) => typed.trim() || undefined, schema.optional());
 // A percentage is typed like an amount, so "10" is read as 1000 hundredths.
 const hundredths = z
   .string()

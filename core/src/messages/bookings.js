@@ -42,6 +42,7 @@ export default {
     en: 'Work has started, so this booking can’t be cancelled.',
     hi: 'काम शुरू हो चुका है, इसलिए यह बुकिंग रद्द नहीं हो सकती।',
   },
+  slot_unchanged: { en: 'The booking is already in this slot.', hi: 'बुकिंग पहले से इसी स्लॉट में है।' },
   too_late_to_reschedule: {
     status: 409,
     en: 'A booking can be moved only while cancelling it is free.',
@@ -87,8 +88,12 @@ export default {
     hi: 'हम आपकी {{service}} के लिए दूसरा मैकेनिक ढूँढ रहे हैं।',
   },
   notice_cancelled: { en: 'The booking for {{service}} was cancelled.', hi: '{{service}} की बुकिंग रद्द कर दी गई।' },
+  notice_moved: {
+    en: 'We moved your {{service}} to the {{hour}}:00 slot on {{day, date}}. The price is the same.',
+    hi: 'हमने आपकी {{service}} को {{day, date}} के {{hour}}:00 बजे वाले स्लॉट में कर दिया है। कीमत वही है।',
+  },
   notice_rescheduled: {
-    en: 'The owner moved the {{service}} job, so it is off your list.',
-    hi: 'मालिक ने {{service}} का समय बदल दिया है, इसलिए यह काम आपकी सूची से हट गया है।',
+    en: 'The {{service}} job was moved to another time, so it is off your list.',
+    hi: '{{service}} का समय बदल गया है, इसलिए यह काम आपकी सूची से हट गया है।',
   },
 };

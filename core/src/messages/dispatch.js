@@ -36,6 +36,10 @@ export default {
     en: 'New job: {{service}} in {{area}}. Answer within 2 minutes.',
     hi: 'नया काम: {{area}} में {{service}}। 2 मिनट में जवाब दें।',
   },
+  notice_day_off: {
+    en: 'The office took you off duty, and today’s unstarted jobs off your list: {{reason}}',
+    hi: 'ऑफ़िस ने आपकी ड्यूटी बंद कर दी है और आज के बिना शुरू हुए काम आपकी सूची से हटा दिए हैं: {{reason}}',
+  },
   notice_taken_back: {
     en: 'The office took the {{service}} job off your list: {{reason}}',
     hi: 'ऑफ़िस ने {{service}} का काम आपकी सूची से हटा दिया: {{reason}}',

@@ -59,6 +59,10 @@ export default {
     en: 'At most {{limit, money}} can be refunded on this booking.',
     hi: 'इस बुकिंग पर अधिकतम {{limit, money}} लौटाए जा सकते हैं।',
   },
+  receipt_too_high: {
+    en: 'Only {{limit, money}} is due on this booking.',
+    hi: 'इस बुकिंग पर सिर्फ़ {{limit, money}} बकाया हैं।',
+  },
   credit_too_high: {
     en: 'At most {{limit, money}} can be taken off this booking.',
     hi: 'इस बुकिंग से अधिकतम {{limit, money}} घटाए जा सकते हैं।',

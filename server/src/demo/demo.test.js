@@ -118,3 +118,11 @@ for (const database of DATABASES) {
     });
   });
 }
+
+test('started paused, the demo puts the playable mechanic on duty', async (t) => {
+  const world = await openWorld({ build: (options) => buildDemo({ ...options, simulation: false }) });
+  t.after(() => world.close());
+  await world.runTasks();
+  const onDuty = await world.db.selectFrom('mechanics').select('id').where('onDuty', '=', true).execute();
+  assert.equal(onDuty.length, 1);
+});

@@ -131,6 +131,7 @@ export default [
     query: z.object({ dryRun: queryFlag, expected: id.optional() }),
     file: { maxBytes: MAX_PRICE_FILE_BYTES },
     answer: importAnswer,
+    recordAs: ({ changes }, { query, file }) => (query.dryRun ? null : { file: file.name, changes: changes.length }),
     prepare: (ctx, { file }) => readUpload(file),
     handle: (ctx, { prepared, query }) => importPrices(ctx, prepared, query),
   },

@@ -7,6 +7,7 @@ import { Refusal } from '@doorstep/core/refusal';
 import { parseRupees } from '@doorstep/core/typed-numbers';
 import Papa from 'papaparse';
 import { readWorkbook } from './read-workbook.js';
+import { mapRows } from './row-faults.js';
 
 const HEADINGS = {
   category: 'Category',
@@ -44,8 +45,8 @@ export function writePriceFile(services) {
 }
 
 /**
- * CSV or XLSX bytes → `{ rows: [{ row, category, service, prices }], ignoredColumns }`. In `prices` an empty cell is
- * left out, and null means "not offered". `row` is the number that a spreadsheet shows.
+ * CSV or XLSX bytes → `{ rows: [{ row, category, service, prices }], faults, ignoredColumns }`. In `prices` an empty
+ * cell is left out, and null means "not offered". `row` is the number that a spreadsheet shows.
  */
 export async function readPriceFile(bytes) {
   const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 0x03;
@@ -57,9 +58,10 @@ export async function readPriceFile(bytes) {
     .filter(({ cells }, index) => index > headerAt && cells.some(textOf));
   if (lines.length > MAX_PRICE_FILE_ROWS) throw refuse('price_file_too_long');
 
-  const rows = lines.flatMap((line) => readLine(line, header, delimiter) ?? []);
+  const faults = [];
+  const rows = mapRows(lines, faults, (line) => readLine(line, header, delimiter) ?? []);
   if (lines.length === 0) throw refuse('price_file_empty');
-  return { rows, ignoredColumns: header.ignored };
+  return { rows, faults, ignoredColumns: header.ignored };
 }
 
 /** For a worker thread, from which a thrown Refusal would arrive as a plain error. */

@@ -6,11 +6,16 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { workbook } from '../../../test/workbook.js';
 import { readPriceFile, writePriceFile } from './price-file.js';
+import { refuseFaults } from './row-faults.js';
 
 const HEADER = 'Category,Service,Hatch,Sedan,SUV,Luxury';
 const PRICES = { hatch: 1499_00, sedan: 1800_00, suv: 2200_50, luxury: 1_25_000_50 };
 
-const read = (file) => readPriceFile(typeof file === 'string' ? Buffer.from(file) : file);
+async function read(file) {
+  const sheet = await readPriceFile(typeof file === 'string' ? Buffer.from(file) : file);
+  refuseFaults(sheet.faults);
+  return sheet;
+}
 const refusalOf = (file) => read(file).then(assert.fail, (refusal) => refusal.describe('en'));
 
 describe('reading a price file', () => {

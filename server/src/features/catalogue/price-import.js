@@ -6,6 +6,7 @@ import { plainHash } from '../../platform/secrets.js';
 import { runInWorker } from '../../platform/workers.js';
 import { nameKeyOf } from './lists.js';
 import { differences, inBatches, recordPriceChanges, withPrices } from './price-history.js';
+import { mapRows, refuseFaults } from './row-faults.js';
 import { SERVICE_DEFAULTS } from './services.js';
 
 const refuse = (code, params) => new Refusal(code, { field: 'file', params });
@@ -29,12 +30,12 @@ function serviceFor({ row, service: name, category: categoryText }, namesakes) {
   return { ...SERVICE_DEFAULTS, category, name, nameKey: nameKeyOf(name), active: false };
 }
 
-function planEdits(rows, services) {
+function planEdits(rows, services, faults) {
   const byName = new Map();
   for (const service of services) byName.set(service.nameKey, [...(byName.get(service.nameKey) ?? []), service]);
 
   const rowOfService = new Map();
-  return rows.flatMap((line) => {
+  return mapRows(rows, faults, (line) => {
     const service = serviceFor(line, byName.get(nameKeyOf(line.service)) ?? []);
     const key = `${service.category} ${service.nameKey}`;
     if (rowOfService.has(key)) {
@@ -58,9 +59,11 @@ function planEdits(rows, services) {
  * Previews or applies a price file, whole or not at all. Given a preview's digest as `expected`, it applies only if
  * the changes are still exactly those that were shown.
  */
-export async function importPrices(ctx, { rows, ignoredColumns }, { dryRun, expected }) {
+export async function importPrices(ctx, { rows, faults: unreadable, ignoredColumns }, { dryRun, expected }) {
   const query = ctx.db.selectFrom('services').selectAll().orderBy('id');
-  const edits = planEdits(rows, await (dryRun ? query : query.forNoKeyUpdate()).execute());
+  const faults = [...unreadable];
+  const edits = planEdits(rows, await (dryRun ? query : query.forNoKeyUpdate()).execute(), faults);
+  refuseFaults(faults);
   const changes = edits.flatMap((edit) => edit.changes);
   const digest = plainHash(JSON.stringify(changes));
   if (expected && expected !== digest) throw new Refusal('prices_moved');

@@ -88,6 +88,23 @@ describeOnBoth('importing prices', (world) => {
     });
   }
 
+  it('names every bad row at once, in order', async () => {
+    const file = 'Service,Hatch\nMystery job,800\nAC service,777\nJump start,ask\nTyre rotation,0';
+    const { message, others } = await assertRefused(send(file), 422, 'price_file_unknown_service');
+    assert.deepEqual(
+      [message, ...others].map((fault) => fault.slice(0, 5)),
+      ['Row 2', 'Row 4', 'Row 5'],
+    );
+  });
+
+  it('leaves a preview out of the audit log', async () => {
+    const latest = async () => (await admin.get('/admin/audit')).items[0];
+    await send('Service,Hatch,SUV\nTyre rotation,410,510');
+    await send('Service,Hatch\nTyre rotation,420', '?dryRun=true');
+    const { action, detail } = await latest();
+    assert.deepEqual([action, detail.changes], ['prices_imported', 2]);
+  });
+
   it('refuses a file past 5 MB or 20,000 rows', async () => {
     await assertRefused(send(Buffer.alloc(5 * 1024 * 1024 + 1, 'a')), 413, 'file_too_large');
     await assertRefused(send(`Service,SUV\n${'Wash,500\n'.repeat(20_001)}`), 413, 'price_file_too_long');

@@ -1,4 +1,4 @@
-import { id } from '@doorstep/core/fields';
+import { id, reason } from '@doorstep/core/fields';
 import { newOffer, passingOn, takingBack, withdrawal } from '@doorstep/core/inputs/dispatch';
 import * as z from 'zod';
 import { ADMIN } from '../../platform/http/access.js';
@@ -9,7 +9,7 @@ import { boardListAnswer, candidatesAnswer, offerAnswer, overviewAnswer } from '
 import { boardOverview, listBoard } from './board.js';
 import { candidatesFor } from './candidates.js';
 import { offerJob, withdrawOffer } from './offers.js';
-import { passOn, takeBack } from './reassign.js';
+import { giveDayOff, passOn, takeBack } from './reassign.js';
 
 const inCity = z.object({ cityId: id });
 
@@ -87,5 +87,14 @@ export default [
     body: passingOn,
     answer: bookingAnswer,
     handle: changingMechanic(passOn),
+  },
+  {
+    method: 'POST',
+    url: '/admin/mechanics/:userId/day-off',
+    summary: 'Take a mechanic off duty, and today’s unstarted jobs back',
+    access: ADMIN,
+    body: z.object({ reason }),
+    answer: z.object({ returned: z.int() }),
+    handle: async (ctx, { params, body }) => ({ returned: await giveDayOff(ctx, params.userId, body.reason) }),
   },
 ];

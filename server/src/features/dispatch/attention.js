@@ -11,6 +11,7 @@ const SILENT_AFTER = 5 * MINUTE;
 /** Most pressing first. */
 export const ATTENTION_KINDS = [
   'mechanic_barred',
+  'mechanic_off_duty',
   'handover_locked',
   'no_candidate',
   'running_late',
@@ -40,6 +41,7 @@ function* aboutMechanic(plan, now) {
 
   const { job } = current;
   const { booking } = job;
+  if (!mechanic.onDuty && isClearedFor(mechanic, job)) yield { kind: 'mechanic_off_duty', job, since: null };
   const heardAt = Math.max(mechanic.position.at, lastStepAt(booking, 'en_route'));
   if (now - heardAt >= SILENT_AFTER) yield { kind: 'location_silent', job, since: heardAt };
   if (booking.returnPending) yield { kind: 'return_car', job, since: lastStepAt(booking, 'cancelled') };

@@ -1,11 +1,13 @@
 // Taking a job from its mechanic: back to the board before the handover, straight to another mechanic after it.
-import { isBeforeHandover, isUnderWay } from '@doorstep/core/booking-status';
+import { isBeforeHandover, isUnderWay, OPEN_STATUSES } from '@doorstep/core/booking-status';
+import { endOfCityDay } from '@doorstep/core/city-time';
 import { INSTANT_WAIT } from '@doorstep/core/dispatch/day-plan';
 import { Refusal } from '@doorstep/core/refusal';
 import { insertRow } from '../../platform/database/rows.js';
 import { moveBooking, saveBooking } from '../bookings/records.js';
-import { activeJobIdOf } from '../mechanics/duty.js';
-import { notifyAbout } from '../notices/notices.js';
+import { activeJobIdOf, endDuty } from '../mechanics/duty.js';
+import { lockMechanic } from '../mechanics/standing.js';
+import { notify, notifyAbout } from '../notices/notices.js';
 import { dispatchAtOnce } from './auto-dispatch.js';
 import { setOfferState } from './offer-state.js';
 import { lockChosenMechanic, offerJob, offerRow } from './offers.js';
@@ -42,6 +44,32 @@ export async function takeBack(ctx, booking, { reason, ...choice }) {
   await notifyAbout(ctx, booking, booking.mechanicId, 'taken_back', { reason });
   await (choice.mechanicId ? offerJob(ctx, returned, choice) : dispatchAtOnce(ctx, returned));
   return returned;
+}
+
+/**
+ * For a mechanic who is sick or called away. They go off duty, and the jobs due today that they have not started
+ * return to the board as if given back. The reason is kept from customers. Gives how many returned.
+ */
+export async function giveDayOff(ctx, mechanicId, reason) {
+  const dueToday = (where) => where('slotStart', 'is', null).or('slotStart', '<=', endOfCityDay(ctx.now));
+  const held = await ctx.db
+    .selectFrom('bookings')
+    .selectAll()
+    .where('mechanicId', '=', mechanicId)
+    .where('status', 'in', OPEN_STATUSES)
+    .where(dueToday)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await endDuty(ctx, await lockMechanic(ctx, mechanicId));
+  await notify(ctx, mechanicId, 'day_off', { reason });
+
+  const unstarted = held.filter(isBeforeHandover);
+  for (const booking of unstarted) {
+    const changes = { givenBack: true, revision: booking.revision + 1 };
+    await dispatchAtOnce(ctx, await returnToBoard(ctx, booking, 'taken_back', changes));
+  }
+  return unstarted.length;
 }
 
 /** The status stays. There is no offer to decline, since the car can't be left with no one. */

@@ -15,6 +15,31 @@ const asAdmin = (town, job, action, mechanic) =>
 describeOnBoth('changing a job’s mechanic', (world) => {
   afterEach(async () => assert.deepEqual(await audit(world.ctx()), []));
 
+  it('gives a sick mechanic the day off: today’s unstarted jobs return, and a started one is flagged', async () => {
+    const { admin, mechanic, owner, booking: started } = await world.make.job({ status: 'in_progress' });
+    const { items: slots } = await owner.get(`/slots?cityId=${started.cityId}`);
+    const [later, tomorrow] = [
+      await world.make.job({ mechanic, slotId: slots[5].id }),
+      await world.make.job({ mechanic, slotId: slots[6].id }),
+    ];
+
+    assert.deepEqual(await admin.post(`/admin/mechanics/${mechanic.id}/day-off`, { reason: 'Fever' }), { returned: 1 });
+    const now = await Promise.all(
+      [started, later.booking, tomorrow.booking].map(({ id }) => admin.get(`/bookings/${id}`)),
+    );
+    assert.deepEqual(
+      now.map(({ status }) => status),
+      ['in_progress', 'requested', 'assigned'],
+    );
+    assert.doesNotMatch(JSON.stringify(await later.owner.get(`/bookings/${later.booking.id}`)), /Fever/);
+    assert.equal((await mechanic.get('/mechanic/profile')).onDuty, false);
+    const { attention } = await admin.get(`/admin/dispatch/overview?cityId=${started.cityId}`);
+    assert.deepEqual(
+      attention.map(({ kind, bookingId }) => [kind, bookingId]),
+      [['mechanic_off_duty', started.id]],
+    );
+  });
+
   it('lets a mechanic give a job back, which ends their access and tracking and waives the fee', async () => {
     const town = await townIn(world, { autoDispatch: true });
     const job = await town.job({ status: 'en_route' });

@@ -1,4 +1,4 @@
-import { reason } from '@doorstep/core/fields';
+import { id, reason } from '@doorstep/core/fields';
 import { rescheduling, statusChange } from '@doorstep/core/inputs/bookings';
 import { Refusal } from '@doorstep/core/refusal';
 import * as z from 'zod';
@@ -8,7 +8,7 @@ import { bookingAnswer, viewBooking } from '../bookings/view.js';
 import { advance } from './advance.js';
 import { cancelAsAdmin, cancelAsOwner } from './cancel.js';
 import { waiveHandover } from './handover.js';
-import { reschedule } from './reschedule.js';
+import { reschedule, rescheduleAsAdmin } from './reschedule.js';
 
 const MECHANIC_STEPS = ['en_route', 'arrived', 'picked_up', 'in_progress', 'dropped', 'completed'];
 
@@ -46,6 +46,18 @@ export default [
     async handle(ctx, { params, body }) {
       const booking = await lockBooking(ctx, params.id, ['owner']);
       return viewBooking(ctx, await reschedule(ctx, booking, body.slotId));
+    },
+  },
+  {
+    method: 'POST',
+    url: '/admin/bookings/:id/reschedule',
+    summary: 'Move a booking to another slot for its customer',
+    access: ADMIN,
+    body: z.object({ slotId: id.optional(), reason }),
+    answer: bookingAnswer,
+    recordAs: ({ slotStart }) => ({ slotStart }),
+    async handle(ctx, { params, body }) {
+      return viewBooking(ctx, await rescheduleAsAdmin(ctx, await lockBooking(ctx, params.id), body.slotId));
     },
   },
   {

@@ -3,6 +3,9 @@ import { it } from 'node:test';
 import { DAY } from '@doorstep/core/city-time';
 import { assertRefused } from '../../../test/caller.js';
 import { describeOnBoth } from '../../../test/world.js';
+import { actionOf, isAudited } from '../../platform/admin-actions.js';
+import { featureRoutes } from '../index.js';
+import { ACTION_NAMES } from './action-names.js';
 
 describeOnBoth('operations', (world) => {
   it('finds a booking by phone, plate or reference, as people type them', async () => {
@@ -36,6 +39,46 @@ describeOnBoth('operations', (world) => {
     assert.deepEqual(
       [story.customerPhone, story.mechanicPhone, story.actions.at(-1)],
       [owner.phone, mechanic.phone, latest],
+    );
+  });
+
+  it('has a name for every audited route, and for no other', () => {
+    const audited = featureRoutes.filter((route) => route.method !== 'GET' && isAudited(route));
+    assert.deepEqual(audited.map(actionOf).sort(), Object.keys(ACTION_NAMES).sort());
+  });
+
+  it('files a decision on a payment under its booking, and counts what waits until then', async () => {
+    const { admin, owner, mechanic, booking } = await world.make.job({ status: 'completed' });
+    const payment = await mechanic.post('/payments/cash', { bookingId: booking.id, method: 'cash' });
+    await owner.post(`/payments/${payment.id}/dispute`, { reason: 'Not paid yet' });
+    assert.deepEqual(await admin.get('/admin/waiting'), { applications: 0, money: 1, requests: 0 });
+
+    await admin.post(`/admin/payments/${payment.id}/decision`, { received: false, reason: 'Mechanic agrees' });
+    const { actions } = await admin.get(`/admin/bookings/${booking.id}/story`);
+    assert.deepEqual(
+      actions.map(({ action, mechanicName, detail }) => [action, mechanicName ?? detail.amount]),
+      [
+        ['job_offered', mechanic.name],
+        ['cash_struck_out', 1500_00],
+      ],
+    );
+    assert.equal((await admin.get('/admin/waiting')).money, 0);
+  });
+
+  it('moves a booking past the customer’s deadline, with a fresh handover, and lists it on its new date', async () => {
+    const { admin, owner, booking } = await world.make.job({ status: 'arrived' });
+    const { id, cityId } = booking;
+    await admin.post(`/admin/bookings/${id}/waive-handover`, { reason: 'Phone is flat' });
+    const { id: slotId } = (await admin.get(`/slots?cityId=${cityId}`)).items[9];
+    await assertRefused(owner.try.post(`/bookings/${id}/reschedule`, { slotId }), 409, 'too_late_to_reschedule');
+
+    const moved = await admin.post(`/admin/bookings/${id}/reschedule`, { slotId, reason: 'Rain' });
+    assert.deepEqual([moved.status, moved.total, moved.handoverWaived], ['requested', booking.total, false]);
+    assert.match((await owner.get('/notices')).items[0].text, /14:00 slot on 10\/01\/2030/);
+    const { items } = await admin.get(`/admin/bookings?cityId=${cityId}&date=2030-01-10`);
+    assert.deepEqual(
+      items.map((item) => item.id),
+      [id],
     );
   });
 

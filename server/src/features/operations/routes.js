@@ -6,9 +6,10 @@ import { isoTime, listOf, orNull, pageQuery } from '../../platform/http/answers.
 import { readBooking } from '../bookings/records.js';
 import { bookingAnswer } from '../bookings/view.js';
 import { adminRequestAnswer, requestsWithSender } from '../support/requests.js';
-import { actionAnswer, auditedActions } from './audit.js';
+import { actionAnswer, auditedActions, withNames } from './audit.js';
 import { bookingsMatching } from './search.js';
 import { figuresToday, todayAnswer } from './today.js';
+import { countWaiting, waitingAnswer } from './waiting.js';
 
 const SUMMARY = [
   'id',
@@ -21,10 +22,19 @@ const SUMMARY = [
   'car',
   'service',
   'total',
+  'fee',
 ];
 const bookingSummary = bookingAnswer.pick(Object.fromEntries(SUMMARY.map((field) => [field, true])));
 
 export default [
+  {
+    method: 'GET',
+    url: '/admin/waiting',
+    summary: 'Count what waits for an admin, across every city',
+    access: ADMIN,
+    answer: waitingAnswer,
+    handle: countWaiting,
+  },
   {
     method: 'GET',
     url: '/admin/today',
@@ -36,11 +46,11 @@ export default [
   {
     method: 'GET',
     url: '/admin/bookings',
-    summary: 'Find bookings by phone number, plate or reference, newest first',
+    summary: 'Find bookings by phone number, plate or reference, or a city’s open ones on a date, newest first',
     access: ADMIN,
     query: bookingSearch,
     answer: listOf(bookingSummary),
-    handle: async (ctx, { query }) => pageOf(await bookingsMatching(ctx, query.q), query.cursor),
+    handle: async (ctx, { query }) => pageOf(await bookingsMatching(ctx, query), query.cursor),
   },
   {
     method: 'GET',
@@ -69,7 +79,8 @@ export default [
           .execute(),
       ]);
       const phoneOf = (userId) => people.find((person) => person.id === userId)?.phone;
-      return { customerPhone: phoneOf(customerId), mechanicPhone: phoneOf(mechanicId), requests, actions, offers };
+      const phones = { customerPhone: phoneOf(customerId), mechanicPhone: phoneOf(mechanicId) };
+      return { ...phones, requests, offers, actions: await withNames(ctx, actions) };
     },
   },
   {
@@ -79,6 +90,9 @@ export default [
     access: ADMIN,
     query: pageQuery,
     answer: listOf(actionAnswer),
-    handle: (ctx, { query }) => pageOf(auditedActions(ctx), query.cursor, 'adminActions.id'),
+    async handle(ctx, { query }) {
+      const { items, next } = await pageOf(auditedActions(ctx), query.cursor, 'adminActions.id');
+      return { items: await withNames(ctx, items), next };
+    },
   },
 ];

@@ -15,7 +15,6 @@ const STAGES = {
 const count = z.int();
 
 export const todayAnswer = z.object({
-  openRequests: count,
   cities: z.array(
     z.object({
       id: z.string(),
@@ -32,7 +31,7 @@ export async function figuresToday(ctx) {
   const midnight = startOfCityDay(ctx.now);
   const today = (where, column) => where.between(column, midnight, midnight + DAY - 1);
   const counted = ({ fn }) => fn.countAll().as('count');
-  const [cities, jobs, onDuty, requests] = await Promise.all([
+  const [cities, jobs, onDuty] = await Promise.all([
     allCities(ctx),
     ctx.db
       .selectFrom('bookings')
@@ -48,7 +47,6 @@ export async function figuresToday(ctx) {
       .groupBy(['cityId', 'status'])
       .execute(),
     ctx.db.selectFrom('mechanics').select(['cityId', counted]).where('onDuty', '=', true).groupBy('cityId').execute(),
-    ctx.db.selectFrom('supportRequests').select(counted).where('resolvedAt', 'is', null).executeTakeFirst(),
   ]);
 
   function figuresOf({ id, name }) {
@@ -64,5 +62,5 @@ export async function figuresToday(ctx) {
   }
 
   const shown = cities.filter(({ id, active }) => active || jobs.some(({ cityId }) => cityId === id));
-  return { openRequests: requests.count, cities: shown.map(figuresOf) };
+  return { cities: shown.map(figuresOf) };
 }

@@ -6,6 +6,8 @@ import { findRow, found, lockRow, updateRow } from '../../platform/database/rows
 import { withdrawPendingItems } from '../approvals/items.js';
 import { moveBooking, saveBooking } from '../bookings/records.js';
 import { notifyAbout } from '../notices/notices.js';
+import { paymentWith } from './online.js';
+import { addPayment, receive } from './records.js';
 import { oweRefund, settle } from './settle.js';
 
 function refuseAbove(limit, amount, code) {
@@ -26,6 +28,18 @@ export async function waive(ctx, booking, { amount, reason }) {
   refuseAbove(amountDue(booking), amount, 'credit_too_high');
   await notifyAbout(ctx, booking, booking.customerId, 'credit_given', { amount });
   return settle(ctx, await addCredit(ctx, booking, amount), reason);
+}
+
+/** Money that came with no order and through no mechanic: cash at the office, or a transfer with its reference. */
+export async function recordReceipt(ctx, booking, { amount, bankReference }) {
+  refuseAbove(amountDue(booking), amount, 'receipt_too_high');
+  if (bankReference && (await paymentWith(ctx, 'bankReference', bankReference))) {
+    throw new Refusal('bank_reference_used', { field: 'bankReference' });
+  }
+  const payment = await addPayment(ctx, booking, { method: bankReference ? 'online' : 'cash', amount, bankReference });
+  await notifyAbout(ctx, booking, booking.customerId, 'payment_received', { amount });
+  await receive(ctx, booking, payment);
+  return findRow(ctx, 'bookings', booking.id);
 }
 
 /** Ends a job that its mechanic can't finish. Items that no one decided are withdrawn, never approved. */

@@ -13,6 +13,22 @@ describeOnBoth('an admin’s adjustments', (world) => {
   const adjust = ({ admin, booking }, action, amount) =>
     admin.try.post(`/admin/bookings/${booking.id}/${action}`, { amount, reason: 'Agreed by phone' });
 
+  it('records a fee paid to the office, in cash or under a bank reference that is used once', async () => {
+    const { admin, owner, booking } = await world.make.job();
+    await owner.patch(`/bookings/${booking.id}/status`, { status: 'cancelled', expectedFee: 99_00 });
+    const record = (amount, bankReference) =>
+      admin.try.post(`/admin/bookings/${booking.id}/receipt`, { amount, bankReference, reason: 'At the office' });
+
+    await assertRefused(record(99_01), 422, 'receipt_too_high', 'amount');
+    assert.equal((await record(50_00, '301234567890')).body.due, 49_00);
+    await assertRefused(record(49_00, '301234567890'), 409, 'bank_reference_used', 'bankReference');
+    const { due, paymentStatus, payments, invoices } = (await record(49_00)).body;
+    assert.deepEqual(
+      [due, paymentStatus, payments.map(({ method }) => method), documentsOf({ invoices })],
+      [0, 'paid', ['online', 'cash'], [['invoice', 99_00]]],
+    );
+  });
+
   it('waives a cancellation fee with a credit note, but no more than is due', async () => {
     const job = await world.make.job({ status: 'arrived' });
     await job.owner.patch(`/bookings/${job.booking.id}/status`, { status: 'cancelled', expectedFee: 99_00 });

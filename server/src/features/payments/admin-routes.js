@@ -1,11 +1,18 @@
 import { optionalText, time } from '@doorstep/core/fields';
-import { adjustment, bankMatch, disputeDecision, jobClosure, refundTransfer } from '@doorstep/core/inputs/payments';
+import {
+  adjustment,
+  bankMatch,
+  disputeDecision,
+  jobClosure,
+  receipt,
+  refundTransfer,
+} from '@doorstep/core/inputs/payments';
 import * as z from 'zod';
 import { ADMIN } from '../../platform/http/access.js';
 import { listOf, pageQuery } from '../../platform/http/answers.js';
 import { lockBooking } from '../bookings/records.js';
 import { bookingAnswer, viewBooking } from '../bookings/view.js';
-import { closeJob, recordTransfer, refund, waive } from './adjustments.js';
+import { closeJob, recordReceipt, recordTransfer, refund, waive } from './adjustments.js';
 import { paymentAnswer, refundAnswer } from './booking-section.js';
 import { decideCash } from './cash.js';
 import { matchBankReference } from './online.js';
@@ -35,6 +42,7 @@ const onPayment = (action, summary, body, change) => ({
   access: ADMIN,
   body,
   answer: paymentAnswer,
+  recordAs: ({ amount }) => ({ amount }),
   async handle(ctx, { params, body }) {
     const { booking, payment } = await lockPayment(ctx, params.id);
     return change(ctx, booking, payment, body);
@@ -44,6 +52,7 @@ const onPayment = (action, summary, body, change) => ({
 export default [
   onBooking('refund', 'Refund a booking', adjustment, refund),
   onBooking('waive', 'Waive a fee or part of a bill', adjustment, waive),
+  onBooking('receipt', 'Record money that a customer paid to the office', receipt, recordReceipt),
   onBooking('close', 'Close a started job as completed', jobClosure, closeJob),
   onPayment('match', 'Match a payment to a bank reference', bankMatch, matchBankReference),
   onPayment('decision', 'Decide whether a mechanic was paid', disputeDecision, decideCash),
@@ -54,6 +63,7 @@ export default [
     access: ADMIN,
     body: refundTransfer,
     answer: refundAnswer,
+    recordAs: ({ amount }) => ({ amount }),
     handle: (ctx, { params, body }) => recordTransfer(ctx, params.id, body.reference),
   },
   {

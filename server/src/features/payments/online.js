@@ -11,7 +11,7 @@ import { paymentsOf, settle } from './settle.js';
 
 const MAX_ORDERS = 20;
 
-const paymentWith = (ctx, column, value) =>
+export const paymentWith = (ctx, column, value) =>
   ctx.db.selectFrom('payments').selectAll().where(column, '=', value).executeTakeFirst();
 
 /** An order for what is due. Asking again gives the same one, unless the amount has changed or this is a `retry`. */

@@ -13,6 +13,7 @@ export default [
     access: ADMIN,
     body: slotChange,
     answer: slotAnswer,
+    recordAs: ({ cityId, start }) => ({ subjectId: cityId, slotStart: start }),
     async handle(ctx, { params, body }) {
       const slot = await setCapacity(ctx, params.id, body.capacity);
       return { ...slot, selectable: isSlotSelectable(slot, ctx.now) };

@@ -7,6 +7,7 @@ const errorAnswer = z.object({
     message: z.string(),
     field: z.string().optional(),
     params: z.looseObject({}).optional(),
+    others: z.array(z.string()).optional(),
   }),
 });
 const FILE_FORM = { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } };

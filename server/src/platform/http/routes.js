@@ -1,8 +1,8 @@
 import { checkInput, id } from '@doorstep/core/fields';
 import { Refusal } from '@doorstep/core/refusal';
-import { recordAdminAction } from '../admin-actions.js';
+import { isAudited, recordAdminAction } from '../admin-actions.js';
 import { transact } from '../database/transact.js';
-import { ADMIN, admit } from './access.js';
+import { admit } from './access.js';
 import { languageOf } from './errors.js';
 import { onceOnly } from './idempotency.js';
 
@@ -42,9 +42,8 @@ async function outcomeOf(ctx, route, input) {
   const result = await route.handle(ctx, input);
   if (result instanceof Refusal) return { status: result.status, body: { error: result.describe(ctx.language) } };
 
-  if (ctx.db.isTransaction && ctx.user?.role === 'admin' && (route.audited ?? route.access === ADMIN)) {
-    const subjectId = Object.values(input.params)[0] ?? result?.id;
-    await recordAdminAction(ctx, { action: route.summary, subjectId, detail: { ...input.query, ...input.body } });
+  if (ctx.db.isTransaction && ctx.user?.role === 'admin' && isAudited(route)) {
+    await recordAdminAction(ctx, route, input, result);
   }
   return { status: 200, body: route.answer ? route.answer.parse(result) : result };
 }
