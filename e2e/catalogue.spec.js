@@ -82,7 +82,7 @@ test('an admin lists an owner’s unlisted car as a model, and corrects it', asy
   const details = { fuel: 'diesel', year: 1999, regNo: 'MH12AB1', odometerKm: 1, carClass: 'hatch' };
   const car = await owner.post('/cars', { make: 'Tata', model: 'Estate', ...details });
   const page = await open(await world.make.admin(), 'admin/catalogue');
-  await section(page, 'Cars to review (1)');
+  await section(page, 'Cars to review · 1');
   await shots(page, 'admin-unlisted');
   await button(page, 'Add as a model').click();
   await page.getByRole('radio', { name: 'SUV' }).click();

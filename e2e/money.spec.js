@@ -129,7 +129,7 @@ test('a disputed payment goes to an admin, and the owner then rates and download
 
   const desk = await open(admin, 'admin/money');
   await desk.getByRole('radio', { name: 'Disputes · 1' }).click();
-  await expect(text(desk, 'The owner says: I paid by UPI')).toBeVisible();
+  await expect(text(desk, 'The customer says: I paid by UPI')).toBeVisible();
   await shots(desk, 'money-disputes');
   await button(desk, 'Decide').click();
   await desk.getByRole('radio', { name: /It was paid/ }).click();
@@ -166,13 +166,13 @@ test('an admin matches a payment, refunds part of it, records the transfer and e
   await expect(text(page, 'No payments to match')).toBeVisible();
 
   await page.goto(`admin/bookings/${booking.id}`);
-  await button(page, /^Refund$/).click();
+  await button(page, 'Give a refund').click();
   await page.getByLabel('Amount to refund').fill('2,000');
   await page.getByLabel('Reason').fill('The wash was missed');
-  await button(page, 'Give a refund').click();
+  await button(page.getByRole('dialog'), 'Give a refund').click();
   await expect(text(page, 'At most ₹1,500 can be refunded')).toBeVisible();
   await page.getByLabel('Amount to refund').fill('200');
-  await button(page, 'Give a refund').click();
+  await button(page.getByRole('dialog'), 'Give a refund').click();
   await expect(button(page, /Download PDF: Credit note/)).toBeVisible();
   await shots(page, 'admin-booking', { height: 1400 });
 
@@ -198,12 +198,12 @@ test('an admin closes a stalled job with a credit and a waiver, and the mechanic
   await desk.getByLabel('Credit for work not done').fill('500');
   await desk.getByLabel('Reason').fill('The part was out of stock');
   await shots(desk, 'close-job');
-  await button(desk, 'Close this job').click();
+  await button(desk.getByRole('dialog'), 'Close as completed').click();
   await expect(line(desk, 'Due ₹1,000')).toBeVisible();
-  await button(desk, /^Waive$/).click();
+  await button(desk, 'Waive part of the bill').click();
   await desk.getByLabel('Amount to waive').fill('100');
   await desk.getByLabel('Reason').fill('We were late');
-  await button(desk, 'Waive an amount').click();
+  await button(desk.getByRole('dialog'), 'Waive part of the bill').click();
   await expect(line(desk, 'Due ₹900')).toBeVisible();
 
   const page = await open(mechanic, `jobs/${booking.id}`);

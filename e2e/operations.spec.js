@@ -140,9 +140,9 @@ test('a long list fetches its next page as it is scrolled', async ({ world, open
   for (let radiusKm = 1; radiusKm <= 40; radiusKm += 1)
     await admin.patch(`/admin/cities/${admin.cityId}`, { radiusKm });
   const page = await open(admin, 'admin/audit');
-  await page.getByText(/radiusKm: 40$/).hover();
+  await page.getByText(/Radius 40 km$/).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    await expect(page.getByText(/radiusKm: 1$/)).toBeVisible({ timeout: 500 });
+    await expect(page.getByText(/Radius 1 km$/)).toBeVisible({ timeout: 500 });
   }).toPass();
 });

@@ -8,6 +8,7 @@ import { ErrorBoundary } from '../root/ErrorBoundary';
 import { Loading, Screen, TabBar } from '../components';
 import { useMe, useMeRefresh } from '../queries/me';
 import { useNoticeFeed } from '../queries/notice-feed';
+import { useWaiting } from '../queries/waiting';
 import { followsLinks } from '../services/host';
 import { useTheme } from '../theme';
 import { screenMapFor } from './screen-map';
@@ -68,6 +69,7 @@ function AccountServices() {
 function RoleTabs({ tabs }) {
   const { t } = useTranslation();
   const hasCity = Boolean(useMe()?.cityId);
+  const waiting = useWaiting();
   const openInstead = (name) => (screen) => ({
     tabPress(event) {
       event.preventDefault();
@@ -77,17 +79,19 @@ function RoleTabs({ tabs }) {
   });
 
   return (
-    <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={tabOptions}
-      screenLayout={GuardedScreen}
-    >
-      {tabs.map(({ name, screen = NoScreen, icon, activeIcon, opens }) => (
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={tabOptions} screenLayout={GuardedScreen}>
+      {tabs.map(({ name, screen = NoScreen, icon, activeIcon, opens, counts }) => (
         <Tabs.Screen
           key={name}
           name={name}
           component={screen}
-          options={{ title: t(`common.tabs.${name}`), icon, activeIcon, raised: Boolean(opens) }}
+          options={{
+            title: t(`common.tabs.${name}`),
+            icon,
+            activeIcon,
+            raised: Boolean(opens),
+            tabBarBadge: waiting[counts],
+          }}
           listeners={opens && openInstead(opens)}
         />
       ))}

@@ -16,10 +16,10 @@ export const TABS = {
   ],
   admin: [
     { name: 'DispatchBoard', icon: 'view-dashboard-outline', activeIcon: 'view-dashboard' },
-    { name: 'Mechanics', icon: 'account-wrench-outline', activeIcon: 'account-wrench' },
+    { name: 'Mechanics', icon: 'account-wrench-outline', activeIcon: 'account-wrench', counts: 'applications' },
     { name: 'Catalogue', icon: 'tag-outline', activeIcon: 'tag' },
-    { name: 'Money', icon: 'wallet-outline', activeIcon: 'wallet' },
-    { name: 'Operations', icon: 'cog-outline', activeIcon: 'cog' },
+    { name: 'Money', icon: 'wallet-outline', activeIcon: 'wallet', counts: 'money' },
+    { name: 'Operations', icon: 'cog-outline', activeIcon: 'cog', counts: 'requests' },
   ],
 };
 

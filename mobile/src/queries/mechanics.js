@@ -1,7 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { useAction, usePagedQuery, useScreenQuery } from './base';
+import { bookingsKey } from './bookings';
 import { meKey } from './me';
+import { waitingKey } from './waiting';
 
 const POLL_MS = 10_000;
 
@@ -54,7 +56,7 @@ export function useMechanic(userId) {
 function useAdminAction(method, path) {
   return useAction({
     request: (data) => ({ method, url: `/admin/mechanics/${path}`, data }),
-    invalidates: [mechanicsKey, ['dispatch']],
+    invalidates: [mechanicsKey, bookingsKey, waitingKey],
   });
 }
 
@@ -63,6 +65,9 @@ export const useDecide = (userId) => useAdminAction('post', `${userId}/decision`
 
 /** `mutate({suspended, reason})` */
 export const useSuspend = (userId) => useAdminAction('post', `${userId}/suspension`);
+
+/** `mutate({reason})` → `{returned}` */
+export const useGiveDayOff = (userId) => useAdminAction('post', `${userId}/day-off`);
 
 /** `mutate({cityId?, skills?})` */
 export const useEditMechanic = (userId) => useAdminAction('patch', userId);

@@ -15,11 +15,13 @@ export const useToday = () =>
     refetchInterval: POLL_MS,
   });
 
-export const useBookingSearch = (q) =>
+/** `filter` is `{q}`, or `{cityId, date}` for that day's open bookings. */
+export const useBookingSearch = (filter) =>
   usePagedQuery({
-    queryKey: [...bookingsKey, 'search', q],
+    queryKey: [...bookingsKey, 'search', filter],
     url: '/admin/bookings',
-    params: { q },
+    params: filter,
+    staleTime: 0,
     placeholderData: keepPreviousData,
   });
 
@@ -28,6 +30,13 @@ export const useBookingStory = (id) =>
     queryKey: [...bookingKey(id), 'story'],
     queryFn: () => api.get(`/admin/bookings/${encodeURIComponent(id)}/story`),
     refetchInterval: POLL_MS,
+  });
+
+/** `mutate({slotId, reason})` */
+export const useMoveBooking = (id) =>
+  useAction({
+    request: (data) => ({ method: 'post', url: `/admin/bookings/${id}/reschedule`, data }),
+    invalidates: [bookingsKey, ['slots']],
   });
 
 export const useAuditLog = () =>

@@ -1,4 +1,5 @@
 import { useAction, usePagedQuery } from './base';
+import { waitingKey } from './waiting';
 
 const POLL_MS = 15_000;
 export const supportKey = ['support'];
@@ -31,5 +32,5 @@ export const useSupportRequests = (filter) =>
 export const useResolveRequest = (id) =>
   useAction({
     request: (reason) => ({ method: 'post', url: `/admin/support/${id}/resolve`, data: { reason } }),
-    invalidates: [supportKey, ['operations'], ['bookings']],
+    invalidates: [supportKey, waitingKey, ['bookings']],
   });

@@ -23,7 +23,7 @@ export default function CatalogueScreen() {
   const unlisted = useUnlistedCars();
   const List = SECTIONS[section];
 
-  const waiting = unlisted.items?.length ? ` (${unlisted.items.length}${unlisted.hasNextPage ? '+' : ''})` : '';
+  const waiting = unlisted.items?.length ? ` · ${unlisted.items.length}${unlisted.hasNextPage ? '+' : ''}` : '';
   const options = Object.keys(SECTIONS).map((value) => ({
     value,
     label: t(`catalogue.sections.${value}`) + (value === 'unlisted' ? waiting : ''),

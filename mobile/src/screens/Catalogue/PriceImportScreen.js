@@ -35,7 +35,13 @@ export default function PriceImportScreen({ navigation }) {
     return (
       <Screen title={title}>
         {preview.error ? (
-          <Banner tone="danger" title={t('catalogue.import.refused')} message={preview.error.message} />
+          <Banner tone="danger" title={t('catalogue.import.refused')} message={preview.error.message}>
+            {preview.error.others?.map((fault) => (
+              <Text key={fault} variant="caption">
+                {fault}
+              </Text>
+            ))}
+          </Banner>
         ) : null}
         <EmptyState
           icon="file-table-outline"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, EmptyState, ListRow, QueryState, Screen, Section, Text } from '../../components';
+import { Badge, Button, Card, EmptyState, ListRow, QueryState, Screen, Section } from '../../components';
 import { useAdminCities, useWaitlist } from '../../queries/city-admin';
 
 export default function CitiesScreen({ navigation }) {
@@ -41,7 +41,12 @@ export default function CitiesScreen({ navigation }) {
         <QueryState query={waitlist} compact>
           {({ items }) =>
             items.length === 0 ? (
-              <Text color="muted">{t('cities.waitlist.none')}</Text>
+              <EmptyState
+                compact
+                icon="bell-outline"
+                {...t('cities.waitlist.none', { returnObjects: true })}
+                action={{ title: t('operations.refresh'), variant: 'secondary', onPress: () => waitlist.refetch() }}
+              />
             ) : (
               <Card list>
                 {items.map(({ name, waiting, cityId }) => (

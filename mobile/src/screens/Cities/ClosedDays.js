@@ -1,11 +1,13 @@
-import { cityDate, startOfCityDate } from '@doorstep/core/city-time';
+import { cityDate, startOfCityDate, toMillis } from '@doorstep/core/city-time';
 import { closedDay } from '@doorstep/core/inputs/operations';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorBanner, FormDateField, FormField, ListRow, Section, Sheet, Text } from '../../components';
 import { useForm } from '../../forms/useForm';
 import { useCityTime } from '../../i18n/times';
 import { useCloseDay, useReopenDay } from '../../queries/city-admin';
+import { useSlots } from '../../queries/slots';
 import { serverNow } from '../../services/server-clock';
 
 export function ClosedDays({ city }) {
@@ -49,8 +51,17 @@ export function ClosedDays({ city }) {
 function CloseDaySheet({ city, today, onClose }) {
   const { t } = useTranslation();
   const close = useCloseDay(city.id);
+  const slots = useSlots(city.id).data?.items ?? [];
   const form = useForm(closedDay, { defaultValues: { date: '', reason: '' } });
-  const save = form.submit((values) => close.mutateAsync(values).then(onClose));
+  const navigation = useNavigation();
+  // Closing a day cancels nothing, so its bookings are the next thing to see.
+  const save = form.submit(async (values) => {
+    await close.mutateAsync(values);
+    onClose();
+    if (slots.some(({ start, booked }) => booked > 0 && cityDate(toMillis(start)) === values.date)) {
+      navigation.navigate('FindBooking', { cityId: city.id, date: values.date });
+    }
+  });
   return (
     <Sheet
       title={t('cities.closed.add')}

@@ -1,9 +1,11 @@
 import { cityDate, startOfCityDate, toMillis } from '@doorstep/core/city-time';
 import { MAX_SEATS } from '@doorstep/core/slots';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Badge,
+  Banner,
   Button,
   Card,
   ChipGroup,
@@ -73,6 +75,7 @@ export default function SlotsScreen({ navigation }) {
 function Week({ cityId }) {
   const { t } = useTranslation();
   const when = useCityTime();
+  const navigation = useNavigation();
   const slots = useSlots(cityId);
   const [chosenDate, setChosenDate] = useState(null);
 
@@ -94,10 +97,20 @@ function Week({ cityId }) {
           value={date}
           onChange={setChosenDate}
         />
+        {day.some(({ closed, booked }) => closed && booked > 0) ? (
+          <Banner tone="warning" message={t('cities.closed.stillBooked')} />
+        ) : null}
         <Card list>
           {day.map((slot) => (
             <SlotRow key={slot.id} slot={slot} />
           ))}
+          {day.some(({ booked }) => booked > 0) ? (
+            <ListRow
+              icon="clipboard-text-outline"
+              title={t('cities.slots.bookings')}
+              onPress={() => navigation.navigate('FindBooking', { cityId, date })}
+            />
+          ) : null}
         </Card>
         <Text variant="caption" color="muted">
           {t('cities.slots.note')}

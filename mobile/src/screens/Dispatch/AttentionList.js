@@ -8,6 +8,7 @@ import { RequestCard } from '../Operations/RequestCard';
 // Those that another mechanic would solve open the ranking, with `reason` chosen. The rest open the booking.
 const KINDS = {
   mechanic_barred: { icon: 'account-cancel-outline', tone: 'danger', ranks: true, reason: 'unavailable' },
+  mechanic_off_duty: { icon: 'account-off-outline', tone: 'danger', ranks: true, reason: 'unavailable' },
   handover_locked: { icon: 'lock-alert-outline', tone: 'danger' },
   no_candidate: { icon: 'account-search-outline', tone: 'danger', ranks: true },
   running_late: { icon: 'clock-alert-outline', tone: 'warning', ranks: true, reason: 'late' },
@@ -44,6 +45,7 @@ function AttentionRow({ entry, onOpen }) {
 }
 
 export function AttentionList({ overview, callBacks = [], onOpen }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   return (
     <PagedList
@@ -53,7 +55,14 @@ export function AttentionList({ overview, callBacks = [], onOpen }) {
       gap="sm"
       style={{ paddingHorizontal: 0 }}
       renderItem={(entry) =>
-        entry.kind === 'callback' ? <RequestCard request={entry} /> : <AttentionRow entry={entry} onOpen={onOpen} />
+        entry.kind === 'callback' ? (
+          <RequestCard
+            request={entry}
+            onOpen={() => navigation.navigate('AdminBooking', { bookingId: entry.bookingId })}
+          />
+        ) : (
+          <AttentionRow entry={entry} onOpen={onOpen} />
+        )
       }
       empty={{
         icon: 'check-circle-outline',

@@ -1,14 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, ListRow, Sheet, Stack, Text } from '../../components';
+import { Badge, Button, Card, ListRow, ReasonSheet, Row, Sheet, Stack, Text, useToast } from '../../components';
 import { useCityTime } from '../../i18n/times';
+import { useGiveDayOff, useMechanic } from '../../queries/mechanics';
 import { dotted } from '../JobQueue/job-words';
+import { DialButton } from '../Operations/DialButton';
 import { DayTrack, HourMarks, kindOfStop, toneOfStop } from './DayTrack';
+
+function DayOffSheet({ id, name, onClose }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const dayOff = useGiveDayOff(id);
+
+  async function submit(reason) {
+    const { returned } = await dayOff.mutateAsync({ reason });
+    toast(t('dispatch.dayOff.done', { name, count: returned }));
+  }
+
+  return (
+    <ReasonSheet
+      title={t('dispatch.dayOff.title')}
+      message={t('dispatch.dayOff.message', { name })}
+      onSubmit={submit}
+      onClose={onClose}
+    />
+  );
+}
 
 export function MechanicDaySheet({ mechanic: { id, name, state, position, stops }, now, onOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { time, ago } = useCityTime();
+  const phone = useMechanic(id).data?.phone;
+  const [leaving, setLeaving] = useState(false);
 
   function open({ bookingId, status, service }) {
     onClose();
@@ -21,13 +46,22 @@ export function MechanicDaySheet({ mechanic: { id, name, state, position, stops 
     navigation.navigate('AdminMechanic', { userId: id });
   }
 
+  if (leaving) return <DayOffSheet id={id} name={name} onClose={onClose} />;
   return (
     <Sheet
       title={name}
       note={dotted(t(`dispatch.state.${state}`), position && t('dispatch.team.seen', { ago: ago(position.at) }))}
       onClose={onClose}
-      footer={<Button variant="secondary" title={t('dispatch.team.profile')} onPress={openProfile} />}
+      footer={
+        <Row wrap>
+          <Button flex variant="secondary" title={t('dispatch.team.profile')} onPress={openProfile} />
+          <Button flex variant="danger" title={t('dispatch.dayOff.title')} onPress={() => setLeaving(true)} />
+        </Row>
+      }
     >
+      <Row>
+        <DialButton name={name} phone={phone} />
+      </Row>
       <Stack gap="xs">
         <HourMarks now={now} />
         <DayTrack stops={stops} now={now} />

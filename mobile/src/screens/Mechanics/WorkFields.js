@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormChips, QueryState } from '../../components';
 import { useCities } from '../../queries/cities';
 
-/** A form's `cityId` and `skills`. */
+/** A form's `cityId` and `skills`. A city that is not open yet is listed too, since its crew is hired first. */
 export function WorkFields({ control }) {
   const { t } = useTranslation();
   return (
@@ -14,7 +14,7 @@ export function WorkFields({ control }) {
             control={control}
             name="cityId"
             label={t('mechanics.city')}
-            options={items.filter((city) => city.active).map((city) => ({ value: city.id, label: city.name }))}
+            options={items.map((city) => ({ value: city.id, label: city.name }))}
           />
         )}
       </QueryState>

@@ -1,6 +1,6 @@
 import { amountOwed } from '@doorstep/core/balance';
 import { isBeforeHandover, isOpen } from '@doorstep/core/booking-status';
-import { adjustmentForm, jobClosureForm } from '@doorstep/core/inputs/payments';
+import { adjustmentForm, jobClosureForm, receiptForm } from '@doorstep/core/inputs/payments';
 import { formatMoney, rupeesText } from '@doorstep/core/money';
 import { amountKept } from '@doorstep/core/payments';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { SheetButton } from './SheetButton';
 
 const ADJUSTMENTS = {
   refund: { input: adjustmentForm, limit: amountKept, applies: (booking) => amountKept(booking) > 0 },
+  receipt: { input: receiptForm, limit: ({ due }) => due, applies: ({ due }) => due > 0 },
   waive: { input: adjustmentForm, limit: ({ due }) => due, applies: ({ due }) => due > 0 },
   close: {
     input: jobClosureForm,
@@ -23,25 +24,47 @@ const ADJUSTMENTS = {
   },
 };
 
+const wordsFor = (kind, { status }) => (kind === 'waive' && status === 'cancelled' ? 'waiveFee' : kind);
+
 function AdjustmentSheet({ booking, kind, onClose }) {
   const { t } = useTranslation();
   const { input, limit } = ADJUSTMENTS[kind];
   const adjust = useAdjustBooking(booking, kind);
-  // Only a cancellation fee is filled in: any other amount should be one that the admin chose to type.
-  const isFee = kind === 'waive' && booking.status === 'cancelled';
-  const form = useForm(input, { defaultValues: { amount: isFee ? rupeesText(booking.due) : '', reason: '' } });
+  // Money is given away only by typing the amount, a cancellation fee aside.
+  const amount = kind === 'receipt' || wordsFor(kind, booking) === 'waiveFee' ? rupeesText(booking.due) : '';
+  const form = useForm(input, { defaultValues: { amount, bankReference: '', reason: '' } });
+  const words = t(`money.${wordsFor(kind, booking)}`, { returnObjects: true });
   return (
-    <FormSheet form={form} send={adjust.mutateAsync} title={t(`money.${kind}.title`)} onClose={onClose}>
-      <Banner message={t(`money.${kind}.note`)} />
+    <FormSheet form={form} send={adjust.mutateAsync} title={words.title} onClose={onClose}>
+      <Banner message={words.note} />
       <FormField
         control={form.control}
         name="amount"
-        label={t(`money.${kind}.amount`)}
+        label={words.amount}
         hint={t('money.upTo', { amount: formatMoney(limit(booking)) })}
         keypad="decimal"
         prefix="₹"
       />
-      <FormField control={form.control} name="reason" label={t('kit.reason')} hint={t('money.reasonHint')} multiline />
+      {kind === 'receipt' ? (
+        <>
+          <FormField
+            control={form.control}
+            name="bankReference"
+            label={t('money.match.reference')}
+            hint={words.cash}
+            keypad="code"
+          />
+          <FormField control={form.control} name="reason" label={words.how} />
+        </>
+      ) : (
+        <FormField
+          control={form.control}
+          name="reason"
+          label={t('kit.reason')}
+          hint={t('money.reasonHint')}
+          multiline
+        />
+      )}
     </FormSheet>
   );
 }
@@ -80,7 +103,7 @@ export function MoneyPanel({ booking }) {
             <SheetButton
               key={kind}
               variant="secondary"
-              title={t(`money.${kind}.open`)}
+              title={t(`money.${wordsFor(kind, booking)}.title`)}
               sheet={(close) => <AdjustmentSheet booking={booking} kind={kind} onClose={close} />}
             />
           ))}

@@ -148,7 +148,7 @@ export default function MoneyScreen({ navigation }) {
           sheet={(close) => <ExportSheet onClose={close} />}
         />
       </Row>
-      <ChipGroup scroll name={t('money.show')} options={options} value={list} onChange={setList} />
+      <ChipGroup name={t('money.show')} options={options} value={list} onChange={setList} />
       {list === 'matches' ? <SearchField label={t('money.search')} value={q} onChange={setQ} maxLength={60} /> : null}
       {list === 'collections' ? <DateField label={t('money.day')} value={date} onChange={setDate} max={today} /> : null}
     </>

@@ -63,6 +63,22 @@ export default function AdminBookingScreen({
   );
 }
 
+/** The number drops under the name where both don't fit, in line with it. */
+function Person({ name, phone, ...fact }) {
+  return (
+    <Row wrap gap="xs">
+      <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 }}>
+        <Fact {...fact} value={name} />
+      </Stack>
+      {phone ? (
+        <Row style={{ marginLeft: 52 }}>
+          <DialButton name={name} phone={phone} />
+        </Row>
+      ) : null}
+    </Row>
+  );
+}
+
 function Particulars({ booking, phones }) {
   const { t } = useTranslation();
   const when = useCityTime();
@@ -70,24 +86,18 @@ function Particulars({ booking, phones }) {
   const label = (key) => t(`operations.booking.${key}`);
   return (
     <Card gap="lg">
-      <Row wrap>
-        <Fact
-          flex
-          icon="account-outline"
-          label={label('customer')}
-          value={booking.customerName || t('operations.deletedAccount')}
-        />
-        <DialButton name={booking.customerName} phone={phones?.customerPhone} />
-      </Row>
-      <Row wrap>
-        <Fact
-          flex
-          icon="account-wrench-outline"
-          label={label('mechanic')}
-          value={mechanic ? mechanic.name || t('operations.deletedAccount') : label('noMechanic')}
-        />
-        <DialButton name={mechanic?.name} phone={phones?.mechanicPhone} />
-      </Row>
+      <Person
+        icon="account-outline"
+        label={label('customer')}
+        name={booking.customerName || t('operations.deletedAccount')}
+        phone={phones?.customerPhone}
+      />
+      <Person
+        icon="account-wrench-outline"
+        label={label('mechanic')}
+        name={mechanic ? mechanic.name || t('operations.deletedAccount') : label('noMechanic')}
+        phone={phones?.mechanicPhone}
+      />
       <Fact icon="car-outline" label={label('car')} value={`${car.make} ${car.model}`} note={car.regNo} />
       <Fact
         icon="clock-outline"

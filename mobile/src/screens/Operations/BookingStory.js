@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Card, Timeline } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { statusLook } from '../../theme';
+import { dotted } from '../JobQueue/job-words';
+import { useActionWords } from './action-words';
 
 const DECISIONS = { approved: 'success', declined: 'danger', withdrawn: 'neutral' };
 const PAYMENT_TONES = { success: 'success', failed: 'danger' };
 
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
-
-function eventsOf({ steps, items, payments }, { offers, actions }, t) {
+function eventsOf({ steps, items, payments }, { offers, actions }, t, wordsFor) {
   const item = (kind, { name, price }) => ({
     title: t(`operations.story.${kind}`),
-    note: joined(name, formatMoney(price)),
+    note: dotted(name, formatMoney(price)),
     icon: 'cog-outline',
   });
   return [
@@ -33,15 +33,15 @@ function eventsOf({ steps, items, payments }, { offers, actions }, t) {
       .map((line) => ({ ...item(line.approval, line), at: line.decidedAt, tone: DECISIONS[line.approval] })),
     ...payments.map(({ createdAt, method, amount, status }) => ({
       at: createdAt,
-      title: t(`operations.story.methods.${method}`),
-      note: joined(formatMoney(amount), t(`operations.story.payments.${status}`)),
+      title: t(`pay.method.${method}`),
+      note: dotted(formatMoney(amount), t(`operations.story.payments.${status}`)),
       icon: 'currency-inr',
       tone: PAYMENT_TONES[status] ?? 'warning',
     })),
-    ...actions.map(({ at, action, adminName, reason }) => ({
-      at,
-      title: action,
-      note: joined(adminName, reason),
+    ...actions.map((action) => ({
+      at: action.at,
+      title: wordsFor(action).title,
+      note: dotted(action.adminName, wordsFor(action).facts, action.reason),
       icon: 'shield-account-outline',
       tone: 'neutral',
     })),
@@ -52,9 +52,9 @@ function eventsOf({ steps, items, payments }, { offers, actions }, t) {
 export function BookingStory({ booking, records }) {
   const { t } = useTranslation();
   const when = useCityTime();
-  const steps = eventsOf(booking, records, t).map(({ at, note, ...event }) => ({
+  const steps = eventsOf(booking, records, t, useActionWords()).map(({ at, note, ...event }) => ({
     ...event,
-    note: joined(when.dayTime(at), note),
+    note: dotted(when.dayTime(at), note),
   }));
   return (
     <Card>

@@ -1,3 +1,4 @@
+import { startOfCityDate } from '@doorstep/core/city-time';
 import { formatMoney } from '@doorstep/core/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,29 +7,43 @@ import { useDebounced } from '../../forms/useDebounced';
 import { useCityTime } from '../../i18n/times';
 import { useBookingSearch } from '../../queries/operations';
 
-export default function FindBookingScreen({ navigation }) {
+/** Given `cityId` and `date`, it starts from that day's open bookings instead of the latest. */
+export default function FindBookingScreen({ navigation, route: { params: { cityId, date } = {} } }) {
   const { t } = useTranslation();
   const when = useCityTime();
   const [typed, setTyped] = useState('');
   const sought = useDebounced(typed.trim());
-  const bookings = useBookingSearch(sought);
+  const bookings = useBookingSearch({ q: sought, cityId, date });
   const empty = sought
     ? {
         ...t('operations.find.noMatch', { returnObjects: true }),
         action: { title: t('operations.find.showAll'), onPress: () => setTyped('') },
       }
     : {
-        title: t('operations.find.none'),
+        title: t(date ? 'operations.find.noneOpen' : 'operations.find.none'),
         action: { title: t('operations.refresh'), onPress: () => bookings.refetch() },
       };
 
   return (
     <ListScreen
       title={t('operations.tools.FindBooking.title')}
+      subtitle={date && !sought ? t('operations.find.openOn', { day: when.date(startOfCityDate(date)) }) : undefined}
       query={bookings}
       top={<SearchField label={t('operations.find.search')} value={typed} onChange={setTyped} maxLength={60} />}
       empty={{ icon: 'magnify', ...empty }}
-      renderItem={({ id, reference, status, service, customerName, car, slotStart, slotEnd, createdAt, total }) => (
+      renderItem={({
+        id,
+        reference,
+        status,
+        service,
+        customerName,
+        car,
+        slotStart,
+        slotEnd,
+        createdAt,
+        total,
+        fee,
+      }) => (
         <Card gap="xs" onPress={() => navigation.navigate('AdminBooking', { bookingId: id })}>
           <Row>
             <Text variant="overline" color="muted" flex>
@@ -40,7 +55,7 @@ export default function FindBookingScreen({ navigation }) {
             <Text variant="strong" flex>
               {service.name}
             </Text>
-            <Text variant="strong">{formatMoney(total)}</Text>
+            <Text variant="strong">{formatMoney(status === 'cancelled' ? fee : total)}</Text>
           </Row>
           <Text variant="caption" color="muted">
             {[customerName, car.regNo, slotStart ? when.slot(slotStart, slotEnd) : when.dayTime(createdAt)]

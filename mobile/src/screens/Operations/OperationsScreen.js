@@ -5,6 +5,7 @@ import {
   Card,
   EmptyState,
   Grid,
+  IconButton,
   ListRow,
   QueryState,
   Row,
@@ -14,6 +15,7 @@ import {
   Text,
 } from '../../components';
 import { useToday } from '../../queries/operations';
+import { useWaiting } from '../../queries/waiting';
 import { SetupAlerts } from '../Setup/SetupAlerts';
 import { TOOLS } from './tools';
 
@@ -22,7 +24,7 @@ const STAGES = { waiting: 'warning', assigned: 'accent', underWay: 'info', finis
 export default function OperationsScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
-  const open = today.data?.openRequests;
+  const open = useWaiting().requests;
   return (
     <Screen wide title={t('operations.title')} onRefresh={today.refetch}>
       <SetupAlerts />
@@ -48,7 +50,11 @@ export default function OperationsScreen({ navigation }) {
             cities.length > 0 ? (
               <Grid minWidth={320}>
                 {cities.map((city) => (
-                  <CityToday key={city.id} city={city} />
+                  <CityToday
+                    key={city.id}
+                    city={city}
+                    onOpen={() => navigation.navigate('DispatchBoard', { cityId: city.id })}
+                  />
                 ))}
               </Grid>
             ) : (
@@ -66,7 +72,7 @@ export default function OperationsScreen({ navigation }) {
   );
 }
 
-function CityToday({ city }) {
+function CityToday({ city, onOpen }) {
   const { t } = useTranslation();
   return (
     <Card flex role="group" aria-label={city.name}>
@@ -83,6 +89,7 @@ function CityToday({ city }) {
             {t('operations.today.billed')}
           </Text>
         </Stack>
+        <IconButton icon="chevron-right" label={t('operations.today.board', { name: city.name })} onPress={onOpen} />
       </Row>
       <Row justify="between" align="start" gap="xs" wrap>
         {Object.entries(STAGES).map(([stage, tone]) => (
