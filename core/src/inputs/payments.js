@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { DAY, endOfCityDay } from '../city-time.js';
 import { id, optionalText, paise, parsedText, reason, text, time } from '../fields.js';
+import { MAX_ITEMS } from '../items.js';
+import { MAX_PRICE } from '../money.js';
 import { MECHANIC_METHODS } from '../payments.js';
 import { asciiDigits, parseRupees } from '../typed-numbers.js';
 import { parseBankReference } from '../upi.js';
@@ -11,7 +13,8 @@ const MAX_EXPORT_SPAN = 366 * DAY;
 const billAmount = z
   .number()
   .refine(Number.isSafeInteger, { error: 'amount_fractional' })
-  .min(0, { error: 'amount_negative' });
+  .min(0, { error: 'amount_negative' })
+  .max(MAX_PRICE * (MAX_ITEMS + 2), { error: 'amount_beyond_any_bill' });
 const someAmount = billAmount.min(1, { error: 'amount_zero' });
 const inRupees = (amount) => parsedText(parseRupees, 'amount_unclear').pipe(amount);
 const blankOr = (schema) => z.preprocess((typed) => typed.trim() || undefined, schema.optional());

@@ -19,6 +19,10 @@ export default {
     en: 'The last day can’t be before the first.',
     hi: 'आखिरी दिन पहले दिन से पहले नहीं हो सकता।',
   },
+  amount_beyond_any_bill: {
+    en: 'That is more than any bill can be. Check the amount.',
+    hi: 'कोई भी बिल इतना नहीं हो सकता। रकम जाँचें।',
+  },
   amount_zero: { en: 'Enter an amount above zero.', hi: 'शून्य से बड़ी रकम लिखें।' },
   too_many_orders: {
     status: 429,

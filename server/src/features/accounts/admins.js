@@ -1,6 +1,6 @@
-import { OPEN_STATUSES } from '@doorstep/core/booking-status';
 import { Refusal } from '@doorstep/core/refusal';
 import { found, updateRow } from '../../platform/database/rows.js';
+import { unsettledBookingOf } from '../bookings/conditions.js';
 import { createUser, findUserByPhone } from './users.js';
 
 export const allAdmins = (ctx) => ctx.db.selectFrom('users').selectAll().where('role', '=', 'admin').orderBy('id');
@@ -10,13 +10,7 @@ export async function makeAdmin(ctx, { phone, name }) {
   const user = await findUserByPhone(ctx, phone);
   if (!user) return createUser(ctx, { phone, name, role: 'admin' });
   if (user.role === 'mechanic') throw new Refusal('admin_is_mechanic', { field: 'phone' });
-  const unfinished = await ctx.db
-    .selectFrom('bookings')
-    .select('id')
-    .where('customerId', '=', user.id)
-    .where('status', 'in', [...OPEN_STATUSES, 'completed'])
-    .executeTakeFirst();
-  if (unfinished) throw new Refusal('admin_has_jobs', { field: 'phone' });
+  if (await unsettledBookingOf(ctx, user.id)) throw new Refusal('admin_has_jobs', { field: 'phone' });
   return updateRow(ctx, 'users', user.id, { name, role: 'admin' });
 }
 

@@ -4,7 +4,7 @@ import { endOfCityDay } from '@doorstep/core/city-time';
 import { INSTANT_WAIT } from '@doorstep/core/dispatch/day-plan';
 import { Refusal } from '@doorstep/core/refusal';
 import { insertRow } from '../../platform/database/rows.js';
-import { moveBooking, saveBooking } from '../bookings/records.js';
+import { moveBooking, saveBooking, WITHOUT_MECHANIC } from '../bookings/records.js';
 import { activeJobIdOf, endDuty } from '../mechanics/duty.js';
 import { lockMechanic } from '../mechanics/standing.js';
 import { notify, notifyAbout } from '../notices/notices.js';
@@ -31,8 +31,7 @@ async function returnToBoard(ctx, booking, state, changes) {
   if (isPassable(booking)) throw new Refusal('car_handed_over');
   if (!isBeforeHandover(booking) || !booking.mechanicId) throw new Refusal('status_changed');
   await release(ctx, booking, state);
-  const fresh = { mechanicId: null, handoverTries: 0, handoverWaived: false };
-  return moveBooking(ctx, booking, 'requested', { ...fresh, ...changes });
+  return moveBooking(ctx, booking, 'requested', { ...WITHOUT_MECHANIC, ...changes });
 }
 
 export async function giveBack(ctx, booking, reason) {

@@ -2,21 +2,18 @@ import { isBeforeHandover } from '@doorstep/core/booking-status';
 import { cancellationTerms, isReschedulable } from '@doorstep/core/cancellation';
 import { HOUR, sinceCityMidnight } from '@doorstep/core/city-time';
 import { Refusal } from '@doorstep/core/refusal';
-import { moveBooking, saveBooking } from '../bookings/records.js';
+import { moveBooking, saveBooking, WITHOUT_MECHANIC } from '../bookings/records.js';
 import { closeOffers } from '../dispatch/offers.js';
 import { notifyAbout } from '../notices/notices.js';
-import { releaseSeat, takeSeat } from '../slots/slots.js';
+import { swapSeat } from '../slots/slots.js';
 
 /** Swaps seats and keeps the price. An Instant booking becomes a slot booking this way too. */
 async function moveToSlot(ctx, booking, slotId) {
-  await releaseSeat(ctx, booking);
   const changes = {
-    ...(await takeSeat(ctx, slotId, booking.cityId)),
+    ...(await swapSeat(ctx, booking, slotId)),
     timing: 'slot',
-    mechanicId: null,
+    ...WITHOUT_MECHANIC,
     firstEtaAt: null,
-    handoverTries: 0,
-    handoverWaived: false,
   };
   await closeOffers(ctx, booking);
   if (booking.status === 'requested') return saveBooking(ctx, booking, changes);

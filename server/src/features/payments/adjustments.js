@@ -2,9 +2,9 @@ import { amountDue, amountOwed } from '@doorstep/core/balance';
 import { isBeforeHandover, isOpen } from '@doorstep/core/booking-status';
 import { amountKept } from '@doorstep/core/payments';
 import { Refusal } from '@doorstep/core/refusal';
-import { findRow, found, lockRow, updateRow } from '../../platform/database/rows.js';
+import { findRow, found, updateRow } from '../../platform/database/rows.js';
 import { withdrawPendingItems } from '../approvals/items.js';
-import { moveBooking, saveBooking } from '../bookings/records.js';
+import { lockBooking, moveBooking, saveBooking } from '../bookings/records.js';
 import { notifyAbout } from '../notices/notices.js';
 import { paymentWith } from './online.js';
 import { addPayment, receive } from './records.js';
@@ -56,9 +56,9 @@ export async function closeJob(ctx, booking, { amount, reason }) {
 }
 
 export async function recordTransfer(ctx, refundId, transferReference) {
-  const { bookingId, amount, transferredAt } = found(await lockRow(ctx, 'refunds', refundId));
+  const booking = await lockBooking(ctx, found(await findRow(ctx, 'refunds', refundId)).bookingId);
+  const { amount, transferredAt } = await findRow(ctx, 'refunds', refundId);
   if (transferredAt) throw new Refusal('refund_transferred');
-  const booking = await findRow(ctx, 'bookings', bookingId);
   await notifyAbout(ctx, booking, booking.customerId, 'refund_sent', { amount });
   return updateRow(ctx, 'refunds', refundId, { transferredAt: ctx.now, transferReference });
 }
