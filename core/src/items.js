@@ -1,6 +1,7 @@
 // Parts and extra work on a booking. `price` is always the whole line's.
 import { isBilled } from './balance.js';
 import { cityDate, endOfCityDay, MINUTE, startOfCityDate } from './city-time.js';
+import { groupBy } from './group-by.js';
 import { sum } from './money.js';
 
 export const ITEM_KINDS = ['part', 'extra'];
@@ -48,11 +49,7 @@ export function aboveList(item) {
 }
 
 /** Items grouped with their alternatives. The owner takes at most one of each group. */
-export function choicesIn(items) {
-  const choices = new Map();
-  for (const item of items) choices.set(item.choiceId, [...(choices.get(item.choiceId) ?? []), item]);
-  return [...choices.values()];
-}
+export const choicesIn = (items) => [...groupBy(items, (item) => item.choiceId).values()];
 
 /** Where an item stands, in finer terms than `approval`. `items` are all of its booking's. */
 export function standingOf(item, items) {

@@ -16,3 +16,6 @@ export class Refusal extends Error {
     return { code, message: messageFor(code, params, language), field, params, ...(others && { others }) };
   }
 }
+
+/** For a fault in an upload, which always travels in the field `file`. */
+export const fileRefusal = (code, params) => new Refusal(code, { field: 'file', params });

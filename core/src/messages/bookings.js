@@ -5,7 +5,6 @@ export default {
     en: 'This address is outside the areas that we serve.',
     hi: 'यह पता हमारे सेवा क्षेत्र से बाहर है।',
   },
-  city_not_served: { en: 'Not yet in your city.', hi: 'हम अभी आपके शहर में नहीं हैं।' },
   slot_required: { en: 'Choose a time slot.', hi: 'समय का स्लॉट चुनें।' },
   slot_other_city: { en: 'This slot is for another city than the address.', hi: 'यह स्लॉट पते वाले शहर का नहीं है।' },
   slot_full: { status: 409, en: 'Slot just filled', hi: 'स्लॉट अभी-अभी भर गया' },

@@ -3,7 +3,7 @@ import { CAR_CLASSES } from '@doorstep/core/cars';
 import { checkInput } from '@doorstep/core/fields';
 import { MAX_PRICE_FILE_ROWS, serviceName } from '@doorstep/core/inputs/catalogue';
 import { MAX_PRICE, rupeesText } from '@doorstep/core/money';
-import { Refusal } from '@doorstep/core/refusal';
+import { fileRefusal, Refusal } from '@doorstep/core/refusal';
 import { parseRupees } from '@doorstep/core/typed-numbers';
 import Papa from 'papaparse';
 import { readWorkbook } from './read-workbook.js';
@@ -27,7 +27,6 @@ const FREE = 'Free';
 const NEEDS_GUARD = /^[=+\-@\t\r']/;
 const unguard = (text) => (text.startsWith("'") && NEEDS_GUARD.test(text.slice(1)) ? text.slice(1) : text);
 
-const refuse = (code, params) => new Refusal(code, { field: 'file', params });
 const textOf = (cell) =>
   String(cell instanceof Date ? cell.toISOString().slice(0, 10) : (cell ?? ''))
     .replace(/\u200b|\ufeff/g, '')
@@ -56,11 +55,11 @@ export async function readPriceFile(bytes) {
   const lines = table
     .map((cells, index) => ({ cells, row: index + 1 }))
     .filter(({ cells }, index) => index > headerAt && cells.some(textOf));
-  if (lines.length > MAX_PRICE_FILE_ROWS) throw refuse('price_file_too_long');
+  if (lines.length > MAX_PRICE_FILE_ROWS) throw fileRefusal('price_file_too_long');
 
   const faults = [];
   const rows = mapRows(lines, faults, (line) => readLine(line, header, delimiter) ?? []);
-  if (lines.length === 0) throw refuse('price_file_empty');
+  if (lines.length === 0) throw fileRefusal('price_file_empty');
   return { rows, faults, ignoredColumns: header.ignored };
 }
 
@@ -77,8 +76,8 @@ export async function readPriceFileAsData(bytes) {
 async function workbookTable(bytes) {
   const sheets = await readWorkbook(bytes, HEADER_WITHIN_ROWS + MAX_PRICE_FILE_ROWS);
   const [first, second] = sheets.filter((sheet) => findHeader(sheet.data) >= 0);
-  if (!first) throw refuse('price_file_no_header');
-  if (second) throw refuse('price_file_two_sheets', { first: first.sheet, second: second.sheet });
+  if (!first) throw fileRefusal('price_file_no_header');
+  if (second) throw fileRefusal('price_file_two_sheets', { first: first.sheet, second: second.sheet });
   return { table: first.data };
 }
 
@@ -88,9 +87,9 @@ function textTable(bytes) {
   const delimiter = DELIMITERS.find(
     (candidate) => findHeader(Papa.parse(text, { delimiter: candidate, preview: HEADER_WITHIN_ROWS }).data) >= 0,
   );
-  if (!delimiter) throw refuse('price_file_no_header');
+  if (!delimiter) throw fileRefusal('price_file_no_header');
   const { data, errors } = Papa.parse(text, { delimiter });
-  if (errors.length > 0) throw refuse('price_file_quotes', { row: errors[0].row + 1 });
+  if (errors.length > 0) throw fileRefusal('price_file_quotes', { row: errors[0].row + 1 });
   return { table: data, delimiter };
 }
 
@@ -98,7 +97,7 @@ function decode(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw refuse('price_file_unreadable');
+    throw fileRefusal('price_file_unreadable');
   }
 }
 
@@ -123,7 +122,7 @@ const findHeader = (table) => table.slice(0, HEADER_WITHIN_ROWS).findIndex(isHea
 function readHeader(cells, row) {
   const columns = cells.map(columnNamed);
   const repeated = columns.find((column, at) => column && columns.indexOf(column) !== at);
-  if (repeated) throw refuse('price_file_column_twice', { row, column: HEADINGS[repeated] });
+  if (repeated) throw fileRefusal('price_file_column_twice', { row, column: HEADINGS[repeated] });
   return {
     columns,
     width: cells.findLastIndex(textOf) + 1,
@@ -136,17 +135,17 @@ function readLine({ cells, row }, header, delimiter) {
   const cellIn = (column) => cells[header.columns.indexOf(column)];
   if (columnNamed(cellIn('service')) === 'service' && isHeader(cells)) {
     if (cells.some((cell, at) => columnNamed(cell) !== header.columns[at]))
-      throw refuse('price_file_two_headers', { row });
+      throw fileRefusal('price_file_two_headers', { row });
     return null;
   }
-  if (isShifted(cells, header, delimiter)) throw refuse('price_file_extra_cells', { row });
+  if (isShifted(cells, header, delimiter)) throw fileRefusal('price_file_extra_cells', { row });
 
   const filled = CAR_CLASSES.filter((carClass) => textOf(cellIn(carClass)));
   const name = unguard(textOf(cellIn('service')));
   if (filled.length === 0) return null;
-  if (!name) throw refuse('price_file_no_name', { row });
+  if (!name) throw fileRefusal('price_file_no_name', { row });
   const { value: service } = checkInput(serviceName, name);
-  if (!service) throw refuse('price_file_bad_name', { row });
+  if (!service) throw fileRefusal('price_file_bad_name', { row });
 
   const priceIn = (carClass) => readPrice(cellIn(carClass), { row, column: HEADINGS[carClass] });
   const prices = Object.fromEntries(filled.map((carClass) => [carClass, priceIn(carClass)]));
@@ -172,8 +171,8 @@ function readPrice(cell, place) {
   const params = { ...place, value: text.slice(0, 40) };
   const mayBeThousands = /(?<![\d,])\d{1,2}\.\d{3}(?!\d)/.test(text);
   const paise = mayBeThousands ? null : parseRupees(text);
-  if (paise === null) throw refuse('price_file_unclear_price', params);
-  if (paise === 0) throw refuse('price_file_zero', params);
-  if (paise > MAX_PRICE) throw refuse('price_file_price_too_high', { ...params, limit: MAX_PRICE });
+  if (paise === null) throw fileRefusal('price_file_unclear_price', params);
+  if (paise === 0) throw fileRefusal('price_file_zero', params);
+  if (paise > MAX_PRICE) throw fileRefusal('price_file_price_too_high', { ...params, limit: MAX_PRICE });
   return paise;
 }

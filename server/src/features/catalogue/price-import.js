@@ -1,6 +1,7 @@
 import { CATEGORIES } from '@doorstep/core/categories';
+import { groupBy } from '@doorstep/core/group-by';
 import { categoryNamed } from '@doorstep/core/inputs/catalogue';
-import { Refusal } from '@doorstep/core/refusal';
+import { fileRefusal, Refusal } from '@doorstep/core/refusal';
 import { newId } from '../../platform/ids.js';
 import { plainHash } from '../../platform/secrets.js';
 import { runInWorker } from '../../platform/workers.js';
@@ -9,12 +10,10 @@ import { differences, inBatches, recordPriceChanges, withPrices } from './price-
 import { mapRows, refuseFaults } from './row-faults.js';
 import { SERVICE_DEFAULTS } from './services.js';
 
-const refuse = (code, params) => new Refusal(code, { field: 'file', params });
-
 export async function readUpload(file) {
   const reader = new URL('./price-file.js', import.meta.url);
   const { sheet, refusal } = await runInWorker(reader, 'readPriceFileAsData', file.bytes);
-  if (refusal) throw refuse(refusal.code, refusal.params);
+  if (refusal) throw fileRefusal(refusal.code, refusal.params);
   return sheet;
 }
 
@@ -25,21 +24,24 @@ function serviceFor({ row, service: name, category: categoryText }, namesakes) {
   if (matches.length === 1) return matches[0];
 
   const categories = (namesakes.length > 0 ? namesakes.map((service) => service.category) : CATEGORIES).join(', ');
-  if (namesakes.length > 0) throw refuse('price_file_which_service', { row, service: name, categories });
-  if (!category) throw refuse('price_file_unknown_service', { row, service: name, categories });
+  if (namesakes.length > 0) throw fileRefusal('price_file_which_service', { row, service: name, categories });
+  if (!category) throw fileRefusal('price_file_unknown_service', { row, service: name, categories });
   return { ...SERVICE_DEFAULTS, category, name, nameKey: nameKeyOf(name), active: false };
 }
 
 function planEdits(rows, services, faults) {
-  const byName = new Map();
-  for (const service of services) byName.set(service.nameKey, [...(byName.get(service.nameKey) ?? []), service]);
+  const byName = groupBy(services, (service) => service.nameKey);
 
   const rowOfService = new Map();
   return mapRows(rows, faults, (line) => {
     const service = serviceFor(line, byName.get(nameKeyOf(line.service)) ?? []);
     const key = `${service.category} ${service.nameKey}`;
     if (rowOfService.has(key)) {
-      throw refuse('price_file_service_twice', { row: line.row, service: line.service, other: rowOfService.get(key) });
+      throw fileRefusal('price_file_service_twice', {
+        row: line.row,
+        service: line.service,
+        other: rowOfService.get(key),
+      });
     }
     rowOfService.set(key, line.row);
 

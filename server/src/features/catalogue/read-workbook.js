@@ -1,4 +1,4 @@
-import { Refusal } from '@doorstep/core/refusal';
+import { fileRefusal, Refusal } from '@doorstep/core/refusal';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readSheets from 'read-excel-file/node';
 
@@ -6,21 +6,19 @@ import readSheets from 'read-excel-file/node';
 const MAX_UNPACKED_BYTES = 24 * 1024 * 1024;
 const FILLED_CELL = /<(?:\w+:)?c r="([A-Z]+)(\d+)"[^>]{0,200}(?<!\/)>/g;
 
-const refuse = (code, params) => new Refusal(code, { field: 'file', params });
-
 /** A small file can hold a million rows, so its table of contents is weighed before anything is unpacked. */
 function unpack(bytes) {
   let size = 0;
   unzipSync(bytes, { filter: (entry) => void (size += entry.originalSize) });
-  if (size > MAX_UNPACKED_BYTES) throw refuse('price_file_too_long');
+  if (size > MAX_UNPACKED_BYTES) throw fileRefusal('price_file_too_long');
   return unzipSync(bytes);
 }
 
 function checkedSheet(xml, maxRow) {
   // The reader fills in the whole rectangle, so one stray value in a far corner would exhaust memory.
   for (const [, column, row] of xml.matchAll(FILLED_CELL)) {
-    if (column.length > 2) throw refuse('price_file_stray_cell', { cell: column + row });
-    if (Number(row) > maxRow) throw refuse('price_file_too_long');
+    if (column.length > 2) throw fileRefusal('price_file_stray_cell', { cell: column + row });
+    if (Number(row) > maxRow) throw fileRefusal('price_file_too_long');
   }
   // The reader gives a broken formula as an empty cell. As text, its #REF! gets refused by row.
   return xml.replaceAll(' t="e"', ' t="str"');
@@ -35,6 +33,6 @@ export async function readWorkbook(bytes, maxRow) {
     }
     return await readSheets(Buffer.from(zipSync(files, { level: 0 })));
   } catch (error) {
-    throw error instanceof Refusal ? error : refuse('price_file_unreadable');
+    throw error instanceof Refusal ? error : fileRefusal('price_file_unreadable');
   }
 }

@@ -4,7 +4,7 @@ import { latitude, longitude, text } from '@doorstep/core/fields';
 import { isWithinCity } from '@doorstep/core/geo';
 import { MAX_LOCALITIES } from '@doorstep/core/inputs/operations';
 import { sum } from '@doorstep/core/money';
-import { Refusal } from '@doorstep/core/refusal';
+import { fileRefusal } from '@doorstep/core/refusal';
 import * as z from 'zod';
 import { updateRow } from '../../platform/database/rows.js';
 import { plainHash } from '../../platform/secrets.js';
@@ -31,13 +31,11 @@ const collection = z.object({
   ),
 });
 
-const refusal = (code, params) => new Refusal(code, { field: 'file', params });
-
 function readCollection(bytes) {
   try {
     return collection.parse(JSON.parse(new TextDecoder().decode(bytes)));
   } catch {
-    throw refusal('backdrop_unreadable');
+    throw fileRefusal('backdrop_unreadable');
   }
 }
 
@@ -51,7 +49,7 @@ function nameOf(properties) {
 function cleanFeature({ geometry, properties }, index) {
   if (!Object.hasOwn(SHAPES, geometry?.type)) return [];
   const { data: coordinates } = SHAPES[geometry.type].safeParse(geometry.coordinates);
-  if (!coordinates) throw refusal('backdrop_bad_feature', { number: index + 1 });
+  if (!coordinates) throw fileRefusal('backdrop_bad_feature', { number: index + 1 });
   return {
     type: 'Feature',
     geometry: { type: geometry.type, coordinates },
@@ -69,7 +67,7 @@ function middleOf({ geometry }) {
 export async function prepareBackdrop(city, bytes) {
   const features = readCollection(bytes).features.flatMap(cleanFeature);
   const inside = features.filter((feature) => isWithinCity(city, middleOf(feature)));
-  if (inside.length === 0) throw refusal('backdrop_elsewhere', { name: city.name });
+  if (inside.length === 0) throw fileRefusal('backdrop_elsewhere', { name: city.name });
 
   const places = (kind) =>
     inside

@@ -2,6 +2,7 @@
 import { OPEN_STATUSES, handoverStatus, lastStepAt } from '@doorstep/core/booking-status';
 import { endOfCityDay, startOfCityDay } from '@doorstep/core/city-time';
 import { jobTimes } from '@doorstep/core/dispatch/day-plan';
+import { groupBy } from '@doorstep/core/group-by';
 import { findRow, rowsWhere } from '../../platform/database/rows.js';
 import { mayWork } from '../mechanics/standing.js';
 
@@ -38,9 +39,8 @@ export function toJob(booking, offers, now) {
   };
 }
 
-function groupBy(rows, keyOf) {
-  const groups = new Map();
-  for (const row of rows) groups.get(keyOf(row))?.push(row) ?? groups.set(keyOf(row), [row]);
+function lookupBy(rows, keyOf) {
+  const groups = groupBy(rows, keyOf);
   return (key) => groups.get(key) ?? [];
 }
 
@@ -112,14 +112,14 @@ export async function readCity(ctx, city, wanted) {
       .where('bookings.status', 'not in', [...OPEN_STATUSES, 'cancelled'])
       .execute(),
   ]);
-  const offersOf = groupBy(offers, (offer) => offer.bookingId);
+  const offersOf = lookupBy(offers, (offer) => offer.bookingId);
   const jobs = bookings.map((booking) => toJob(booking, offersOf(booking.id), ctx.now));
-  const jobsOf = groupBy(jobs, holderOf);
+  const jobsOf = lookupBy(jobs, holderOf);
   // A rescheduled job was accepted more than once.
   const doneToday = new Map(
     finished.filter((done) => lastStepAt(done, 'completed') >= today).map((done) => [done.id, done]),
   );
-  const doneBy = groupBy([...doneToday.values()], (booking) => booking.mechanicId);
+  const doneBy = lookupBy([...doneToday.values()], (booking) => booking.mechanicId);
 
   // Someone who was rejected since, or lent by another city, still shows for as long as they hold a job here.
   const listed = new Set(rows.map(({ id }) => id));

@@ -1,4 +1,4 @@
-import { Refusal } from '@doorstep/core/refusal';
+import { fileRefusal } from '@doorstep/core/refusal';
 import { PDF_TYPE } from '@doorstep/core/uploads';
 import sharp from 'sharp';
 
@@ -10,19 +10,17 @@ const LONG_EDGE = 1600;
 // Each picture is read once, so a cache would only hold memory.
 sharp.cache(false);
 
-const refuse = (code, params) => new Refusal(code, { field: 'file', params });
-
 function cleanPdf(bytes) {
-  if (!bytes.subarray(-2048).includes('%%EOF')) throw refuse('upload_damaged');
+  if (!bytes.subarray(-2048).includes('%%EOF')) throw fileRefusal('upload_damaged');
   return { type: PDF_TYPE, bytes };
 }
 
 async function cleanPicture(bytes) {
   const picture = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
   const { format, compression, width, height } = await picture.metadata().catch(() => ({}));
-  if (!PICTURE_FORMATS.includes(format)) throw refuse('upload_wrong_type');
-  if (compression === 'hevc') throw refuse('upload_heic');
-  if (width * height > MAX_MEGAPIXELS * 1e6) throw refuse('upload_too_many_pixels', { limit: MAX_MEGAPIXELS });
+  if (!PICTURE_FORMATS.includes(format)) throw fileRefusal('upload_wrong_type');
+  if (compression === 'hevc') throw fileRefusal('upload_heic');
+  if (width * height > MAX_MEGAPIXELS * 1e6) throw fileRefusal('upload_too_many_pixels', { limit: MAX_MEGAPIXELS });
 
   const cleaned = await picture
     .autoOrient()
@@ -30,12 +28,12 @@ async function cleanPicture(bytes) {
     .flatten({ background: 'white' })
     .jpeg({ quality: 80 })
     .toBuffer()
-    .catch(() => Promise.reject(refuse('upload_damaged')));
+    .catch(() => Promise.reject(fileRefusal('upload_damaged')));
   return { type: 'image/jpeg', bytes: cleaned };
 }
 
 /** Judges a file by its content, never its name. Pictures are redrawn, which drops their location and other tags. */
 export async function cleanUpload(bytes) {
-  if (bytes.length === 0) throw refuse('upload_empty');
+  if (bytes.length === 0) throw fileRefusal('upload_empty');
   return bytes.subarray(0, 5).toString() === '%PDF-' ? cleanPdf(bytes) : cleanPicture(bytes);
 }
