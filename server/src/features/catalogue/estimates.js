@@ -1,14 +1,13 @@
 import { priceOfQuantity } from '@doorstep/core/items';
-import { fitting, partsById } from './parts.js';
+import { sharedRow } from '../../platform/database/shared-reads.js';
+import { fitting } from './parts.js';
 
-/** A service's usual parts for this car, at the price book's prices. `price` is the whole line's. */
-export async function estimatedParts(ctx, service, car) {
-  const ids = service.parts.map((usual) => usual.partId);
-  const book = await partsById(ctx, ids);
-  const lines = service.parts.map(({ partId, quantities }) => ({
-    ...book.get(partId),
-    partId,
-    quantity: quantities[car.carClass],
-  }));
+/** A service's usual parts, as the price book has them, each with its `quantities` by class. */
+export const usualParts = (ctx, service) =>
+  Promise.all(service.parts.map(async (usual) => ({ ...(await sharedRow(ctx, 'parts', usual.partId)), ...usual })));
+
+/** Those that fit this car, at the price book's prices. `price` is the whole line's. */
+export function estimateFor(parts, car) {
+  const lines = parts.map((part) => ({ ...part, quantity: part.quantities[car.carClass] }));
   return fitting(lines, car).map((line) => ({ ...line, price: priceOfQuantity(line.unitPrice, line.quantity) }));
 }

@@ -9,7 +9,7 @@ import { readBooking } from '../bookings/records.js';
 import { ownCar } from '../garage/cars.js';
 import { carModelAnswer, pricedPartAnswer, pricedServiceAnswer, serviceDetailAnswer } from './answers.js';
 import { modelList } from './car-models.js';
-import { estimatedParts } from './estimates.js';
+import { estimateFor, usualParts } from './estimates.js';
 import { pageOfList } from './lists.js';
 import { fitting, listParts } from './parts.js';
 import { listServices, pricedFor } from './services.js';
@@ -55,7 +55,10 @@ export default [
     async handle(ctx, { params, query }) {
       const [car, row] = await Promise.all([carIn(ctx, query), findRow(ctx, 'services', params.id)]);
       const service = pricedFor(found(row?.active && row), car);
-      return { ...service, estimatedParts: service.price === null ? [] : await estimatedParts(ctx, service, car) };
+      return {
+        ...service,
+        estimatedParts: service.price === null ? [] : estimateFor(await usualParts(ctx, service), car),
+      };
     },
   },
   {

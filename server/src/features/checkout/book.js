@@ -11,7 +11,7 @@ import { instantAvailability } from '../dispatch/instant.js';
 import { ownAddress } from '../garage/addresses.js';
 import { postReward } from '../rewards/ledger.js';
 import { takeSeat } from '../slots/slots.js';
-import { priceOrder } from './quotes.js';
+import { priceOrder, readOffering } from './quotes.js';
 
 async function reserveTime(ctx, { timing, slotId }, city) {
   if (timing === 'slot') return takeSeat(ctx, slotId, city.id);
@@ -20,11 +20,16 @@ async function reserveTime(ctx, { timing, slotId }, city) {
   return {};
 }
 
+/** What a booking only copies is read before its transaction, where simultaneous orders share the queries. */
+export async function readAhead(ctx, order) {
+  const [offering, address] = await Promise.all([readOffering(ctx, order.serviceId), ownAddress(ctx, order.addressId)]);
+  return { offering, address, city: await cityAt(ctx, address) };
+}
+
 /** Seat, coupon use, reward debit and booking commit together or not at all. */
-export async function book(ctx, order) {
-  const { customer, car, service, coupon, lines, parts } = await priceOrder(ctx, order);
-  const { label, text, notes, lat, lng } = await ownAddress(ctx, order.addressId);
-  const city = await cityAt(ctx, { lat, lng });
+export async function book(ctx, order, { offering, address, city }) {
+  const { customer, car, service, coupon, lines, parts } = await priceOrder(ctx, order, offering);
+  const { label, text, notes, lat, lng } = address;
   if (lines.total !== order.expectedTotal) {
     throw new Refusal('price_changed', { params: { was: order.expectedTotal, total: lines.total } });
   }

@@ -70,6 +70,15 @@ describeOnBoth('booking', (world) => {
     await assertRefused(confirm({ ...order, notes: 'Gate 2' }), 422, 'idempotency_mismatch');
   });
 
+  it('gives a repeated Confirm its booking after the address has been deleted', async () => {
+    const owner = await world.make.owner();
+    const order = await world.make.order(owner);
+    const confirm = () => owner.post('/bookings', order, { 'idempotency-key': 'confirm' });
+    const booking = await confirm();
+    await owner.delete(`/addresses/${owner.address.id}`);
+    assert.equal((await confirm()).id, booking.id);
+  });
+
   it('books once for a repeated Confirm while seats remain', async () => {
     const owner = await world.make.owner();
     const order = await world.make.order(owner, { slotId: (await slotWithSeats(owner, 13, 9)).id });

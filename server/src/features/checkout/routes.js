@@ -3,8 +3,8 @@ import * as z from 'zod';
 import { CUSTOMER } from '../../platform/http/access.js';
 import { bookingAnswer, viewBooking } from '../bookings/view.js';
 import { estimatedPartAnswer } from '../catalogue/answers.js';
-import { book } from './book.js';
-import { priceOrder } from './quotes.js';
+import { book, readAhead } from './book.js';
+import { priceOrder, readOffering } from './quotes.js';
 
 const money = z.int();
 
@@ -17,6 +17,8 @@ const quoteAnswer = z.object({
   estimatedParts: z.array(estimatedPartAnswer),
 });
 
+const quote = async (ctx, order) => priceOrder(ctx, order, await readOffering(ctx, order.serviceId));
+
 export default [
   {
     method: 'POST',
@@ -27,7 +29,7 @@ export default [
     answer: quoteAnswer,
     transaction: false,
     async handle(ctx, { body }) {
-      const { lines, parts } = await priceOrder(ctx, body);
+      const { lines, parts } = await quote(ctx, body);
       return { ...lines, estimatedParts: parts };
     },
   },
@@ -39,7 +41,7 @@ export default [
     body: couponCheck,
     answer: quoteAnswer.pick({ discount: true }),
     transaction: false,
-    handle: async (ctx, { body }) => (await priceOrder(ctx, { ...body, couponCode: body.code })).lines,
+    handle: async (ctx, { body }) => (await quote(ctx, { ...body, couponCode: body.code })).lines,
   },
   {
     method: 'POST',
@@ -48,6 +50,7 @@ export default [
     access: CUSTOMER,
     body: newBooking,
     answer: bookingAnswer,
-    handle: async (ctx, { body }) => viewBooking(ctx, await book(ctx, body)),
+    prepare: (ctx, { body }) => readAhead(ctx, body),
+    handle: async (ctx, { body, prepared }) => viewBooking(ctx, await book(ctx, body, prepared)),
   },
 ];

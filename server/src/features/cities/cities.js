@@ -4,7 +4,8 @@ import { Refusal } from '@doorstep/core/refusal';
 import { SLOT_START_HOURS } from '@doorstep/core/slots';
 import * as z from 'zod';
 import { runCompiled } from '../../platform/database/compiled.js';
-import { findRow, insertRow } from '../../platform/database/rows.js';
+import { insertRow } from '../../platform/database/rows.js';
+import { sharedRow } from '../../platform/database/shared-reads.js';
 
 const DEFAULT_CAPACITY = 3;
 
@@ -33,7 +34,7 @@ export async function cityAt(ctx, pin) {
   );
   const serving = cityServing(circles, pin);
   if (!serving) throw new Refusal('outside_service_area', { field: 'addressId' });
-  return findRow(ctx, 'cities', serving.id);
+  return sharedRow(ctx, 'cities', serving.id);
 }
 
 /** The nearest named locality: enough for a mechanic to weigh an offer without seeing the address. */

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { DAY, MINUTE } from '@doorstep/core/city-time';
 import { Refusal } from '@doorstep/core/refusal';
 import { runCompiled } from '../database/compiled.js';
-import { transact } from '../database/transact.js';
 import { plainHash } from '../secrets.js';
 
 class AlreadyAnswered extends Error {}
@@ -14,32 +13,27 @@ const fingerprintOf = (request, file) =>
     .digest('base64url');
 
 /**
- * Runs `work` in a transaction that also stores its answer under the request's Idempotency-Key.
+ * Runs `attempt(keepAnswer)`, which stores its answer under the request's Idempotency-Key within its transaction.
  * A repeat runs too, and is rolled back when it meets the stored key, so a first request pays for one query only.
  */
-export async function onceOnly(ctx, { request, file }, work) {
+export async function onceOnly(ctx, { request, file }, attempt) {
   const identity = { userId: ctx.user?.id ?? '', key: plainHash(request.headers['idempotency-key']) };
   const fingerprint = fingerprintOf(request, file);
+
+  async function keepAnswer(ctx, answer) {
+    const row = { ...identity, fingerprint, answer: JSON.stringify(answer), createdAt: ctx.now };
+    const [stored] = await runCompiled(ctx, 'store an answer', row, (db, $) =>
+      db
+        .insertInto('idempotencyKeys')
+        .values({ userId: $.userId, key: $.key, fingerprint: $.fingerprint, answer: $.answer, createdAt: $.createdAt })
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('key'),
+    );
+    if (!stored) throw new AlreadyAnswered();
+  }
+
   try {
-    return await transact(ctx, async (ctx) => {
-      const answer = await work(ctx);
-      const row = { ...identity, fingerprint, answer: JSON.stringify(answer), createdAt: ctx.now };
-      const [stored] = await runCompiled(ctx, 'store an answer', row, (db, $) =>
-        db
-          .insertInto('idempotencyKeys')
-          .values({
-            userId: $.userId,
-            key: $.key,
-            fingerprint: $.fingerprint,
-            answer: $.answer,
-            createdAt: $.createdAt,
-          })
-          .onConflict((conflict) => conflict.doNothing())
-          .returning('key'),
-      );
-      if (!stored) throw new AlreadyAnswered();
-      return answer;
-    });
+    return await attempt(keepAnswer);
   } catch (error) {
     if (!(error instanceof AlreadyAnswered || error instanceof Refusal)) throw error;
     const first = await ctx.db

@@ -49,10 +49,22 @@ async function outcomeOf(ctx, route, input) {
 }
 
 function run(ctx, route, input) {
-  const work = (ctx) => outcomeOf(ctx, route, input);
-  if (!(route.transaction ?? route.method !== 'GET')) return work(ctx);
-  const isRepeatable = route.storesAnswer !== false && input.request.headers['idempotency-key'];
-  return isRepeatable ? onceOnly(ctx, input, work) : transact(ctx, work);
+  const { request } = input;
+  const isTransactional = route.transaction ?? route.method !== 'GET';
+
+  async function attempt(keepAnswer) {
+    input.prepared = await route.prepare?.(ctx, input);
+    // Deadlines are judged once the request is whole, however slowly it was sent.
+    ctx.now = request.server.clock.now();
+    if (!isTransactional) return outcomeOf(ctx, route, input);
+    return transact(ctx, async (ctx) => {
+      const outcome = await outcomeOf(ctx, route, input);
+      await keepAnswer?.(ctx, outcome);
+      return outcome;
+    });
+  }
+  const isRepeatable = isTransactional && route.storesAnswer !== false && request.headers['idempotency-key'];
+  return isRepeatable ? onceOnly(ctx, input, attempt) : attempt();
 }
 
 /** Serves a route object, whose fields docs/architecture.md lists. */
@@ -77,10 +89,6 @@ export function addRoute(app, route) {
     async handler(request, reply) {
       const { ctx } = request;
       const input = await readInput(route, request, reply);
-      input.prepared = await route.prepare?.(ctx, input);
-      // Deadlines are judged once the request is whole, however slowly it was sent.
-      ctx.now = app.clock.now();
-
       const { status, body } = await run(ctx, route, input);
       if (route.produces && !reply.hasHeader('content-type')) reply.type(route.produces);
       reply.code(status);
