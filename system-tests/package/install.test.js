@@ -54,15 +54,33 @@ async function assertServesWebApp(url) {
   assert.ok(bundles.some((bundle) => bundle.includes('Add your car')));
 }
 
-/** An invoice needs the database, the fonts and a worker thread, so it shows that the whole package is there. */
+async function signInAs(url, wanted) {
+  const ask = async (...args) => (await call(url, ...args)).body;
+  const { phone } = (await ask('GET', '/demo/accounts')).items.find(({ role }) => role === wanted);
+  await ask('POST', '/auth/otp', { body: { phone } });
+  const [{ code }] = (await ask('GET', `/demo/sms?phone=${encodeURIComponent(phone)}`)).items;
+  const { token, user } = await ask('POST', '/auth/verify', { body: { phone, code } });
+  return { ...user, send: (method, path, body) => ask(method, path, { token, body }) };
+}
+
+/** An invoice needs the catalogue's files, the fonts and a worker thread. A no-show's fee is the short way to one. */
 async function assertPrintsInvoice(url) {
-  const { phone } = (await call(url, 'GET', '/demo/accounts')).body.items.find(({ role }) => role === 'customer');
-  await call(url, 'POST', '/auth/otp', { body: { phone } });
-  const [{ code }] = (await call(url, 'GET', `/demo/sms?phone=${encodeURIComponent(phone)}`)).body.items;
-  const { token } = (await call(url, 'POST', '/auth/verify', { body: { phone, code } })).body;
-  const paid = (await call(url, 'GET', '/bookings', { token })).body.items.find(({ status }) => status === 'paid');
-  const invoice = await call(url, 'GET', `/bookings/${paid.id}/invoice.pdf`, { token });
-  assert.equal(String(invoice.body.subarray(0, 5)), '%PDF-');
+  const [owner, admin] = [await signInAs(url, 'customer'), await signInAs(url, 'admin')];
+  const list = async (path) => (await owner.send('GET', path)).items;
+  const [service] = await list(`/services?carId=${owner.defaultCarId}`);
+  const { id } = await owner.send('POST', '/bookings', {
+    carId: owner.defaultCarId,
+    serviceId: service.id,
+    addressId: (await list('/addresses'))[0].id,
+    slotId: (await list(`/slots?cityId=${owner.cityId}`)).at(-1).id,
+    mode: 'doorstep',
+    timing: 'slot',
+    payMethod: 'after',
+    expectedTotal: service.price,
+  });
+  await admin.send('PATCH', `/bookings/${id}/status`, { status: 'cancelled', noShow: true, reason: 'A test' });
+  const invoice = await owner.send('GET', `/bookings/${id}/invoice.pdf`);
+  assert.match(String(invoice).slice(0, 20), /^%PDF-/);
 }
 
 describe('installed outside the checkout', { concurrency: true }, () => {
@@ -84,7 +102,11 @@ describe('installed outside the checkout', { concurrency: true }, () => {
         assert.ok(existsSync(join(installed, path)), path);
       }
 
-      const demo = await startServer(t, {}, { args: ['demo'], cwd, bin: join(prefix, 'node_modules/.bin/doorstep') });
+      const demo = await startServer(
+        t,
+        {},
+        { args: ['demo', '--no-simulation'], cwd, bin: join(prefix, 'node_modules/.bin/doorstep') },
+      );
       await assertServesWebApp(demo.url);
       await assertPrintsInvoice(demo.url);
       assert.equal((await demo.stop()).code, 0);
