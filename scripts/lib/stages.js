@@ -112,10 +112,12 @@ export const STAGES = {
   phones: () =>
     withScratchFolder(async (folder) => {
       const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+      // Metro's shared cache remembers the map component's path from any other checkout, so this run gets its own.
+      const env = { ...EXPO_ENV, TMPDIR: folder };
       const codes = [];
       for (const platform of ['android', 'ios']) {
         const args = ['export', '--platform', platform, '--output-dir', join(folder, platform), ...bytecode];
-        codes.push(await runTool('expo/bin/cli', args, { ...inMobile, env: EXPO_ENV }));
+        codes.push(await runTool('expo/bin/cli', args, { ...inMobile, env }));
       }
       return countExitCodes(codes);
     }),
