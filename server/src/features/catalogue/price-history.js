@@ -1,14 +1,6 @@
 import { CAR_CLASSES } from '@doorstep/core/cars';
-import { pageOf } from '../../platform/database/rows.js';
+import { insertRows, pageOf } from '../../platform/database/rows.js';
 import { newId } from '../../platform/ids.js';
-
-const ROWS_PER_STATEMENT = 500;
-
-/** Splits rows so that one statement stays under both databases' limits on parameters. */
-export const inBatches = (rows) =>
-  Array.from({ length: Math.ceil(rows.length / ROWS_PER_STATEMENT) }, (_, index) =>
-    rows.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
-  );
 
 /** Prices after an edit, in which null removes a class's price and a class left out keeps its own. */
 export const withPrices = (current, edit = {}) =>
@@ -35,7 +27,7 @@ export async function recordPriceChanges(ctx, { kind, via }, edits) {
       ...made,
     })),
   );
-  for (const batch of inBatches(rows)) await ctx.db.insertInto('priceChanges').values(batch).execute();
+  await insertRows(ctx, 'priceChanges', rows);
 }
 
 export function priceHistory(ctx, { subjectId, cursor }) {

@@ -2,11 +2,12 @@ import { CATEGORIES } from '@doorstep/core/categories';
 import { groupBy } from '@doorstep/core/group-by';
 import { categoryNamed } from '@doorstep/core/inputs/catalogue';
 import { fileRefusal, Refusal } from '@doorstep/core/refusal';
+import { insertRows } from '../../platform/database/rows.js';
 import { newId } from '../../platform/ids.js';
 import { plainHash } from '../../platform/secrets.js';
 import { runInWorker } from '../../platform/workers.js';
 import { nameKeyOf } from './lists.js';
-import { differences, inBatches, recordPriceChanges, withPrices } from './price-history.js';
+import { differences, recordPriceChanges, withPrices } from './price-history.js';
 import { mapRows, refuseFaults } from './row-faults.js';
 import { SERVICE_DEFAULTS } from './services.js';
 
@@ -71,15 +72,8 @@ export async function importPrices(ctx, { rows, faults: unreadable, ignoredColum
   if (expected && expected !== digest) throw new Refusal('prices_moved');
 
   if (!dryRun) {
-    for (const batch of inBatches(edits.map((edit) => edit.after))) {
-      await ctx.db
-        .insertInto('services')
-        .values(batch)
-        .onConflict((conflict) =>
-          conflict.column('id').doUpdateSet((row) => ({ prices: row.ref('excluded.prices'), sample: false })),
-        )
-        .execute();
-    }
+    const services = edits.map((edit) => edit.after);
+    await insertRows(ctx, 'services', services, { orUpdate: ['prices', 'sample'] });
     await recordPriceChanges(ctx, { kind: 'service', via: 'import' }, edits);
   }
   return { changes, digest, rowCount: rows.length, ignoredColumns };

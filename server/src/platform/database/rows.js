@@ -3,6 +3,7 @@ import { newId } from '../ids.js';
 import { runCompiled } from './compiled.js';
 
 const PAGE_SIZE = 30;
+const ROWS_PER_INSERT = 50;
 
 /** Missing and not yours get the same answer. */
 export function found(row) {
@@ -24,20 +25,29 @@ export async function lockRow(ctx, table, id) {
   return row;
 }
 
-/** Inserts rows in one statement, and gives them as stored. A column that only some of them have is null in the rest. */
-export function insertRows(ctx, table, rows) {
+function runInsert(ctx, table, rows, purpose, finish) {
   const columns = [...new Set(rows.flatMap(columnsOf))];
   const values = rows.flatMap((row) => columns.map((column) => row[column] ?? null));
-  return runCompiled(ctx, `insert ${rows.length} ${table} ${columns}`, values, (db, $) => {
+  return runCompiled(ctx, `insert ${rows.length} ${table} ${columns} ${purpose}`, values, (db, $) => {
     const placeholdersOf = (_, index) =>
       Object.fromEntries(columns.map((column, place) => [column, $[index * columns.length + place]]));
-    return db.insertInto(table).values(rows.map(placeholdersOf)).returningAll();
+    return finish(db.insertInto(table).values(rows.map(placeholdersOf)));
   });
 }
 
 export async function insertRow(ctx, table, values) {
-  const [row] = await insertRows(ctx, table, [{ id: newId(), ...values }]);
+  const [row] = await runInsert(ctx, table, [{ id: newId(), ...values }], 'to read', (insert) => insert.returningAll());
   return row;
+}
+
+/** Inserts any number of rows. Given `orUpdate`, a row whose id exists has those columns set instead. */
+export async function insertRows(ctx, table, rows, { orUpdate } = {}) {
+  const newValues = ({ ref }) => Object.fromEntries(orUpdate.map((column) => [column, ref(`excluded.${column}`)]));
+  const finish = (insert) =>
+    orUpdate ? insert.onConflict((conflict) => conflict.column('id').doUpdateSet(newValues)) : insert;
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await runInsert(ctx, table, rows.slice(start, start + ROWS_PER_INSERT), `or update ${orUpdate}`, finish);
+  }
 }
 
 /** The row as changed. Undefined values are left alone, so a PATCH's body can be passed as it is. */
