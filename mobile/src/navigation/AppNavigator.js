@@ -21,7 +21,12 @@ const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 // On the web a covered tab only lies behind the open one, where the Tab key would still reach it.
 const COVERED = Platform.select({ web: { visibility: 'hidden' } });
-const tabOptions = ({ navigation }) => ({ headerShown: false, sceneStyle: navigation.isFocused() ? null : COVERED });
+
+// Not `isFocused()`, which is also false under a stack screen, and is not asked again when that screen closes.
+function tabOptions({ navigation, route }) {
+  const { routes, index } = navigation.getState();
+  return { headerShown: false, sceneStyle: routes[index].key === route.key ? null : COVERED };
+}
 
 /** The signed-in user's role picks the screens. */
 export function AppNavigator() {
