@@ -14,10 +14,7 @@ import { createTestQueryClient } from './test/providers';
 // The browser tests run the `.web.js` twins. This opens every screen from its phone files, on the real routes.
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-file-system', () => ({}));
-jest.mock('expo-notifications', () => ({
-  getPermissionsAsync: async () => ({ status: 'granted' }),
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-}));
+jest.mock('expo-notifications', () => ({ getPermissionsAsync: async () => ({ status: 'granted' }) }));
 jest.mock('./src/services/duty/watcher', () => ({
   createWatcher: () => ({ start() {}, stop() {} }),
   worksInBackground: true,

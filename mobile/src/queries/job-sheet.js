@@ -1,8 +1,9 @@
 import { useAction } from './base';
 import { bookingsKey, useKeepBooking } from './bookings';
+import { jobsKey } from './jobs';
 
 const useBookingAction = (request) =>
-  useAction({ request, onSuccess: useKeepBooking(), invalidates: [bookingsKey, ['jobs']] });
+  useAction({ request, onSuccess: useKeepBooking(), invalidates: [bookingsKey, jobsKey] });
 
 export const useTickInclusion = (bookingId, position) =>
   useBookingAction((done) => ({ method: 'put', url: `/bookings/${bookingId}/checklist/${position}`, data: { done } }));

@@ -24,6 +24,7 @@ import { useAskForAccess, useLocationAccess } from '../../queries/duty';
 import { useChangeDuty, useMechanicProfile } from '../../queries/mechanics';
 import { modeOf, useSharing } from '../../services/duty/sharing';
 import { useServerNow } from '../../services/server-clock';
+import { OfferReminder } from '../JobQueue/OfferReminder';
 import { LicenceReminder, StandingBanner } from '../Mechanics/standing';
 import { AccessBanners } from './AccessBanners';
 
@@ -34,6 +35,7 @@ export default function AvailabilityScreen({ navigation }) {
   const query = useMechanicProfile();
   return (
     <Screen title={t('duty.title')} onRefresh={query.refetch}>
+      <OfferReminder />
       <QueryState query={query}>{(profile) => <Availability profile={profile} navigation={navigation} />}</QueryState>
     </Screen>
   );

@@ -2,7 +2,6 @@ import { isUnderWay } from '@doorstep/core/booking-status';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, GradientHeader, IconButton, QueryState, Screen, Section } from '../../components';
-import { useEachKeptOffline } from '../../queries/bookings';
 import { useJobs } from '../../queries/jobs';
 import { useMe } from '../../queries/me';
 import { useMechanicProfile } from '../../queries/mechanics';
@@ -13,7 +12,6 @@ import { OfferCard } from './OfferCard';
 
 function Queue({ jobs }) {
   const { t } = useTranslation();
-  useEachKeptOffline(jobs.filter(({ offer }) => !offer).map(({ id }) => id));
   const cards = (name, belongs) =>
     jobs.some(belongs) ? (
       <Section title={t(`jobQueue.sections.${name}`)}>

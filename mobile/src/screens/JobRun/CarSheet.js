@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, FormCheckbox, FormChips, FormField, FormPhotoPicker, Sheet } from '../../components';
 import { useDraftForm } from '../../forms/useDraftForm';
 import { useCityTime } from '../../i18n/times';
+import { carName } from '../JobQueue/job-words';
 import { isHandover } from './next-step';
 import { SendButton } from './SendButton';
 
@@ -31,7 +32,7 @@ export function CarSheet({ booking, step, onSend, onClose }) {
   return (
     <Sheet
       title={t(`jobRun.step.${step}`)}
-      note={`${booking.car.make} ${booking.car.model} · ${booking.car.regNo}`}
+      note={`${carName(booking.car)} · ${booking.car.regNo}`}
       onClose={onClose}
       footer={<SendButton form={form} title={t(isTaking ? 'jobRun.car.take' : 'jobRun.car.give')} onPress={send} />}
     >

@@ -5,6 +5,7 @@ import { Badge, Card, Divider, Fact, Row, Stack, StatusChip, Text } from '../../
 import { useCityTime } from '../../i18n/times';
 import { radius, useTheme } from '../../theme';
 import { NavigateButton } from '../Duty/NavigateButton';
+import { carName } from '../JobQueue/job-words';
 import { CallButton } from '../Support/CallButton';
 
 // The address leads while the mechanic has somewhere to drive to, and makes way for the work at a doorstep.
@@ -26,7 +27,7 @@ export function JobFacts({ booking }) {
       <Row>
         <Stack gap="xxs" flex>
           <Text variant="heading">{car.regNo}</Text>
-          <Text>{`${car.make} ${car.model} · ${car.year} · ${t(`garage.fuels.${car.fuel}`)}`}</Text>
+          <Text>{`${carName(car)} · ${car.year} · ${t(`garage.fuels.${car.fuel}`)}`}</Text>
           <Text color="muted">{booking.customerName}</Text>
         </Stack>
         {isLive ? <CallButton compact bookingId={booking.id} /> : null}

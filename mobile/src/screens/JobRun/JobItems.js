@@ -3,12 +3,12 @@ import { isPending } from '@doorstep/core/items';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Section } from '../../components';
-import { useDraft } from '../../queries/drafts';
 import { usePriceBook } from '../../queries/items';
 import { ItemRecord } from '../Approvals/ItemRecord';
 import { JobItem } from './JobItem';
-import { proposalDraftName, ProposeSheet } from './ProposeSheet';
+import { ProposeSheet } from './ProposeSheet';
 import { ReviseSheet } from './ReviseSheet';
+import { useProposalDraft } from './useProposalDraft';
 
 const isLive = (item) => isPending(item) || isBilled(item);
 
@@ -17,7 +17,7 @@ export function JobItems({ booking }) {
   const { t } = useTranslation();
   // Asked for now, so that it is at hand when the mechanic is under a car with no signal.
   const book = usePriceBook(booking.id);
-  const [unsent] = useDraft(proposalDraftName(booking));
+  const unsent = useProposalDraft(booking).draft;
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const add = () => setSheet({});

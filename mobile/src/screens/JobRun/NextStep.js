@@ -7,6 +7,7 @@ import { useChangeStatus } from '../../queries/bookings';
 import { useBringCarBack } from '../../queries/job-sheet';
 import { serverNow } from '../../services/server-clock';
 import { useSteady } from '../Approvals/useSteady';
+import { OfferReminder } from '../JobQueue/OfferReminder';
 import { CarSheet } from './CarSheet';
 import { CompleteSheet } from './CompleteSheet';
 import { blockOn, isFarTooEarly, isHandover, nextStepOf } from './next-step';
@@ -25,8 +26,16 @@ const ICONS = {
 export function NextStep({ booking, toQueue }) {
   const step = nextStepOf(booking);
   const steady = useSteady(step);
-  if (!step) return <Button large variant="secondary" disabled={!steady} {...toQueue} />;
-  return <Step key={step} booking={booking} step={step} steady={steady} />;
+  return (
+    <>
+      <OfferReminder />
+      {step ? (
+        <Step key={step} booking={booking} step={step} steady={steady} />
+      ) : (
+        <Button large variant="secondary" disabled={!steady} {...toQueue} />
+      )}
+    </>
+  );
 }
 
 function Step({ booking, step, steady }) {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, ListRow, QueryState, Row, SearchField, Sheet } from '../../components';
 import { useItemWords } from '../Approvals/item-look';
+import { carName } from '../JobQueue/job-words';
 
 /** Parts that match every word of `search`. The likeliest come first: other makes of the rival, then this service's. */
 function shortlist(parts, { search, booking, rival }) {
@@ -40,7 +41,7 @@ export function PartPicker({ title, booking, book, rival, onPick, onClose }) {
   return (
     <Sheet
       title={title}
-      note={t('jobRun.picker.note', { car: `${booking.car.make} ${booking.car.model}` })}
+      note={t('jobRun.picker.note', { car: carName(booking.car) })}
       onClose={onClose}
       footer={
         <Row align="stretch">

@@ -3,12 +3,10 @@ import { rupeesText } from '@doorstep/core/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useConfirm } from '../../components';
-import { useDraft } from '../../queries/drafts';
 import { useProposeItem } from '../../queries/items';
 import { ItemSheet } from './ItemSheet';
 import { PartPicker } from './PartPicker';
-
-export const proposalDraftName = (booking, rival) => `${booking.id} proposal ${rival?.id ?? 'new'}`;
+import { useProposalDraft } from './useProposalDraft';
 
 /** A form's first values. `subject` says what is being proposed, and is kept with the draft. */
 function startWith({ kind, part, name = '' }, rival) {
@@ -32,13 +30,12 @@ export function ProposeSheet({ booking, book, rival, onClose }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const propose = useProposeItem(booking.id);
-  const draftName = proposalDraftName(booking, rival);
-  const [draft, setDraft] = useDraft(draftName);
+  const { draftName, draft, setDraft } = useProposalDraft(booking, rival);
   const [start, setStart] = useState(draft);
   const title = rival ? t('jobRun.propose.insteadOf', { name: rival.name }) : t('jobRun.items.add');
 
   if (!start) {
-    const pick = (picked) => setStart(startWith(picked, rival));
+    const pick = (picked) => setStart({ ...startWith(picked, rival), earlierIds: booking.items.map(({ id }) => id) });
     return <PartPicker title={title} booking={booking} book={book} rival={rival} onPick={pick} onClose={onClose} />;
   }
 

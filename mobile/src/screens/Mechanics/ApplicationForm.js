@@ -1,8 +1,7 @@
 import { application } from '@doorstep/core/inputs/mechanics';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, HeroCard, Screen, Section, Text } from '../../components';
-import { useForm } from '../../forms/useForm';
-import { useLeaveGuard } from '../../forms/useLeaveGuard';
+import { useDraftForm } from '../../forms/useDraftForm';
 import { useMe } from '../../queries/me';
 import { useApply } from '../../queries/mechanics';
 import { PaperField, PAPERS } from './papers';
@@ -20,16 +19,14 @@ export function ApplicationForm({ profile, onSent }) {
   const { t } = useTranslation();
   const me = useMe();
   const apply = useApply();
-  const form = useForm(application, {
-    defaultValues: {
-      cityId: profile?.cityId ?? me.cityId ?? '',
-      skills: profile?.skills ?? [],
-      ...Object.fromEntries(PAPERS.map(({ name }) => [name, profile?.[name] ?? ''])),
-    },
+  // A draft, since a phone that is short of memory closes the app while its camera is open.
+  const form = useDraftForm('application', application, {
+    cityId: profile?.cityId ?? me.cityId ?? '',
+    skills: profile?.skills ?? [],
+    ...Object.fromEntries(PAPERS.map(({ name }) => [name, profile?.[name] ?? ''])),
+    types: Object.fromEntries(PAPERS.map(({ name, typeName }) => [name, profile?.[typeName]])),
   });
-  const { isDirty, errors } = form.formState;
-
-  useLeaveGuard(isDirty);
+  const { errors } = form.formState;
 
   // The form is several screens long, so the footer names what may be out of sight.
   const fields = Object.keys(errors)
@@ -53,7 +50,7 @@ export function ApplicationForm({ profile, onSent }) {
       <WorkFields control={form.control} />
       <Section title={t('mechanics.apply.papers')} note={t('mechanics.apply.privacy')}>
         {PAPERS.map((paper) => (
-          <PaperField key={paper.name} control={form.control} paper={paper} earlierType={profile?.[paper.typeName]} />
+          <PaperField key={paper.name} control={form.control} paper={paper} />
         ))}
       </Section>
     </Screen>

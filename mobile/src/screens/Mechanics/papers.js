@@ -1,5 +1,4 @@
 import { PDF_TYPE } from '@doorstep/core/uploads';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -60,11 +59,11 @@ export function PaperGallery({ profile, height }) {
   );
 }
 
-export function PaperField({ control, paper, earlierType }) {
+export function PaperField({ control, paper }) {
   const { t } = useTranslation();
   const { name, words, icon, sources = ['camera', 'gallery', 'document'] } = paper;
   const { field, fieldState } = useController({ control, name });
-  const [type, setType] = useState(earlierType);
+  const { value: type, onChange: setType } = useController({ control, name: `types.${name}` }).field;
   const label = t(`mechanics.papers.${words}.title`);
 
   function keep(upload) {

@@ -24,8 +24,13 @@ export function noticeLook({ kind }) {
 
 /** What tapping a notice does, or undefined if it leads nowhere. */
 export function noticeOpener({ kind, bookingId }, role, navigation) {
-  // A job in an old notice may since have gone to someone else, and the queue always says what is current.
-  if (role === 'mechanic') return bookingId ? () => goToTab(navigation, 'JobQueue') : undefined;
+  if (role === 'mechanic') {
+    if (!bookingId) return () => goToTab(navigation, 'Availability');
+    // Only the queue can answer an offer, or say what is left once a job has been taken back.
+    return /^(offer|taken_back)/.test(kind)
+      ? () => goToTab(navigation, 'JobQueue')
+      : () => navigation.navigate('JobRun', { bookingId });
+  }
   if (role === 'admin') return bookingId ? () => navigation.navigate('AdminBooking', { bookingId }) : undefined;
 
   const { tab, screen = bookingId && 'LiveTracking' } = familyOf(kind);
