@@ -104,5 +104,7 @@ test('a job runs from offer to cash on a small phone whose signal keeps dropping
     await button(page, 'Cash received').click();
     await button(page, 'Record payment').click();
     await expect(shown(page, '₹2,750 recorded')).toBeVisible();
+    await button(page, 'Back to my jobs').click();
+    await expect(shown(page, '₹2,750 taken, to be confirmed')).toBeVisible();
   });
 });

@@ -43,23 +43,24 @@ export function JobCard({ job }) {
   );
 }
 
+function Outcome({ job: { status, due, collected } }) {
+  const { t } = useTranslation();
+  if (collected) return <Badge tone="info" label={t('jobQueue.collected', { amount: formatMoney(collected) })} />;
+  if (status !== 'completed' || due <= 0) return <StatusChip status={status} />;
+  return <Badge tone="warning" label={t('jobQueue.due', { amount: formatMoney(due) })} />;
+}
+
 /** A job that is over, with what is still to be collected. */
 export function ClosedJobRow({ job }) {
-  const { t } = useTranslation();
   const { day } = useCityTime();
-  const toCollect = job.status === 'completed' && job.due > 0;
   return (
     <ListRow
       icon={statusLook[job.status].icon}
       title={job.service.name}
-      note={dotted(day(job.slotStart ?? job.createdAt), carName(job.car), job.address.area)}
+      note={dotted(day(job.slotStart ?? job.createdAt), carName(job.car), job.car.regNo)}
       onPress={useOpenJob(job)}
     >
-      {toCollect ? (
-        <Badge tone="warning" label={t('jobQueue.due', { amount: formatMoney(job.due) })} />
-      ) : (
-        <StatusChip status={job.status} />
-      )}
+      <Outcome job={job} />
     </ListRow>
   );
 }

@@ -68,7 +68,7 @@ export default function JobQueueScreen({ navigation }) {
       header={
         <GradientHeader
           title={t('jobQueue.title')}
-          subtitle={dotted(useMe()?.name, profile && t(isOffDuty ? 'jobQueue.offDuty' : 'jobQueue.onDuty'))}
+          subtitle={dotted(profile && t(isOffDuty ? 'jobQueue.offDuty' : 'jobQueue.onDuty'), useMe()?.name)}
           actions={actions}
         />
       }

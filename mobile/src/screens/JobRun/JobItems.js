@@ -1,5 +1,5 @@
 import { isBilled } from '@doorstep/core/balance';
-import { isPending } from '@doorstep/core/items';
+import { choicesIn, isPending } from '@doorstep/core/items';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Section } from '../../components';
@@ -21,7 +21,8 @@ export function JobItems({ booking }) {
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const add = () => setSheet({});
-  const live = booking.items.filter(isLive);
+  // The options of one choice stand together.
+  const live = choicesIn(booking.items.filter(isLive)).flat();
   const revising = live.find((item) => item.id === sheet?.reviseId && isPending(item));
 
   return (

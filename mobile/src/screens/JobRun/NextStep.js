@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { impactAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +42,7 @@ export function NextStep({ booking, toQueue }) {
 function Step({ booking, step, steady }) {
   const { t } = useTranslation();
   const { slot } = useCityTime();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const changeStatus = useChangeStatus(booking.id);
   const bringBack = useBringCarBack(booking.id);
@@ -74,6 +76,13 @@ function Step({ booking, step, steady }) {
             {t(`jobRun.blocked.${block.reason}`, { count: block.count })}
           </Text>
         </Row>
+      ) : null}
+      {block?.reason === 'codeLocked' ? (
+        <Button
+          variant="secondary"
+          title={t('jobRun.askOffice')}
+          onPress={() => navigation.navigate('ReportProblem', { bookingId: booking.id })}
+        />
       ) : null}
       <Button
         large

@@ -33,7 +33,7 @@ export function CashPanel({ booking }) {
   return (
     <Card>
       <Text variant="overline" color="muted">
-        {t('pay.collect.title')}
+        {t(booking.status === 'cancelled' ? 'jobRun.feeToCollect' : 'pay.collect.title')}
       </Text>
       <Text variant="display">{amount}</Text>
       {booking.paymentStatus === 'pending' ? <Banner message={t('pay.collect.onlinePending')} /> : null}

@@ -2,6 +2,7 @@
 import { amountDue } from '@doorstep/core/balance';
 import { FINISHED_STATUSES } from '@doorstep/core/booking-status';
 import { byDeadline, dayOf, isWaiting, planDay } from '@doorstep/core/dispatch/day-plan';
+import { awaitsConfirmation } from '@doorstep/core/payments';
 import { pageOf, rowsByParent } from '../../platform/database/rows.js';
 import { partIn } from '../bookings/records.js';
 import { withPlaceFor } from '../bookings/view.js';
@@ -21,6 +22,16 @@ function seenByMechanic(ctx, booking) {
     car: { ...booking.car, regNo: isMine ? booking.car.regNo : null },
     due: isMine ? amountDue(booking) : null,
   };
+}
+
+/** `collected` is what the mechanic has recorded and the owner has yet to confirm, so that it is not asked for twice. */
+async function closedJobs(ctx, bookings) {
+  const owing = bookings.filter((booking) => amountDue(booking) > 0).map(({ id }) => id);
+  const paymentsOf = await rowsByParent(ctx, 'payments', 'bookingId', owing);
+  return bookings.map((booking) => ({
+    ...seenByMechanic(ctx, booking),
+    collected: paymentsOf(booking.id).find(awaitsConfirmation)?.amount,
+  }));
 }
 
 function leavingTimes(mechanic, now) {
@@ -51,7 +62,7 @@ export async function currentJobs(ctx) {
     arriveBy,
     leaveAt: leaveAt.get(id),
   }));
-  return { items: [...open, ...unpaid.map((booking) => seenByMechanic(ctx, booking))] };
+  return { items: [...open, ...(await closedJobs(ctx, unpaid))] };
 }
 
 export async function pastJobs(ctx, cursor) {
@@ -59,5 +70,5 @@ export async function pastJobs(ctx, cursor) {
     myBookings(ctx).where('status', 'in', [...FINISHED_STATUSES, 'cancelled']),
     cursor,
   );
-  return { items: items.map((booking) => seenByMechanic(ctx, booking)), next };
+  return { items: await closedJobs(ctx, items), next };
 }

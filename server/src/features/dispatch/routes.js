@@ -30,6 +30,7 @@ const jobAnswer = bookingAnswer
     customerName: z.string().nullable(),
     car: carCopy.extend({ regNo: z.string().nullable() }),
     due: z.int().nullable(),
+    collected: orNull(z.int()),
     parts: z.array(z.object({ id: z.string(), name: z.string(), quantity: z.number() })).default([]),
     offer: orNull(z.object({ id: z.string(), expiresAt: isoTime, distanceKm: z.number().nullable() })),
     arriveBy: orNull(isoTime),
