@@ -8,6 +8,7 @@ import { IconButton } from '../controls/Button';
 import { KeyboardAvoidingView, ShrinkingScrollView } from '../screen/keyboard';
 import { DialogProvider } from './DialogProvider';
 import { Overlay } from './Overlay';
+import { useBrowserBack } from './useBrowserBack';
 import { useConfirm } from './overlays';
 
 /** A panel at the foot of a phone, or centred on a tablet. With `dirty`, closing it asks first. */
@@ -30,6 +31,7 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
   async function close() {
     if (!dirty || (await confirm({ ...t('kit.discard', { returnObjects: true }), danger: true }))) onClose();
   }
+  useBrowserBack(close);
 
   return (
     <Overlay label={title} onClose={close}>
@@ -67,7 +69,7 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
               {children}
             </ShrinkingScrollView>
             {footer ? (
-              <Stack gap="sm" style={styles.foot}>
+              <Stack gap="sm" style={[styles.foot, { borderTopColor: colors.border }]}>
                 {footer}
               </Stack>
             ) : null}
@@ -85,5 +87,5 @@ const styles = StyleSheet.create({
   floating: { maxWidth: 560, marginBottom: space.xxl, borderRadius: radius.xxl },
   head: { padding: space.lg, paddingBottom: space.sm },
   body: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
-  foot: { padding: space.lg, paddingTop: space.xs },
+  foot: { padding: space.lg, paddingTop: space.md, borderTopWidth: 1 },
 });

@@ -41,21 +41,23 @@ export function ListRow({ title, note, icon, tone, leading, value, trailing, bar
 export function AmountRow({ label, note, amount, value, total, color, strike }) {
   const figure = value ?? (amount < 0 ? `−${formatMoney(-amount)}` : formatMoney(amount));
   return (
-    <Row align="start" gap="md" accessible role="group" aria-label={`${label} ${figure}`}>
-      <Stack gap="none" flex>
-        <Text variant={total ? 'heading' : 'body'}>{label}</Text>
-        <Note>{note}</Note>
-      </Stack>
-      <Text
-        variant={total ? 'heading' : 'strong'}
-        color={color ?? (amount < 0 ? 'success' : 'text')}
-        strike={strike}
-        align="right"
-        style={styles.value}
-      >
-        {figure}
-      </Text>
-    </Row>
+    <Stack gap="none" accessible role="group" aria-label={`${label} ${figure}`}>
+      <Row align="start" gap="md">
+        <Text variant={total ? 'heading' : 'body'} flex>
+          {label}
+        </Text>
+        <Text
+          variant={total ? 'heading' : 'strong'}
+          color={color ?? (amount < 0 ? 'success' : 'text')}
+          strike={strike}
+          align="right"
+          style={styles.value}
+        >
+          {figure}
+        </Text>
+      </Row>
+      <Note>{note}</Note>
+    </Stack>
   );
 }
 
