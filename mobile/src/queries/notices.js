@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { api } from '../services/api';
 import { useAction, usePagedQuery } from './base';
 
@@ -18,3 +20,16 @@ export const useMarkRead = () =>
     request: (upTo) => ({ method: 'post', url: '/notices/read', data: { upTo } }),
     invalidates: [unreadKey],
   });
+
+/** What the owner watched happen on a booking's page is no longer news for the bell. */
+export function useReadWhileInView(bookingId) {
+  const unread = useUnreadCount();
+  const isInView = useIsFocused();
+  const { mutate: markRead } = useAction({
+    request: (id) => ({ method: 'post', url: '/notices/read', data: { bookingId: id } }),
+    invalidates: [unreadKey],
+  });
+  useEffect(() => {
+    if (isInView && unread > 0) markRead(bookingId);
+  }, [bookingId, isInView, unread, markRead]);
+}

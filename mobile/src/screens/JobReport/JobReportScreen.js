@@ -20,7 +20,7 @@ export default function JobReportScreen({ navigation, route }) {
   return (
     <Screen
       title={t('jobReport.title')}
-      subtitle={query.data?.reference}
+      subtitle={query.data && `${query.data.car.model} · ${query.data.reference}`}
       onRefresh={query.refetch}
       footer={
         isReady && (

@@ -35,11 +35,13 @@ export default function NoticesScreen({ navigation }) {
             <IconTile size={40} {...noticeLook(notice)} />
             <Stack gap="xs" flex>
               <Text variant={notice.readAt ? 'body' : 'strong'}>{notice.text}</Text>
-              <Text variant="caption" color="muted">
-                {when.dayTime(notice.createdAt)}
-              </Text>
+              <Row justify="between">
+                <Text variant="caption" color="muted">
+                  {when.dayTime(notice.createdAt)}
+                </Text>
+                {notice.readAt ? null : <Badge tone="brand" label={t('notices.new')} />}
+              </Row>
             </Stack>
-            {notice.readAt ? null : <Badge tone="brand" label={t('notices.new')} />}
           </Row>
         </Card>
       )}

@@ -50,6 +50,7 @@ function Invoice({ booking, onRefresh, navigation }) {
   const cash = booking.payments.find(awaitsConfirmation);
   const received = booking.payments.filter(isReceived);
   const mayPay = takesOnline && booking.due > 0 && state !== 'pending' && !needsAnswer(booking);
+  const rating = isFinished(booking) ? <RatingCard booking={booking} /> : null;
 
   const footer = (
     <>
@@ -77,7 +78,7 @@ function Invoice({ booking, onRefresh, navigation }) {
     <Screen
       onRefresh={onRefresh}
       title={t(isInvoiced(booking) ? 'pay.title' : 'pay.billTitle')}
-      subtitle={`${booking.reference} · ${booking.car.model}`}
+      subtitle={`${booking.car.model} · ${booking.reference}`}
       footer={mayPay || start.error || isOpen(booking) ? footer : null}
     >
       <HeroCard
@@ -102,6 +103,7 @@ function Invoice({ booking, onRefresh, navigation }) {
       {state === 'held' ? (
         <Banner tone="warning" message={t('pay.online.held', { amount: formatMoney(order.amount) })} />
       ) : null}
+      {booking.due > 0 ? null : rating}
       <Bill booking={booking} />
       {received.length > 0 ? (
         <Section title={t('pay.payments')}>
@@ -122,7 +124,7 @@ function Invoice({ booking, onRefresh, navigation }) {
           ))}
         </Card>
       ) : null}
-      {isFinished(booking) ? <RatingCard booking={booking} /> : null}
+      {booking.due > 0 ? rating : null}
       <Button
         variant="ghost"
         icon="message-alert-outline"

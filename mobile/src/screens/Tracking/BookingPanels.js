@@ -1,4 +1,5 @@
 import { isCancellable, isFinished } from '@doorstep/core/booking-status';
+import { isReschedulable } from '@doorstep/core/cancellation';
 import { formatMoney } from '@doorstep/core/money';
 import { awaitsConfirmation, isInvoiced } from '@doorstep/core/payments';
 import { useNavigation } from '@react-navigation/native';
@@ -48,7 +49,6 @@ export function PayButton({ booking }) {
 export function BookingLinks({ booking }) {
   const { t } = useTranslation();
   const open = useOpen(booking);
-  const fee = booking.cancellationFee;
   const hasBill = booking.status !== 'cancelled' || isInvoiced(booking) || booking.received > 0;
   const billTitle = isFinished(booking) ? (booking.rating ? 'invoice' : 'invoiceAndRate') : 'payments';
   return (
@@ -59,19 +59,28 @@ export function BookingLinks({ booking }) {
       {isFinished(booking) ? (
         <ListRow icon="clipboard-check-outline" title={t('tracking.links.report')} onPress={open('JobReport')} />
       ) : null}
-      {['requested', 'assigned'].includes(booking.status) && fee === 0 ? (
+      <ListRow icon="message-alert-outline" title={t('tracking.links.problem')} onPress={open('ReportProblem')} />
+    </Card>
+  );
+}
+
+export function BookingChanges({ booking }) {
+  const { t } = useTranslation();
+  const open = useOpen(booking);
+  const fee = booking.cancellationFee;
+  if (!isCancellable(booking)) return null;
+  return (
+    <Card list>
+      {isReschedulable(booking, fee) ? (
         <ListRow icon="calendar-edit" title={t('tracking.links.reschedule')} onPress={open('Reschedule')} />
       ) : null}
-      <ListRow icon="message-alert-outline" title={t('tracking.links.problem')} onPress={open('ReportProblem')} />
-      {isCancellable(booking) ? (
-        <ListRow
-          icon="close-circle-outline"
-          tone="danger"
-          title={t('tracking.links.cancel')}
-          note={fee > 0 ? t('tracking.links.fee', { fee: formatMoney(fee) }) : t('tracking.links.free')}
-          onPress={open('CancelBooking')}
-        />
-      ) : null}
+      <ListRow
+        icon="close-circle-outline"
+        tone="danger"
+        title={t('tracking.links.cancel')}
+        note={fee > 0 ? t('tracking.links.fee', { fee: formatMoney(fee) }) : t('tracking.links.free')}
+        onPress={open('CancelBooking')}
+      />
     </Card>
   );
 }

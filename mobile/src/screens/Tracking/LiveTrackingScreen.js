@@ -4,6 +4,7 @@ import * as Haptics from 'expo-haptics';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns, QueryState, Screen, Stack, useIsTablet } from '../../components';
+import { useReadWhileInView } from '../../queries/notices';
 import { useMechanicPosition, useTrackedBooking } from '../../queries/tracking';
 import { EstimatedItems } from '../Approvals/EstimatedItems';
 import { OwnerApprovals } from '../Approvals/OwnerApprovals';
@@ -11,7 +12,8 @@ import { RunningBill } from '../Approvals/RunningBill';
 import { LongWaitCard } from '../JobQueue/LongWaitCard';
 import { CarReturn } from '../JobReport/CarReturn';
 import { JobProgress } from '../JobReport/JobProgress';
-import { BookingDetails, BookingLinks, PayButton, wantsPayButton } from './BookingPanels';
+import { RatingCard } from '../Pay/RatingCard';
+import { BookingChanges, BookingDetails, BookingLinks, PayButton, wantsPayButton } from './BookingPanels';
 import { HandoverCode } from './HandoverCode';
 import { MechanicCard } from './MechanicCard';
 import { StatusHero } from './StatusHero';
@@ -50,10 +52,12 @@ function Panels({ booking }) {
   const tablet = useIsTablet();
   const position = useMechanicPosition(booking);
   useHapticsOnChange(booking.status);
+  useReadWhileInView(booking.id);
 
   // Whatever the owner has to do comes straight after the headline.
   const code = isBeforeHandover(booking) ? <HandoverCode booking={booking} /> : null;
   const mechanic = booking.mechanic ? <MechanicCard booking={booking} /> : null;
+  const changes = <BookingChanges booking={booking} />;
   const isAtDoor = booking.status === 'arrived';
   const live = (
     <>
@@ -66,6 +70,8 @@ function Panels({ booking }) {
       {isUnderWay(booking) ? <TrackingMap booking={booking} position={position} /> : null}
       {isAtDoor ? null : mechanic}
       {isAtDoor ? null : code}
+      {booking.status === 'paid' ? <RatingCard booking={booking} /> : null}
+      {isUnderWay(booking) ? null : changes}
       <JobProgress booking={booking} />
     </>
   );
@@ -76,6 +82,7 @@ function Panels({ booking }) {
       <EstimatedItems booking={booking} />
       <BookingDetails booking={booking} />
       <BookingLinks booking={booking} />
+      {isUnderWay(booking) ? changes : null}
     </>
   );
 

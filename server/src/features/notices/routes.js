@@ -54,9 +54,9 @@ export default [
   {
     method: 'POST',
     url: '/notices/read',
-    summary: 'Mark a notice and all older ones as read',
+    summary: 'Mark my notices as read: all, or those up to one, or those of one booking',
     access: SIGNED_IN,
-    body: z.object({ upTo: id }),
+    body: z.object({ upTo: id.optional(), bookingId: id.optional() }),
     answer: nothing,
     transaction: false,
     async handle(ctx, { body }) {
@@ -64,7 +64,8 @@ export default [
         .updateTable('notices')
         .set({ readAt: ctx.now })
         .where(unread(ctx))
-        .where('id', '<=', body.upTo)
+        .$if(Boolean(body.upTo), (query) => query.where('id', '<=', body.upTo))
+        .$if(Boolean(body.bookingId), (query) => query.where('bookingId', '=', body.bookingId))
         .execute();
     },
   },
