@@ -31,7 +31,7 @@ test('a new owner, an admin and a mechanic take one job from sign-in to paid', a
   });
 
   await test.step('the owner books Instant, at the SUV price', async () => {
-    await button(owner, /^Periodic service.*from ₹2,500/).click();
+    await button(owner, /^Periodic service.*₹2,500/).click();
     await button(owner, 'General check').click();
     await button(owner, 'Book for ₹2,500').click();
     await button(owner, 'Add address').click();

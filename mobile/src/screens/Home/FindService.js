@@ -2,7 +2,7 @@ import { CATEGORIES } from '@doorstep/core/categories';
 import { formatMoney } from '@doorstep/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Card,
   Chip,
@@ -10,28 +10,36 @@ import {
   Grid,
   Icon,
   IconTile,
-  ListRow,
   QueryState,
   Row,
   Section,
   Text,
   Touchable,
-  useIsTablet,
 } from '../../components';
 import { useServices } from '../../queries/services';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
 import { CATEGORY_LOOK } from '../Services/category-look';
 import { ServiceCard } from '../Services/ServiceCard';
 import { lowestPrice } from '../Services/wording';
 
+const LEAD_SERVICES = 3;
+const TILE_WIDTH = 80;
+
 /** What each chip searches for. The catalogue's symptoms are in English, whatever the chip's label. */
 const SYMPTOMS = { start: 'won’t start', cooling: 'AC not cooling', brakes: 'brake noise', tyre: 'flat tyre' };
+
+/** Fewer across as the phone's text grows, so that no name runs into the next. */
+function useTileColumns() {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, size.column) - 2 * space.lg;
+  return [6, 4, 3].find((count) => count * TILE_WIDTH * fontScale <= room) ?? 2;
+}
 
 /** The categories that have something for this car, each with its lowest price. The first gets a row to itself. */
 export function Categories({ services }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
+  const columns = useTileColumns();
   if (services.length === 0) return <EmptyState compact {...t('services.empty.none', { returnObjects: true })} />;
 
   const shelves = CATEGORIES.map((category) => {
@@ -49,19 +57,8 @@ export function Categories({ services }) {
 
   return (
     <>
-      <Card list tone="brand">
-        <ListRow
-          leading={<Icon name={CATEGORY_LOOK[lead.category].icon} size={44} color="brand" />}
-          title={lead.name}
-          note={lead.offered.map(({ name }) => name).join(' · ')}
-          onPress={lead.open}
-        >
-          <Text variant="label" color="brand">
-            {lead.from}
-          </Text>
-        </ListRow>
-      </Card>
-      <Grid columns={isTablet ? 6 : 4} gap="xs">
+      <LeadCategory {...lead} />
+      <Grid columns={columns} gap="xs">
         {others.map(({ category, name, from, open }) => (
           <Touchable key={category} onPress={open} style={styles.tile}>
             <IconTile {...CATEGORY_LOOK[category]} size={56} />
@@ -75,6 +72,37 @@ export function Categories({ services }) {
         ))}
       </Grid>
     </>
+  );
+}
+
+/** Each service has its own price here, so that an oil change's is never taken for a full service's. */
+function LeadCategory({ category, name, offered, open }) {
+  const { t } = useTranslation();
+  const priceOf = (service) =>
+    service.price == null ? t('home.from', { price: formatMoney(lowestPrice(service)) }) : formatMoney(service.price);
+  return (
+    <Card tone="brand" gap="sm" onPress={open}>
+      <Row gap="md">
+        <Icon name={CATEGORY_LOOK[category].icon} size={32} color="brand" />
+        <Text variant="subheading" flex>
+          {name}
+        </Text>
+        <Icon name="chevron-right" color="muted" />
+      </Row>
+      {offered.slice(0, LEAD_SERVICES).map((service) => (
+        <Row key={service.id} align="start" gap="md">
+          <Text variant="caption" flex>
+            {service.name}
+          </Text>
+          <Text variant="label" color="brand">
+            {priceOf(service)}
+          </Text>
+        </Row>
+      ))}
+      <Text variant="tiny" color="muted">
+        {t('services.listNote')}
+      </Text>
+    </Card>
   );
 }
 

@@ -13,6 +13,7 @@ import { byUrgency } from '../Bookings/attention';
 import { BookingCard } from '../Bookings/BookingCard';
 import CityCheckScreen from '../CityCheck/CityCheckScreen';
 import { NoticeBell } from '../Notices/NoticeBell';
+import { CityLink } from './CityLink';
 import { Categories, SearchResults, Symptoms } from './FindService';
 import { MyCar } from './MyCar';
 
@@ -36,22 +37,8 @@ function Home({ navigation }) {
   const bookings = [...(active.items ?? [])].sort(byUrgency);
 
   const header = (
-    <GradientHeader
-      title={t('home.hello', { name: me.name.split(' ')[0] })}
-      actions={
-        <>
-          <Button
-            small
-            variant="tinted"
-            icon="map-marker"
-            title={city?.name ?? t('city.title')}
-            label={t('home.changeCity', { city: city?.name })}
-            onPress={() => navigation.navigate('CityCheck')}
-          />
-          <NoticeBell />
-        </>
-      }
-    >
+    <GradientHeader title={t('home.hello', { name: me.name.split(' ')[0] })} actions={<NoticeBell />}>
+      <CityLink name={city?.name ?? t('city.title')} onPress={() => navigation.navigate('CityCheck')} />
       <SearchField label={t('services.search')} value={typed} onChange={setTyped} maxLength={200} />
     </GradientHeader>
   );
