@@ -88,7 +88,7 @@ test('check 5: 10% off ₹1,500, capped at ₹100, is ₹100', { tag: '@acceptan
   await applyCoupon(page, ' ten ');
   await expect(line(page, 'Coupon discount −₹100')).toBeVisible();
   await expect(line(page, 'Total ₹1,400')).toBeVisible();
-  await expect(page.getByText('Awaiting your approval')).toHaveCount(3);
+  await expect(page.getByText('Only if you approve', { exact: true })).toHaveCount(3);
 
   await button(page, 'Confirm booking · ₹1,400').click();
   await expect(button(page, 'Track')).toBeVisible();

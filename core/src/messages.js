@@ -44,7 +44,14 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 i18n.services.formatter.add('money', formatMoney);
-i18n.services.formatter.add('date', (time) => cityDate(time).split('-').reverse().join('/'));
+i18n.services.formatter.add('date', (time, language) =>
+  new Date(cityDate(time)).toLocaleDateString(`${language}-IN`, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    timeZone: 'UTC',
+  }),
+);
 
 export const isMessage = (code) => Object.hasOwn(entries, code);
 export const statusFor = (code) => entries[code].status ?? 422;

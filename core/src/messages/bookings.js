@@ -25,7 +25,7 @@ export default {
   instant_unavailable: {
     status: 409,
     en: 'Instant isn’t available right now. Choose a slot.',
-    hi: 'इंस्टेंट अभी उपलब्ध नहीं है। कोई स्लॉट चुनें।',
+    hi: '“तुरंत” बुकिंग अभी उपलब्ध नहीं है। कोई स्लॉट चुनें।',
   },
   online_unavailable: {
     en: 'Online payment isn’t available. Pay after the service.',

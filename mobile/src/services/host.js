@@ -4,6 +4,7 @@ export { reloadAppAsync as restartApp } from 'expo';
 export const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
 export const pane = null;
+export const linkedReferralCode = '';
 export const storagePrefix = 'doorstep.';
 export const followsLinks = true;
 

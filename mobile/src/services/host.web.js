@@ -1,5 +1,10 @@
+const query = new URLSearchParams(window.location.search);
+
+/** The code in a friend's invitation link. */
+export const linkedReferralCode = query.get('referral') ?? '';
+
 // `?pane=name` gives a frame its own session and cache, so that one page can show several accounts side by side.
-export const pane = new URLSearchParams(window.location.search).get('pane');
+export const pane = query.get('pane');
 
 /** The server that served the app. Only the development server needs the setting. */
 export const apiUrl = (__DEV__ && process.env.EXPO_PUBLIC_API_URL) || window.location.origin;

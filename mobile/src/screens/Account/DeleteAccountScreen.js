@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ErrorBanner, ListRow, Screen, Text, useConfirm } from '../../components';
+import { Button, Card, ErrorBanner, ListRow, Screen, Text, useConfirm, useToast } from '../../components';
 import { useDeleteAccount } from '../../queries/account';
 
 const EFFECTS = [
@@ -11,7 +11,8 @@ const EFFECTS = [
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const deletion = useDeleteAccount();
+  const toast = useToast();
+  const deletion = useDeleteAccount(() => toast(t('account.delete.done')));
 
   async function remove() {
     if (await confirm({ ...t('account.delete.ask', { returnObjects: true }), danger: true })) deletion.mutate();

@@ -59,7 +59,7 @@ export function AddressSheet({ address, onSaved, onClose }) {
           spanKm={pin ? 3 : 14}
           cityId={pinCity?.id ?? cityId}
           label={t('booking.address.map')}
-          height={240}
+          height={220}
           pin={pin}
           onPinChange={placePin}
         />
@@ -80,6 +80,7 @@ export function AddressSheet({ address, onSaved, onClose }) {
         label={t('booking.address.text')}
         placeholder={t('booking.address.textExample')}
         autoComplete="street-address"
+        multiline
       />
       <FormField
         control={form.control}

@@ -1,8 +1,9 @@
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Fact, IconTile, QueryState, Row, Screen, Stack, Text } from '../../components';
+import { Button, Card, ErrorBanner, Fact, IconTile, QueryState, Row, Screen, Stack, Text } from '../../components';
 import { goToTab } from '../../navigation/tabs';
 import { useBooking } from '../../queries/bookings';
+import { useStartPayment } from '../../queries/payments';
 import { useWhen } from '../Bookings/useWhen';
 import { CATEGORY_LOOK } from '../Services/category-look';
 import { ADDRESS_ICONS } from './address-icons';
@@ -15,13 +16,18 @@ export default function ConfirmationScreen({ navigation, route }) {
   const query = useBooking(bookingId);
   const paysNow = query.data?.payMethod === 'online' && query.data.due > 0;
 
+  const start = useStartPayment();
+  const pay = () => start.mutate({ bookingId }, { onSuccess: () => navigation.replace('Invoice', { bookingId }) });
+
   const footer = (
     <>
+      <ErrorBanner error={start.error} />
       {paysNow ? (
         <Button
           large
           title={t('booking.done.pay', { due: formatMoney(query.data.due) })}
-          onPress={() => navigation.navigate('Invoice', { bookingId })}
+          busy={start.isPending}
+          onPress={pay}
         />
       ) : null}
       <Row>

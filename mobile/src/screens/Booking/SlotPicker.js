@@ -1,4 +1,4 @@
-import { cityDate, toMillis } from '@doorstep/core/city-time';
+import { cityDate, sinceCityMidnight, toMillis } from '@doorstep/core/city-time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Chip, ChipGroup, Divider, Grid, Labelled, Stack } from '../../components';
@@ -8,6 +8,7 @@ import { serverNow } from '../../services/server-clock';
 const FEW_SEATS = 2;
 
 const dayOf = (slot) => cityDate(toMillis(slot.start));
+const hourOf = (slot) => sinceCityMidnight(toMillis(slot.start));
 
 /** A day, then one of its arrival windows. `slots` are the items of `useSlots`, and `value` is a slot's id. */
 export function SlotPicker({ slots, value, onChange, error }) {
@@ -30,6 +31,16 @@ export function SlotPicker({ slots, value, onChange, error }) {
     };
   });
 
+  // The choice moves with the day, or Continue would book a day that is no longer on screen.
+  function showDay(date) {
+    setBrowsedDay(date);
+    const chosen = slots.find((slot) => slot.id === value);
+    if (!chosen || dayOf(chosen) === date) return;
+    const open = ahead.filter((slot) => slot.selectable && dayOf(slot) === date);
+    const next = open.find((slot) => hourOf(slot) === hourOf(chosen)) ?? open[0];
+    if (next) onChange(next.id);
+  }
+
   function noteFor(slot) {
     const count = slot.capacity - slot.booked;
     if (!slot.selectable) return t(count <= 0 && !slot.closed ? 'booking.slots.full' : 'booking.slots.closed');
@@ -38,7 +49,7 @@ export function SlotPicker({ slots, value, onChange, error }) {
 
   return (
     <Labelled error={error} hint={t(firstOpen ? 'booking.slots.hint' : 'booking.slots.none')}>
-      <ChipGroup scroll name={t('booking.slots.day')} options={days} value={day} onChange={setBrowsedDay} />
+      <ChipGroup scroll name={t('booking.slots.day')} options={days} value={day} onChange={showDay} />
       <Divider />
       <Stack role="radiogroup" aria-label={t('booking.slots.window')}>
         <Grid minWidth={156} gap="sm">

@@ -49,7 +49,10 @@ function CarDetail({ car, navigation }) {
       }
       onRefresh={refetch}
       footer={
-        <Button large title={t('garage.book')} onPress={() => navigation.navigate('Services', { carId: car.id })} />
+        <>
+          <ErrorBanner error={updateMe.error ?? deletion.error} />
+          <Button large title={t('garage.book')} onPress={() => navigation.navigate('Services', { carId: car.id })} />
+        </>
       }
     >
       <HeroCard
@@ -66,7 +69,6 @@ function CarDetail({ car, navigation }) {
       <CarAdvice carId={car.id} />
       <OdometerLog car={car} />
       <ServiceHistory car={car} />
-      <ErrorBanner error={updateMe.error ?? deletion.error} />
       {car.id === defaultCarId ? null : (
         <Button
           variant="secondary"

@@ -56,7 +56,7 @@ function CarForm({ car }) {
           control={form.control}
           name="regNo"
           label={t('garage.form.regNo')}
-          placeholder="KA01AB1234"
+          placeholder={t('garage.form.regNoExample')}
           keypad="code"
         />
         <Row align="start" gap="md">

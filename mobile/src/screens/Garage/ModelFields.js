@@ -19,8 +19,10 @@ export function ModelFields({ form, source, onSourceChange, children }) {
     setLikelyFuels(fuels);
     onSourceChange(nextSource);
   }
-  function pick({ make, model, carClass, fuels }) {
-    fill({ make, model, carClass, fuel: fuels.length === 1 ? fuels[0] : null }, 'listed', fuels);
+  function pick({ make, model, carClass, fuels }, typed) {
+    const named = fuels.filter((fuel) => typed.toLowerCase().split(/\W+/).includes(fuel));
+    const likely = named.length > 0 ? named : fuels;
+    fill({ make, model, carClass, fuel: likely.length === 1 ? likely[0] : null }, 'listed', fuels);
   }
   function describe(typed) {
     const [first, ...rest] = typed.split(/\s+/);

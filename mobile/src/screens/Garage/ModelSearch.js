@@ -15,7 +15,7 @@ export function ModelSearch({ initialText = '', onPick, children }) {
   const q = useDebounced(typed.trim());
   const matches = useModelSearch(q);
 
-  const rowFor = (model) => <ModelRow key={model.id} model={model} onPress={() => onPick(model)} />;
+  const rowFor = (model) => <ModelRow key={model.id} model={model} onPress={() => onPick(model, q)} />;
 
   return (
     <Stack>

@@ -20,6 +20,7 @@ import { useCityTime } from '../../i18n/times';
 import { useCoupons } from '../../queries/coupons';
 import { useMe } from '../../queries/me';
 import { useRewards } from '../../queries/rewards';
+import { apiUrl } from '../../services/host';
 import { shareText } from '../../services/share';
 import { useCouponTerms } from './coupon-terms';
 
@@ -72,7 +73,8 @@ export default function OffersScreen({ navigation }) {
   const balance = rewards.balance ?? rewardBalance;
 
   async function invite() {
-    const outcome = await shareText(t('offers.invitation', { code: referralCode, reward }));
+    const link = `${apiUrl}/app/?referral=${referralCode}`;
+    const outcome = await shareText(`${t('offers.invitation', { code: referralCode, reward })} ${link}`);
     if (outcome === 'copied') toast(t('offers.invitationCopied'));
   }
 

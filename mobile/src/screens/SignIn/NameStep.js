@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, FormField, Stack } from '../../components';
 import { useForm } from '../../forms/useForm';
 import { useVerifyCode } from '../../queries/sign-in';
+import { linkedReferralCode } from '../../services/host';
 
 const newcomer = signIn.pick({ referralCode: true }).extend({ name: personName });
 
 export function NameStep({ phone, code, profile, onResend }) {
   const { t } = useTranslation();
   const verify = useVerifyCode();
-  const form = useForm(newcomer, { defaultValues: { name: '', referralCode: '', ...profile } });
+  const form = useForm(newcomer, { defaultValues: { name: '', referralCode: linkedReferralCode, ...profile } });
   const finish = form.submit((values) => verify.mutateAsync({ phone, code, ...values }));
 
   return (

@@ -74,7 +74,7 @@ describeOnBoth('operations', (world) => {
 
     const moved = await admin.post(`/admin/bookings/${id}/reschedule`, { slotId, reason: 'Rain' });
     assert.deepEqual([moved.status, moved.total, moved.handoverWaived], ['requested', booking.total, false]);
-    assert.match((await owner.get('/notices')).items[0].text, /14:00 slot on 10\/01\/2030/);
+    assert.match((await owner.get('/notices')).items[0].text, /14:00 slot on 10 Jan 2030/);
     const { items } = await admin.get(`/admin/bookings?cityId=${cityId}&date=2030-01-10`);
     assert.deepEqual(
       items.map((item) => item.id),
