@@ -21,13 +21,13 @@ export function lazyScreen(load) {
   return Object.assign(LazyScreen, { preload });
 }
 
-/** Fetches a role's screens ahead, so that on the web none waits for its code and then its data, or fails offline. */
-export function usePreloaded(routes) {
-  useEffect(() => {
-    const timer = setTimeout(
-      () => Promise.allSettled(routes.map(({ screen }) => screen?.preload?.())),
-      PRELOAD_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [routes]);
-}
+/** A companion that fetches these screens ahead, so that on the web none waits for its code, or fails offline. */
+export const preloaderOf = (routes) =>
+  function Preloader() {
+    useEffect(() => {
+      const preloadAll = () => Promise.allSettled(routes.map(({ screen }) => screen.preload?.()));
+      const timer = setTimeout(preloadAll, PRELOAD_AFTER_MS);
+      return () => clearTimeout(timer);
+    }, []);
+    return null;
+  };

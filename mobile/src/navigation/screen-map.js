@@ -1,3 +1,4 @@
+import { preloaderOf } from './lazy-screen';
 import { routeFiles } from './route-files';
 import { TABS } from './tabs';
 
@@ -8,6 +9,7 @@ export function screenMapFor(role) {
   const forRole = ({ roles }) => roles.includes(role);
   const reachable = areas.flatMap((area) => area.default).filter(forRole);
   const companions = areas.flatMap((area) => area.companions ?? []).filter(forRole);
+  companions.push({ component: preloaderOf(reachable) });
   const tabs = (TABS[role] ?? [])
     .map((tab) => ({ ...tab, ...reachable.find((route) => route.name === tab.name) }))
     .filter((tab) => tab.screen || tab.opens);

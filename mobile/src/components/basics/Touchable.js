@@ -14,6 +14,8 @@ export function Touchable({ role = 'button', label, disabled, onPress, style, ..
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
+      // React Native for Web would wait 50 ms before dimming. Phones don't.
+      delayPressIn={0}
       onKeyDown={role === 'button' ? undefined : pressOnSpace}
       style={({ pressed }) => [disabled && { opacity: 0.5 }, style, pressed && { opacity: 0.7 }]}
       {...rest}
