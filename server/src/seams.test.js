@@ -33,6 +33,46 @@ function seams(world) {
     assert.deepEqual([body.status, body.handoverTries, body.handoverWaived], ['requested', 0, false]);
   });
 
+  it('ends a waiver when the job is taken back', async () => {
+    const { admin, booking } = await world.make.job({ status: 'arrived' });
+    await admin.post(`/admin/bookings/${booking.id}/waive-handover`, { reason });
+    assert.equal((await admin.post(`/admin/bookings/${booking.id}/take-back`, { reason })).handoverWaived, false);
+  });
+
+  it('holds a second mechanic to an Instant job’s first ETA, so a late arrival cancels free', async () => {
+    const town = await townIn(world);
+    const job = await town.job({ timing: 'instant', status: 'en_route' });
+    world.clock.advance(20 * MINUTE);
+    const next = await town.mechanic();
+    await town.admin.post(`/admin/bookings/${job.id}/take-back`, { reason, mechanicId: next.id });
+    await next.post(`/jobs/${job.id}/accept`);
+    await next.patch(`/bookings/${job.id}/status`, { status: 'en_route' });
+    const fee = async () => (await job.owner.get(`/bookings/${job.id}`)).cancellationFee;
+    assert.equal(await fee(), 99_00);
+    world.clock.advance(10 * MINUTE);
+    assert.equal(await fee(), 0);
+  });
+
+  it('closes a live offer when its job is rescheduled', async () => {
+    const town = await townIn(world);
+    const [booking, mechanic] = [await town.booking({ slot: 3 }), await town.mechanic()];
+    assert.equal((await town.offer(booking, mechanic)).status, 200);
+    await reschedule(booking, (await openSlots(booking.owner))[8]);
+    await assertRefused(mechanic.try.post(`/jobs/${booking.id}/accept`), 409, 'offer_closed');
+  });
+
+  it('leaves nothing to approve on a cancelled pickup, and keeps its car until it is back', async () => {
+    const { owner, mechanic, booking } = await world.make.job({ mode: 'pickup', status: 'picked_up' });
+    const part = { kind: 'part', name: 'Brake pads', price: 800_00 };
+    const { id, version } = await mechanic.post(`/bookings/${booking.id}/items`, part);
+    await cancel(owner, booking);
+    await assertRefused(owner.try.patch(`/items/${id}`, { approval: 'approved', version }), 409, 'item_changed');
+
+    await assertRefused(owner.try.delete(`/cars/${owner.car.id}`), 409, 'car_has_open_booking');
+    await owner.post(`/bookings/${booking.id}/return/confirm`);
+    await owner.delete(`/cars/${owner.car.id}`);
+  });
+
   it('gives no new slot in a city that has been switched off', async () => {
     const town = await townIn(world);
     const booking = await town.booking({ slot: 3 });
