@@ -40,6 +40,6 @@ export { HeroCard } from './surfaces/Gradient';
 export { AmountRow, Fact, ListRow } from './surfaces/rows';
 export { Timeline } from './surfaces/Timeline';
 export { PersonAvatar } from './uploads/PersonAvatar';
-export { FormPhotoPicker, PhotoPicker } from './uploads/PhotoPicker';
+export { FormPhotoPicker } from './uploads/PhotoPicker';
 export { UploadButtons } from './uploads/UploadButtons';
 export { PhotoStrip, UploadedImage } from './uploads/UploadedImage';

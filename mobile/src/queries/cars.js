@@ -3,7 +3,7 @@ import { api } from '../services/api';
 import { useAction, usePagedQuery, useScreenQuery } from './base';
 import { meKey, useMe } from './me';
 
-export const carsKey = ['cars'];
+const carsKey = ['cars'];
 export const carModelsKey = ['carModels'];
 const listKey = [...carsKey, 'list'];
 

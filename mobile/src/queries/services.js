@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { useScreenQuery } from './base';
 
-export const servicesKey = ['services'];
+const servicesKey = ['services'];
 const listKey = (carId, q) => [...servicesKey, 'list', carId, q];
 
 /** The services offered for a car, each with its `price`. Without a car: all of them, with no `price`. */

@@ -2,7 +2,7 @@ import { useAction, usePagedQuery } from './base';
 import { waitingKey } from './waiting';
 
 const POLL_MS = 15_000;
-export const supportKey = ['support'];
+const supportKey = ['support'];
 
 /** `mutate()` → `{bridgeNumber, pin}`, both null when a call-back was filed instead. */
 export const useStartCall = (bookingId) =>

@@ -6,7 +6,7 @@ import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { Labelled } from '../fields/Labelled';
 
-export function ChoiceCard({ title, note, icon, trailing, selected, compact, ...rest }) {
+function ChoiceCard({ title, note, icon, trailing, selected, compact, ...rest }) {
   const { colors, tones } = useTheme();
   const surface = selected
     ? { backgroundColor: tones.brand.tint, borderColor: colors.brand }

@@ -9,7 +9,7 @@ import { UploadButtons } from './UploadButtons';
 import { UploadedImage } from './UploadedImage';
 
 /** `value` is a list of upload ids. Each photo is uploaded as soon as it is taken. */
-export function PhotoPicker({ label, hint, error, value = [], onChange, max = 4 }) {
+function PhotoPicker({ label, hint, error, value = [], onChange, max = 4 }) {
   const { t } = useTranslation();
   // An upload ends renders after it began, and must add to the list as it is by then.
   const add = useRef();

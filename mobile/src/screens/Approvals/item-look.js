@@ -1,6 +1,7 @@
 import { aboveList } from '@doorstep/core/items';
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../i18n/phrases';
 import { usePartFacts } from '../Services/wording';
 
 export const standingLook = {
@@ -26,8 +27,7 @@ export function useItemWords() {
   const partFacts = usePartFacts();
   return {
     /** 3.5 litres · Castrol · Aftermarket · 6-month warranty. It is empty for one piece of a typed item. */
-    summary: (item) =>
-      [item.quantity && item.quantity !== 1 && amount(item), item.grade && partFacts(item)].filter(Boolean).join(' · '),
+    summary: (item) => dotted(item.quantity && item.quantity !== 1 && amount(item), item.grade && partFacts(item)),
     /** The price against the book's, as a badge's props. Null for extra work, which has no list price. */
     againstList(item) {
       const excess = aboveList(item);

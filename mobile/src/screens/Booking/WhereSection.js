@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceGroup, ListRow, Section } from '../../components';
+import { dotted } from '../../i18n/phrases';
 import { ADDRESS_ICONS } from './address-icons';
 
 export function WhereSection({ draft: { places, address, setAddress, cityOf }, onAdd }) {
@@ -24,7 +25,7 @@ export function WhereSection({ draft: { places, address, setAddress, cityOf }, o
   const options = places.map((place) => ({
     value: place.id,
     icon: ADDRESS_ICONS[place.label],
-    title: [t(`booking.address.labels.${place.label}`), cityOf(place)?.name].filter(Boolean).join(' · '),
+    title: dotted(t(`booking.address.labels.${place.label}`), cityOf(place)?.name),
     note: [place.text, place.notes].filter(Boolean).join('\n'),
   }));
   return (

@@ -4,6 +4,7 @@ import { cityServing } from '@doorstep/core/geo';
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, ListRow, Row, Text } from '../../components';
+import { carName } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useAddresses } from '../../queries/addresses';
 import { useCars } from '../../queries/cars';
@@ -35,12 +36,7 @@ export function OrderSummary({ service, carId, mode, addressId, timing, slotId }
   const when = timing === 'instant' ? t('checkout.instant') : slot && times.slot(slot.start, slot.end);
   return (
     <Card gap="sm">
-      <ListRow
-        bare
-        {...CATEGORY_LOOK[service.category]}
-        title={service.name}
-        note={`${car.make} ${car.model} · ${car.regNo}`}
-      />
+      <ListRow bare {...CATEGORY_LOOK[service.category]} title={service.name} note={`${carName(car)} · ${car.regNo}`} />
       {when ? <Line icon={timing === 'instant' ? 'lightning-bolt' : 'calendar-clock'} text={when} /> : null}
       {address ? (
         <Line icon={ADDRESS_ICONS[address.label]} text={t(`checkout.where.${mode}`, { address: address.text })} />

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, PagedList, Text } from '../../components';
+import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
-import { dotted } from '../JobQueue/job-words';
 import { RequestCard } from '../Operations/RequestCard';
 
 // Those that another mechanic would solve open the ranking, with `reason` chosen. The rest open the booking.

@@ -1,11 +1,12 @@
 import { MINUTE, toMillis } from '@doorstep/core/city-time';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Divider, Icon, PagedList, Row, Stack, StatusChip, Text } from '../../components';
+import { carName, dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useBoardJobs } from '../../queries/dispatch';
 import { useServerNow } from '../../services/server-clock';
 import { Countdown } from '../JobQueue/Countdown';
-import { carName, dotted, useJobTime } from '../JobQueue/job-words';
+import { useJobTime } from '../JobQueue/job-words';
 import { SetupAlerts } from '../Setup/SetupAlerts';
 import { useCandidateWords } from './candidate-words';
 

@@ -16,9 +16,10 @@ import {
   useConfirm,
   useToast,
 } from '../../components';
+import { carName, dotted } from '../../i18n/phrases';
 import { useCandidates, useDispatchAction } from '../../queries/dispatch';
 import { Countdown } from '../JobQueue/Countdown';
-import { carName, dotted, useJobTime } from '../JobQueue/job-words';
+import { useJobTime } from '../JobQueue/job-words';
 import { Ranking } from './Ranking';
 
 const REASONS = ['better_match', 'late', 'unreachable', 'unavailable', 'other'];

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, ListRow, ReasonSheet, Row, Sheet, Stack, Text, useToast } from '../../components';
+import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useGiveDayOff, useMechanic } from '../../queries/mechanics';
-import { dotted } from '../JobQueue/job-words';
 import { DialButton } from '../Operations/DialButton';
 import { DayTrack, HourMarks, kindOfStop, toneOfStop } from './DayTrack';
 

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { Badge, CityMap, Divider, EmptyState, QueryState, Row, Stack, Text, Touchable } from '../../components';
+import { dotted } from '../../i18n/phrases';
 import { useServerNow } from '../../services/server-clock';
 import { space, statusLook, useTheme } from '../../theme';
-import { dotted } from '../JobQueue/job-words';
 import { DayTrack, HourMarks, TrackKey } from './DayTrack';
 import { MechanicDaySheet } from './MechanicDaySheet';
 

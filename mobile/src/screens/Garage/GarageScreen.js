@@ -1,6 +1,7 @@
 import { formatKilometres } from '@doorstep/core/odometer';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Icon, IconTile, ListScreen, Row, Stack, Text } from '../../components';
+import { carName, dotted } from '../../i18n/phrases';
 import { useCars } from '../../queries/cars';
 import { useMe } from '../../queries/me';
 import { carIcon, SERVICE_DUE_TONES } from './car-look';
@@ -51,9 +52,9 @@ function CarCard({ car, isDefault, onPress }) {
       <Row gap="md">
         <IconTile icon={carIcon(car)} size={64} />
         <Stack gap="xs" flex>
-          <Text variant="subheading">{`${car.make} ${car.model}`}</Text>
+          <Text variant="subheading">{carName(car)}</Text>
           <Text variant="caption" color="muted">
-            {facts.filter(Boolean).join(' · ')}
+            {dotted(...facts)}
           </Text>
           <Row wrap>
             <Plate regNo={car.regNo} />

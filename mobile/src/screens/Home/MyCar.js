@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, IconTile, ListRow, Row } from '../../components';
+import { carName } from '../../i18n/phrases';
 import { carIcon, SERVICE_DUE_TONES } from '../Garage/car-look';
 import { Plate } from '../Garage/Plate';
 
@@ -28,7 +29,7 @@ export function MyCar({ car }) {
     <Card list>
       <ListRow
         leading={<IconTile icon={carIcon(car)} size={48} />}
-        title={`${car.make} ${car.model}`}
+        title={carName(car)}
         onPress={() => navigation.navigate('CarDetail', { carId: car.id })}
       >
         <Row wrap>

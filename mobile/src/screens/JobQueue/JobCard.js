@@ -3,10 +3,10 @@ import { formatMoney } from '@doorstep/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Icon, ListRow, Row, Stack, StatusChip, Text } from '../../components';
+import { carName, dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useServerNow } from '../../services/server-clock';
 import { statusLook } from '../../theme';
-import { carName, dotted } from './job-words';
 import { JobFacts } from './JobFacts';
 
 function useOpenJob(job) {

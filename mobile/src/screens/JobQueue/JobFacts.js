@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, Stack, Text } from '../../components';
+import { carName, dotted } from '../../i18n/phrases';
 import { useDuration } from '../Services/wording';
-import { carName, dotted, useJobTime } from './job-words';
+import { useJobTime } from './job-words';
 
 function FactLine({ icon, children }) {
   return (

@@ -2,12 +2,12 @@ import { isUnderWay } from '@doorstep/core/booking-status';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, GradientHeader, IconButton, QueryState, Screen, Section } from '../../components';
+import { dotted } from '../../i18n/phrases';
 import { useJobs } from '../../queries/jobs';
 import { useMe } from '../../queries/me';
 import { useMechanicProfile } from '../../queries/mechanics';
 import { NoticeBell } from '../Notices/NoticeBell';
 import { ClosedJobRow, JobCard } from './JobCard';
-import { dotted } from './job-words';
 import { OfferCard } from './OfferCard';
 
 function Queue({ jobs }) {

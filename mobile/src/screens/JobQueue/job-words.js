@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCityTime } from '../../i18n/times';
 
-export const carName = ({ make, model }) => `${make} ${model}`;
-
-/** Joins the facts that there are. */
-export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
-
 /** Gives a function from a job to its slot, or to when an Instant job was booked. */
 export function useJobTime() {
   const { t } = useTranslation();

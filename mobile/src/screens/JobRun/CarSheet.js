@@ -7,8 +7,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, FormCheckbox, FormChips, FormField, FormPhotoPicker, Sheet } from '../../components';
 import { useDraftForm } from '../../forms/useDraftForm';
+import { carName } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
-import { carName } from '../JobQueue/job-words';
 import { isHandover } from './next-step';
 import { SendButton } from './SendButton';
 

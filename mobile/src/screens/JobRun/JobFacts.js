@@ -2,10 +2,10 @@ import { isOngoing, isOpen, statusPath } from '@doorstep/core/booking-status';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Divider, Fact, Row, Stack, StatusChip, Text } from '../../components';
+import { carName } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { radius, useTheme } from '../../theme';
 import { NavigateButton } from '../Duty/NavigateButton';
-import { carName } from '../JobQueue/job-words';
 import { CallButton } from '../Support/CallButton';
 
 // The address leads while the mechanic has somewhere to drive to, and makes way for the work at a doorstep.

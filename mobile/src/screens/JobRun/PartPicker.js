@@ -3,8 +3,8 @@ import { formatMoney } from '@doorstep/core/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, ListRow, QueryState, Row, SearchField, Sheet } from '../../components';
+import { carName } from '../../i18n/phrases';
 import { useItemWords } from '../Approvals/item-look';
-import { carName } from '../JobQueue/job-words';
 
 /** Parts that match every word of `search`. The likeliest come first: other makes of the rival, then this service's. */
 function shortlist(parts, { search, booking, rival }) {

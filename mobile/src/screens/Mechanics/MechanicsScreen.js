@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, ChipGroup, ListRow, ListScreen, PersonAvatar, Row, SearchField } from '../../components';
 import { useDebounced } from '../../forms/useDebounced';
+import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useMechanics } from '../../queries/mechanics';
 import { StandingBadge } from './standing';
@@ -73,7 +74,7 @@ function MechanicRow({ profile, onPress }) {
       <ListRow
         leading={<PersonAvatar name={name} photoId={photoId} size={48} />}
         title={name}
-        note={[profile.cityName, detail].filter(Boolean).join(' · ')}
+        note={dotted(profile.cityName, detail)}
         onPress={onPress}
       >
         <Row wrap gap="xs">

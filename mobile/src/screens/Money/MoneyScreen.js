@@ -15,6 +15,7 @@ import {
   SearchField,
   Text,
 } from '../../components';
+import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useMoneyList, useQueueSizes } from '../../queries/money';
 import { serverNow } from '../../services/server-clock';
@@ -129,7 +130,7 @@ export default function MoneyScreen({ navigation }) {
   const emptyKey = `money.empty.${list === 'matches' && q.trim() ? 'search' : list}`;
   const options = Object.keys(LISTS).map((value) => ({
     value,
-    label: [t(`money.lists.${value}`), sizes?.[value]].filter(Boolean).join(' · '),
+    label: dotted(t(`money.lists.${value}`), sizes?.[value]),
   }));
   const top = (
     <>

@@ -11,6 +11,7 @@ import {
   StatusChip,
   useIsTablet,
 } from '../../components';
+import { carName } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useBooking } from '../../queries/bookings';
 import { useBookingStory } from '../../queries/operations';
@@ -98,7 +99,7 @@ function Particulars({ booking, phones }) {
         name={mechanic ? mechanic.name || t('operations.deletedAccount') : label('noMechanic')}
         phone={phones?.mechanicPhone}
       />
-      <Fact icon="car-outline" label={label('car')} value={`${car.make} ${car.model}`} note={car.regNo} />
+      <Fact icon="car-outline" label={label('car')} value={carName(car)} note={car.regNo} />
       <Fact
         icon="clock-outline"
         label={label(booking.mode)}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListScreen, Text } from '../../components';
+import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useAuditLog } from '../../queries/operations';
-import { dotted } from '../JobQueue/job-words';
 import { useActionWords } from './action-words';
 
 function Entry({ entry, navigation }) {

@@ -2,9 +2,9 @@ import { toMillis } from '@doorstep/core/city-time';
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
 import { Card, Timeline } from '../../components';
+import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { statusLook } from '../../theme';
-import { dotted } from '../JobQueue/job-words';
 import { useActionWords } from './action-words';
 
 const DECISIONS = { approved: 'success', declined: 'danger', withdrawn: 'neutral' };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow, ReasonSheet, Row, Text } from '../../components';
+import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useResolveRequest } from '../../queries/support';
 import { Resolution } from '../Support/Resolution';
@@ -26,7 +27,7 @@ export function RequestCard({ request, onOpen }) {
         bare
         {...LOOKS[kind]}
         title={topic ? t(`support.topics.${topic}`) : wording.name}
-        note={[sender, reference, when.ago(request.createdAt)].join(' · ')}
+        note={dotted(sender, reference, when.ago(request.createdAt))}
         onPress={onOpen}
       />
       {text ? <Text selectable>{text}</Text> : null}

@@ -1,8 +1,8 @@
 import { startOfCityDate } from '@doorstep/core/city-time';
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
-import { dotted } from '../JobQueue/job-words';
 
 /** An admin's action as `{title, facts}`. The facts are those that a person reads for; the API has all that was sent. */
 export function useActionWords() {

@@ -3,6 +3,7 @@ import { isHeld, isReceived } from '@doorstep/core/payments';
 import { documentFileName } from '@doorstep/core/serials';
 import { useTranslation } from 'react-i18next';
 import { Badge, ErrorBanner, IconButton, ListRow, Row, Stack } from '../../components';
+import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useDownload } from '../../queries/base';
 
@@ -29,8 +30,6 @@ export function PaymentBadge({ payment }) {
   return <Badge label={t(`pay.state.${state}`)} tone={STATE_TONES[state]} />;
 }
 
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
-
 export function PaymentRow({ payment, children }) {
   const { t } = useTranslation();
   const times = useCityTime();
@@ -38,7 +37,7 @@ export function PaymentRow({ payment, children }) {
     <ListRow
       icon={METHOD_ICONS[payment.method]}
       title={t(`pay.method.${payment.method}`)}
-      note={joined(times.dayTime(payment.settledAt ?? payment.createdAt), payment.bankReference)}
+      note={dotted(times.dayTime(payment.settledAt ?? payment.createdAt), payment.bankReference)}
       value={formatMoney(payment.amount)}
     >
       <Row wrap>
@@ -58,7 +57,7 @@ export function RefundRow({ refund, children }) {
       icon="cash-refund"
       tone="info"
       title={t('pay.refund.title')}
-      note={joined(times.dayTime(transferredAt ?? createdAt), transferReference, reason)}
+      note={dotted(times.dayTime(transferredAt ?? createdAt), transferReference, reason)}
       value={formatMoney(amount)}
     >
       <Row wrap>
@@ -83,7 +82,7 @@ export function DocumentRow({ document: { id, kind, serial, total } }) {
       <ListRow
         icon="file-pdf-box"
         title={title}
-        note={joined(serial, formatMoney(total))}
+        note={dotted(serial, formatMoney(total))}
         trailing={
           <IconButton
             icon="tray-arrow-down"
