@@ -55,7 +55,8 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's graph pre-pass would parse node_modules too, which takes minutes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],

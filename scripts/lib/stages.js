@@ -1,5 +1,5 @@
 // Each stage takes the arguments given after its name, and resolves to { passed, failed }.
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { testFiles } from './files.js';
@@ -112,8 +112,9 @@ export const STAGES = {
   phones: () =>
     withScratchFolder(async (folder) => {
       const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-      // Metro's shared cache remembers the map component's path from any other checkout, so this run gets its own.
-      const env = { ...EXPO_ENV, TMPDIR: folder };
+      // Metro's shared cache remembers the map component's path from any other checkout, so this one has its own.
+      const env = { ...EXPO_ENV, TMPDIR: join(ROOT, 'node_modules/.cache/phones') };
+      mkdirSync(env.TMPDIR, { recursive: true });
       const codes = [];
       for (const platform of ['android', 'ios']) {
         const args = ['export', '--platform', platform, '--output-dir', join(folder, platform), ...bytecode];
