@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { pageOf } from '../../platform/database/rows.js';
 import { SIGNED_IN } from '../../platform/http/access.js';
 import { isoTime, listOf, nothing, pageQuery } from '../../platform/http/answers.js';
+import { readBooking } from '../bookings/records.js';
 
 const noticeAnswer = z.object({
   id: z.string(),
@@ -60,6 +61,7 @@ export default [
     answer: nothing,
     transaction: false,
     async handle(ctx, { body }) {
+      if (body.bookingId) await readBooking(ctx, body.bookingId);
       await ctx.db
         .updateTable('notices')
         .set({ readAt: ctx.now })
