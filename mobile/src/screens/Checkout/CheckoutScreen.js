@@ -1,4 +1,5 @@
 import { formatMoney } from '@doorstep/core/money';
+import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -24,15 +25,21 @@ import { useCheckout } from './useCheckout';
 const PAY_ICONS = { after: 'cash', online: 'qrcode' };
 const FIXED_IN_SETUP = ['slot_full', 'slot_closed', 'instant_unavailable', 'outside_service_area', 'slot_other_city'];
 
+// Keeping the stack's own key lets the browser drop the booking's steps from its history too.
+const showConfirmation = (bookingId) => (stack) =>
+  CommonActions.reset({
+    ...stack,
+    index: 1,
+    routes: [stack.routes[0], { name: 'Confirmation', params: { bookingId } }],
+  });
+
 export default function CheckoutScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { rewardBalance } = useMe();
   const takesOnline = useConfig().data?.onlinePayments;
   const [payMethod, setPayMethod] = useState('after');
   const [notes, setNotes] = useState('');
-  const checkout = useCheckout(route.params, ({ id }) =>
-    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Confirmation', params: { bookingId: id } }] }),
-  );
+  const checkout = useCheckout(route.params, ({ id }) => navigation.dispatch(showConfirmation(id)));
   const { order, quote } = checkout;
   const confirm = () => checkout.confirm({ payMethod, notes });
 
