@@ -1,11 +1,13 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { Modal, Text } from 'react-native';
+import { Modal, Text, View } from 'react-native';
 import { Overlay } from './Overlay';
 
 const showing = (name) => (
-  <Overlay key={name} label={name}>
-    <Text>{name}</Text>
-  </Overlay>
+  <View>
+    <Overlay key={name} label={name}>
+      <Text>{name}</Text>
+    </Overlay>
+  </View>
 );
 
 afterEach(() => jest.useRealTimers());

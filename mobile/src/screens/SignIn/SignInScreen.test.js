@@ -4,6 +4,11 @@ import { startLocalServer } from '../../../test/local-server';
 import { Providers } from '../../../test/providers';
 import SignInScreen from './SignInScreen';
 
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useNavigation: () => ({}),
+}));
+
 startLocalServer();
 
 test('Android’s Back returns from the code to the number, and from there is left to the system', async () => {
