@@ -32,8 +32,9 @@ export default function PriceImportScreen({ navigation }) {
   }
 
   if (!preview.data) {
+    const chooser = { title: t('catalogue.import.choose'), busy: preview.isPending, onPress: choose };
     return (
-      <Screen title={title}>
+      <Screen title={title} footer={<Button large {...chooser} />}>
         {preview.error ? (
           <Banner tone="danger" title={t('catalogue.import.refused')} message={preview.error.message}>
             {preview.error.others?.map((fault) => (
@@ -47,7 +48,7 @@ export default function PriceImportScreen({ navigation }) {
           icon="file-table-outline"
           title={t('catalogue.import.introTitle')}
           message={t('catalogue.import.intro')}
-          action={{ title: t('catalogue.import.choose'), busy: preview.isPending, onPress: choose }}
+          compact={Boolean(preview.error)}
         />
       </Screen>
     );

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListScreen, Row, SearchField, StatusChip, Text } from '../../components';
 import { useDebounced } from '../../forms/useDebounced';
+import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useBookingSearch } from '../../queries/operations';
 
@@ -57,10 +58,9 @@ export default function FindBookingScreen({ navigation, route: { params: { cityI
             </Text>
             <Text variant="strong">{formatMoney(status === 'cancelled' ? fee : total)}</Text>
           </Row>
+          <Text variant="caption">{slotStart ? when.slot(slotStart, slotEnd) : when.dayTime(createdAt)}</Text>
           <Text variant="caption" color="muted">
-            {[customerName, car.regNo, slotStart ? when.slot(slotStart, slotEnd) : when.dayTime(createdAt)]
-              .filter(Boolean)
-              .join(' · ')}
+            {dotted(customerName, car.regNo)}
           </Text>
         </Card>
       )}

@@ -78,7 +78,10 @@ export default [
     async handle(ctx) {
       const [wanted, cities] = await Promise.all([wantedCities(ctx), allCities(ctx)]);
       const known = new Map(cities.map(({ id, name }) => [cityKey(name), { cityId: id, name }]));
-      return { items: wanted.map((entry) => ({ ...entry, ...known.get(entry.cityKey) })) };
+      // Those who wait for a city that has just opened are about to be told.
+      const open = new Set(cities.filter(({ active }) => active).map(({ name }) => cityKey(name)));
+      const unserved = wanted.filter((entry) => !open.has(entry.cityKey));
+      return { items: unserved.map((entry) => ({ ...entry, ...known.get(entry.cityKey) })) };
     },
   },
 ];
