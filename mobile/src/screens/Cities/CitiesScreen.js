@@ -27,11 +27,10 @@ export default function CitiesScreen({ navigation }) {
                   tone={active ? 'brand' : 'neutral'}
                   title={name}
                   note={t(autoDispatch ? 'cities.summaryAuto' : 'cities.summaryManual', { radiusKm })}
-                  trailing={
-                    <Badge tone={active ? 'success' : 'neutral'} label={t(active ? 'cities.open' : 'cities.notOpen')} />
-                  }
                   onPress={() => edit({ cityId: id })}
-                />
+                >
+                  <Badge tone={active ? 'success' : 'neutral'} label={t(active ? 'cities.open' : 'cities.notOpen')} />
+                </ListRow>
               ))}
             </Card>
           )

@@ -9,7 +9,6 @@ import {
   FormField,
   FormSwitch,
   QueryState,
-  Row,
   Screen,
   useToast,
 } from '../../components';
@@ -71,24 +70,20 @@ function CityForm({ city }) {
       }
     >
       <FormField control={control} name="name" label={t('cities.name')} keypad="name" />
-      <Row align="start" gap="md">
-        <FormField
-          flex={2}
-          control={control}
-          name="center"
-          label={t('cities.center')}
-          placeholder="12.9716, 77.5946"
-          hint={t('cities.centerHint')}
-        />
-        <FormField
-          flex
-          control={control}
-          name="radiusKm"
-          label={t('cities.radius')}
-          keypad="decimal"
-          suffix={t('cities.km')}
-        />
-      </Row>
+      <FormField
+        control={control}
+        name="center"
+        label={t('cities.center')}
+        placeholder="12.9716, 77.5946"
+        hint={t('cities.centerHint')}
+      />
+      <FormField
+        control={control}
+        name="radiusKm"
+        label={t('cities.radius')}
+        keypad="decimal"
+        suffix={t('cities.km')}
+      />
       <CityMap
         cityId={city.id}
         height={300}

@@ -35,7 +35,6 @@ export default function AdminBookingScreen({
       wide
       title={query.data?.reference ?? t('operations.booking.title')}
       subtitle={query.data?.service.name}
-      actions={query.data ? <StatusChip status={query.data.status} /> : null}
       onRefresh={() => Promise.all([query.refetch(), story.refetch()])}
     >
       <QueryState query={query}>
@@ -87,6 +86,7 @@ function Particulars({ booking, phones }) {
   const label = (key) => t(`operations.booking.${key}`);
   return (
     <Card gap="lg">
+      <StatusChip large status={booking.status} />
       <Person
         icon="account-outline"
         label={label('customer')}

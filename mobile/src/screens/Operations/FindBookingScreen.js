@@ -46,8 +46,8 @@ export default function FindBookingScreen({ navigation, route: { params: { cityI
         fee,
       }) => (
         <Card gap="xs" onPress={() => navigation.navigate('AdminBooking', { bookingId: id })}>
-          <Row>
-            <Text variant="overline" color="muted" flex>
+          <Row wrap justify="between">
+            <Text variant="overline" color="muted">
               {reference}
             </Text>
             <StatusChip status={status} />

@@ -35,7 +35,7 @@ export function RequestCard({ request, onOpen }) {
       {request.resolvedAt ? null : (
         <Row wrap>
           <DialButton name={name} phone={phone} />
-          <Button small flex title={wording.action} onPress={() => setResolving(true)} />
+          <Button small style={{ flexGrow: 1 }} title={wording.action} onPress={() => setResolving(true)} />
         </Row>
       )}
       <ReasonSheet

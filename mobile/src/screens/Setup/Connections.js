@@ -43,8 +43,9 @@ export function Connections({ setup }) {
             tone={TONES[state]}
             title={t(`setup.connections.${name}.title`)}
             note={t(`setup.connections.${name}.${state}`)}
-            trailing={<Badge tone={TONES[state]} label={t(`setup.states.${state}`)} />}
-          />
+          >
+            <Badge tone={TONES[state]} label={t(`setup.states.${state}`)} />
+          </ListRow>
         ))}
       </Card>
     </Section>

@@ -41,9 +41,10 @@ export default function SetupScreen({ navigation }) {
                     tone={done ? 'success' : 'brand'}
                     title={t(`setup.steps.${name}.title`)}
                     note={name === 'business' && done ? setup.business.name : t(`setup.steps.${name}.note`)}
-                    trailing={done ? <Badge tone="success" icon="check" label={t('setup.done')} /> : null}
                     onPress={open[name]}
-                  />
+                  >
+                    {done ? <Badge tone="success" icon="check" label={t('setup.done')} /> : null}
+                  </ListRow>
                 ))}
               </Card>
             </Section>

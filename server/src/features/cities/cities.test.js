@@ -81,6 +81,7 @@ describeOnBoth('cities', (world) => {
 
     for (const active of [true, false, true]) {
       await admin.patch(`/admin/cities/${city.id}`, { active });
+      assert.deepEqual((await admin.get('/admin/waitlist')).items, [{ name: 'Agra', waiting: 1 }]);
       await Promise.all([tellWaitlist(world.ctx()), tellWaitlist(world.ctx())]);
     }
     const kindsFor = async (user) => (await user.get('/notices')).items.map(({ kind }) => kind);
