@@ -1,3 +1,4 @@
+import { openForBusiness } from '../server/test/money.js';
 import { expectAccessible } from './support/accessibility.js';
 import { expect, test } from './support/index.js';
 
@@ -15,7 +16,8 @@ async function submitSheet(page, title, label, text) {
 
 test('the admin’s screens pass axe, with targets of 44 px', async ({ world, open }) => {
   test.slow();
-  const { admin, owner, mechanic, booking } = await world.make.job({ status: 'arrived' });
+  await openForBusiness(world);
+  const { admin, owner, booking } = await world.make.job({ status: 'arrived' });
   await owner.post(`/bookings/${booking.id}/call`);
   await owner.post('/payments', { bookingId: booking.id });
   await world.make.booking(owner);
@@ -36,7 +38,7 @@ test('the admin’s screens pass axe, with targets of 44 px', async ({ world, op
     setup: [/^Business details/, 'Save details'],
     admins: ['Add an admin'],
   };
-  const page = await open(admin, `admin/mechanics/${mechanic.id}`, PHONE);
+  const page = await open(admin, '', PHONE);
   for (const [path, names] of Object.entries(screens)) {
     await page.goto(`admin/${path}`);
     for (const name of names) {
