@@ -27,7 +27,7 @@ test('the first admin is led through setting up an empty company', async ({ worl
   await expect(button(page, /Sample Motors.*Done/)).toBeVisible();
   await expect(page.getByText('An admin matches each one')).toBeVisible();
 
-  await button(page, /^A city/).click();
+  await button(page, /^An open city/).click();
   await button(page, 'Add a city').first().click();
   await page.getByLabel('Name', { exact: true }).fill('Pune');
   await page.getByLabel('Centre', { exact: true }).fill('18.5204, 73.8567');

@@ -24,3 +24,10 @@ test('every key that the source names exists', () => {
   expect(keys.length).toBeGreaterThan(100);
   expect(keys.filter((key) => !i18n.exists(key, { count: 2 }))).toEqual([]);
 });
+
+// i18next looks up a group's members without their file's name, so a group named like another file finds nothing.
+test('no group that is read whole is named like a file', () => {
+  const groups = findInSources(/\bt\(\s*['`]\w+\.(\w+)[^'`]*['`], \{[^}]*returnObjects/g);
+  expect(groups.length).toBeGreaterThan(10);
+  expect(groups.filter((group) => i18n.hasResourceBundle('en', group))).toEqual([]);
+});

@@ -28,7 +28,7 @@ export default function DispatchBoardScreen({ navigation, route }) {
       scroll={false}
       gap="md"
       title={t('dispatch.title')}
-      subtitle={city && t(city.autoDispatch ? 'dispatch.auto.on' : 'dispatch.auto.off')}
+      subtitle={city && t(city.active ? `dispatch.auto.${city.autoDispatch ? 'on' : 'off'}` : 'dispatch.city.inactive')}
       actions={
         city && (
           <Button

@@ -32,7 +32,7 @@ export default function AuditLogScreen({ navigation }) {
       gap="sm"
       empty={{
         icon: 'history',
-        ...t('operations.audit.empty', { returnObjects: true }),
+        ...t('audit.empty', { returnObjects: true }),
         action: { title: t('operations.refresh'), onPress: () => log.refetch() },
       }}
       renderItem={(entry) => <Entry entry={entry} navigation={navigation} />}
