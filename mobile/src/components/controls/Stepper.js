@@ -51,7 +51,7 @@ export function Stepper({
 function Typed({ name, value, onChange }) {
   const read = (text) => Number(asciiDigits(text).replace(/\D/g, ''));
   return (
-    <View style={{ width: 72 }}>
+    <View style={{ width: 76 }}>
       <Field name={name} keypad="number" selectTextOnFocus value={value} onChange={(text) => onChange(read(text))} />
     </View>
   );
