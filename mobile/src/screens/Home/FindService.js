@@ -100,7 +100,7 @@ function LeadCategory({ category, name, offered, open }) {
         </Row>
       ))}
       <Text variant="tiny" color="muted">
-        {t('services.listNote')}
+        {t('home.labourOnly')}
       </Text>
     </Card>
   );
