@@ -12,7 +12,7 @@ export { Stepper } from './controls/Stepper';
 export { Checkbox, Switch } from './controls/toggles';
 export { Banner, ErrorBanner } from './feedback/Banner';
 export { DialogProvider } from './feedback/DialogProvider';
-export { useConfirm, useToast } from './feedback/overlays';
+export { useConfirm, useConfirmDiscard, useToast } from './feedback/overlays';
 export { ReasonSheet } from './feedback/ReasonSheet';
 export { Sheet } from './feedback/Sheet';
 export { EmptyState, Loading, QueryState } from './feedback/states';

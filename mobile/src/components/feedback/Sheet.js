@@ -9,7 +9,7 @@ import { KeyboardAvoidingView, ShrinkingScrollView } from '../screen/keyboard';
 import { DialogProvider } from './DialogProvider';
 import { Overlay } from './Overlay';
 import { useBrowserBack } from './useBrowserBack';
-import { useConfirm } from './overlays';
+import { useConfirmDiscard } from './overlays';
 
 /** A panel at the foot of a phone, or centred on a tablet. With `dirty`, closing it asks first. */
 export function Sheet({ visible = true, ...panel }) {
@@ -26,10 +26,10 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const tablet = useIsTablet();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
 
   async function close() {
-    if (!dirty || (await confirm({ ...t('kit.discard', { returnObjects: true }), danger: true }))) onClose();
+    if (!dirty || (await confirmDiscard())) onClose();
   }
   useBrowserBack(close);
 

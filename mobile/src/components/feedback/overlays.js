@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
 const TOAST_MS = 4000;
@@ -25,6 +26,12 @@ function toast(message, { tone = 'success' } = {}) {
 
 /** `await confirm({ title, message, confirmLabel, cancelLabel, danger, icon })` gives true or false. */
 export const useConfirm = () => confirm;
+
+/** `await confirmDiscard()` asks before something typed is thrown away. */
+export function useConfirmDiscard() {
+  const { t } = useTranslation();
+  return () => confirm({ ...t('kit.discard', { returnObjects: true }), danger: true });
+}
 
 /** `toast(message, { tone })` */
 export const useToast = () => toast;

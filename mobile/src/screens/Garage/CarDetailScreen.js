@@ -1,6 +1,7 @@
 import { formatKilometres } from '@doorstep/core/odometer';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, HeroCard, IconButton, Screen, useConfirm, useToast } from '../../components';
+import { carName, dotted } from '../../i18n/phrases';
 import { useCars, useDeleteCar } from '../../queries/cars';
 import { useMe, useUpdateMe } from '../../queries/me';
 import { CarAdvice } from '../Approvals/CarAdvice';
@@ -38,8 +39,8 @@ function CarDetail({ car, navigation }) {
 
   return (
     <Screen
-      title={`${car.make} ${car.model}`}
-      subtitle={[car.year, t(`garage.fuels.${car.fuel}`), carClass].join(' · ')}
+      title={carName(car)}
+      subtitle={dotted(car.year, t(`garage.fuels.${car.fuel}`), carClass)}
       actions={
         <IconButton
           icon="pencil-outline"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, Labelled, ListRow, QueryState, Row, SearchField, Stack, Text } from '../../components';
 import { useDebounced } from '../../forms/useDebounced';
+import { carName } from '../../i18n/phrases';
 import { useModelSearch } from '../../queries/cars';
 import { carIcon } from './car-look';
 
@@ -57,7 +58,7 @@ export function ModelRow({ model, onPress }) {
   return (
     <ListRow
       icon={carIcon(model)}
-      title={`${model.make} ${model.model}`}
+      title={carName(model)}
       note={`${t(`garage.classes.${model.carClass}`)} · ${fuels}`}
       onPress={onPress}
     />

@@ -4,6 +4,7 @@ import { formatMoney } from '@doorstep/core/money';
 import { quotedTotal } from '@doorstep/core/quote';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, Fact, HeroCard, QueryState, Screen } from '../../components';
+import { carName } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useBooking } from '../../queries/bookings';
 import { ItemRecord } from '../Approvals/ItemRecord';
@@ -66,7 +67,7 @@ function Report({ booking }) {
         note={t(total > quote ? 'jobReport.makeUp' : 'jobReport.asQuoted', makeUp)}
       />
       <Card>
-        <Fact icon="car-outline" label={t('jobReport.car')} value={`${car.make} ${car.model}`} note={car.regNo} />
+        <Fact icon="car-outline" label={t('jobReport.car')} value={carName(car)} note={car.regNo} />
         <Fact
           icon="account-wrench-outline"
           label={t('jobReport.doneBy')}

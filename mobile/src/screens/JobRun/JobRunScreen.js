@@ -14,7 +14,7 @@ import { CarCondition } from '../JobReport/CarCondition';
 import { Checklist } from '../JobReport/Checklist';
 import { CashPanel } from '../Pay/CashPanel';
 import { Inclusion } from './Inclusion';
-import { JobFacts } from './JobFacts';
+import { JobSummary } from './JobSummary';
 import { JobItems } from './JobItems';
 import { NextStep } from './NextStep';
 
@@ -66,7 +66,7 @@ function Job({ booking, onReport }) {
       {closing ? <Banner tone="warning" {...t(`jobRun.${closing}`, { returnObjects: true })} /> : null}
       <SharingAlert bookingId={booking.id} />
       <CashPanel booking={booking} />
-      <JobFacts booking={booking} />
+      <JobSummary booking={booking} />
       {isOnSite(booking) ? <JobItems booking={booking} /> : null}
       {isOpen(booking) && !isOnSite(booking) ? (
         <ItemRecord booking={booking} title={t('jobRun.items.toBring')} note={t('jobRun.items.toBringNote')} />

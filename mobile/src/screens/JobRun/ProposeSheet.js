@@ -2,7 +2,7 @@ import { priceOfQuantity } from '@doorstep/core/items';
 import { rupeesText } from '@doorstep/core/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, useConfirm } from '../../components';
+import { Button, useConfirmDiscard } from '../../components';
 import { useProposeItem } from '../../queries/items';
 import { ItemSheet } from './ItemSheet';
 import { PartPicker } from './PartPicker';
@@ -28,7 +28,7 @@ function startWith({ kind, part, name = '' }, rival) {
 /** Picks a part or names the work, then asks for its terms. With a `rival`, it is offered as that item's alternative. */
 export function ProposeSheet({ booking, book, rival, onClose }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const propose = useProposeItem(booking.id);
   const { draftName, draft, setDraft } = useProposalDraft(booking, rival);
   const [start, setStart] = useState(draft);
@@ -40,7 +40,7 @@ export function ProposeSheet({ booking, book, rival, onClose }) {
   }
 
   async function discard() {
-    if (draft && !(await confirm({ ...t('kit.discard', { returnObjects: true }), danger: true }))) return;
+    if (draft && !(await confirmDiscard())) return;
     setDraft(null);
     onClose();
   }

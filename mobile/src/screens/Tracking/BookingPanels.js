@@ -5,6 +5,7 @@ import { awaitsConfirmation, isInvoiced } from '@doorstep/core/payments';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Fact, ListRow } from '../../components';
+import { carName } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 
 function useOpen(booking) {
@@ -30,7 +31,7 @@ export function BookingDetails({ booking }) {
         value={address.text}
         note={[address.notes, booking.notes].filter(Boolean).join('\n')}
       />
-      <Fact icon="car-outline" label={t('tracking.car')} value={`${car.make} ${car.model}`} note={car.regNo} />
+      <Fact icon="car-outline" label={t('tracking.car')} value={carName(car)} note={car.regNo} />
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { CallButton } from '../Support/CallButton';
 const hasTripAhead = ({ status, mode, returnPending }) =>
   returnPending || ['assigned', 'en_route'].includes(status) || (mode === 'pickup' && status === 'in_progress');
 
-export function JobFacts({ booking }) {
+export function JobSummary({ booking }) {
   const { t } = useTranslation();
   const { slot } = useCityTime();
   const { car, address, notes, slotStart, slotEnd } = booking;
