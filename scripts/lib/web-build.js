@@ -7,7 +7,7 @@ import { EXPO_ENV, ROOT, mustRun, quietStep } from './run.js';
 
 const DIST = join(ROOT, 'mobile/dist');
 const STAMP = join(DIST, '.sources');
-// The highest, 11, takes three times as long to save another 2%.
+// One below the highest, which would slow every build.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 function sourcesDigest() {

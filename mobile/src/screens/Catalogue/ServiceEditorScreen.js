@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormField, FormSwitch, QueryState, Screen, Section, useToast } from '../../components';
 import { useForm } from '../../forms/useForm';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
-import { useAdminService, useSaveService } from '../../queries/catalogue';
+import { useAdminParts, useAdminService, useSaveService } from '../../queries/catalogue';
 import {
   byClass,
   CategoryField,
@@ -48,6 +48,8 @@ export default function ServiceEditorScreen({ route }) {
   const { t } = useTranslation();
   const serviceId = route.params?.serviceId;
   const query = useAdminService(serviceId);
+  // The form needs the price book too, which must not wait for the service.
+  useAdminParts();
   if (!serviceId || query.data) return <Editor opened={query.data ?? BLANK} />;
   return (
     <Screen title={t('catalogue.services.edit')}>

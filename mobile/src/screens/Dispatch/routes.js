@@ -1,4 +1,11 @@
 import { lazyScreen } from '../../navigation/lazy-screen';
+import { useCities } from '../../queries/cities';
+
+/** The board can ask for nothing until it has its city, so the cities are fetched beside its code. */
+function CitiesAhead() {
+  useCities();
+  return null;
+}
 
 export default [
   {
@@ -8,3 +15,5 @@ export default [
     screen: lazyScreen(() => import('./DispatchBoardScreen')),
   },
 ];
+
+export const companions = [{ roles: ['admin'], component: CitiesAhead }];

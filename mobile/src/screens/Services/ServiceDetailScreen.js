@@ -33,9 +33,6 @@ export default function ServiceDetailScreen({ navigation, route }) {
   const { cars, car } = useChosenCar(carId);
   const query = useService(serviceId, car?.id, { enabled: Boolean(cars.data) });
   const service = query.data;
-  // Booking setup needs these, and they arrive while this page is read.
-  useAddresses();
-  useTimesAhead(cityId);
   // Worked out here, so that switching car reprices at once. The parts follow from the server.
   const labour = service && car ? labourFor(service, car) : null;
 
@@ -82,8 +79,16 @@ export default function ServiceDetailScreen({ navigation, route }) {
           </>
         )}
       </QueryState>
+      <SetupAhead cityId={cityId} />
     </Screen>
   );
+}
+
+/** Fetches what Booking setup needs while this page is read. It stands apart, so that the answers redraw nothing. */
+function SetupAhead({ cityId }) {
+  useAddresses();
+  useTimesAhead(cityId);
+  return null;
 }
 
 function Price({ service, car, labour, parts }) {
