@@ -77,6 +77,11 @@ test('a sick mechanic’s jobs are passed on or rescheduled, and Back returns to
 
   await page.goBack();
   await expect(page.getByText('Nothing needs you')).toBeVisible();
+
+  await tab(page, 'Money').click();
+  await button(page, 'Export invoices').click();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a closed day leads to its bookings', async ({ world, open }) => {

@@ -24,7 +24,8 @@ export function useCityTime() {
       const near = NEAR_DAYS[(startOfCityDay(toMillis(at)) - startOfCityDay(serverNow())) / DAY];
       return near ? t(`common.time.${near}`) : show(at, 'EEE, d MMM');
     };
-    const hours = (start, end) => `${clock(start, 'h aaa')} – ${clock(end, 'h aaa')}`;
+    const hour = (at) => clock(at, 'h aaa');
+    const hours = (start, end) => `${hour(start)} – ${hour(end)}`;
     return {
       /** Any date-fns pattern. */
       show,
@@ -36,6 +37,8 @@ export function useCityTime() {
       date: (at) => show(at, 'd MMM yyyy'),
       /** Today, 10:05 am */
       dayTime: (at) => `${day(at)}, ${time(at)}`,
+      /** 10 am */
+      hour,
       /** 10 am – 12 pm */
       hours,
       /** Today, 10 am – 12 pm */

@@ -5,6 +5,7 @@ import { Ground, radius, space, useTheme } from '../../theme';
 import { Row, Stack, useIsTablet } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/Button';
+import { useIsShowing } from '../screen/Frame';
 import { KeyboardAvoidingView, ShrinkingScrollView } from '../screen/keyboard';
 import { DialogProvider } from './DialogProvider';
 import { Overlay } from './Overlay';
@@ -13,7 +14,9 @@ import { useConfirmDiscard } from './overlays';
 
 /** A panel at the foot of a phone, or centred on a tablet. With `dirty`, closing it asks first. */
 export function Sheet({ visible = true, ...panel }) {
-  if (!visible) return null;
+  // The browser's Back button can change tabs, which leaves this one's screen mounted.
+  const showing = useIsShowing();
+  if (!visible || !showing) return null;
   return (
     <Ground value="page">
       <Panel {...panel} />

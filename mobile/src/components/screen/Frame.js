@@ -16,7 +16,7 @@ import { Header } from './headers';
 import { KeyboardStickyView } from './keyboard';
 
 /** Like the navigator's own `useIsFocused`, but it also works outside one, as on the crash screen. */
-function useIsShowing() {
+export function useIsShowing() {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (listener) => {

@@ -37,5 +37,12 @@ export function BoardTabs({ tabs, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', paddingVertical: space.sm, borderWidth: 1.5, borderRadius: radius.md },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    borderWidth: 1.5,
+    borderRadius: radius.md,
+  },
 });

@@ -23,14 +23,14 @@ function scaleFor(now) {
 const markedTimes = (now) => MARKED_HOURS.map((hour) => startOfCityDay(now) + hour * HOUR);
 
 export function HourMarks({ now }) {
-  const { show } = useCityTime();
+  const { hour } = useCityTime();
   const across = scaleFor(now);
   return (
     <View aria-hidden style={styles.marks}>
       {markedTimes(now).map((at) => (
         <View key={at} style={[styles.mark, { left: `${across(at)}%` }]}>
           <Text variant="tiny" color="muted" allowFontScaling={false}>
-            {show(at, 'h aaa')}
+            {hour(at)}
           </Text>
         </View>
       ))}

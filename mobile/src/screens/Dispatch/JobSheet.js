@@ -48,11 +48,11 @@ function Holder({ booking: { mechanic, status }, takeBack, children }) {
         bare
         leading={<PersonAvatar name={mechanic.name} photoId={mechanic.photoId} size={40} />}
         title={mechanic.name}
-        trailing={takeBack ? <Button small variant="danger" title={t('dispatch.takeBack')} {...takeBack} /> : null}
       >
         <StatusChip status={status} />
       </ListRow>
       {children}
+      {takeBack ? <Button small variant="danger" title={t('dispatch.takeBack')} {...takeBack} /> : null}
     </Card>
   );
 }
