@@ -4,6 +4,8 @@ import { eraseMechanic } from '../mechanics/applications.js';
 import { removeAdmin } from './admins.js';
 import { refuseLooseEnds } from './loose-ends.js';
 
+const ownBookingIds = (ctx) => ctx.db.selectFrom('bookings').select('id').where('customerId', '=', ctx.user.id);
+
 /** A booking stays for its amounts, which its invoice and the accounts rest on. Who, where and which car do not. */
 async function anonymiseBookings(ctx) {
   const bookings = await rowsWhere(ctx, 'bookings', 'customerId', [ctx.user.id]);
@@ -18,11 +20,25 @@ async function anonymiseBookings(ctx) {
       steps: steps.map(({ name, at }) => ({ name, at })),
     });
   }
-  const own = ctx.db.selectFrom('bookings').select('id').where('customerId', '=', ctx.user.id);
-  await ctx.db.updateTable('payments').set({ disputeReason: null }).where('bookingId', 'in', own).execute();
-  await ctx.db.updateTable('lineItems').set({ photoIds: [] }).where('bookingId', 'in', own).execute();
-  await ctx.db.deleteFrom('jobSheets').where('id', 'in', own).execute();
-  await ctx.db.deleteFrom('uploads').where('bookingId', 'in', own).execute();
+  await ctx.db
+    .updateTable('payments')
+    .set({ disputeReason: null })
+    .where('bookingId', 'in', ownBookingIds(ctx))
+    .execute();
+  await ctx.db.updateTable('lineItems').set({ photoIds: [] }).where('bookingId', 'in', ownBookingIds(ctx)).execute();
+  await ctx.db.deleteFrom('jobSheets').where('id', 'in', ownBookingIds(ctx)).execute();
+  await ctx.db.deleteFrom('uploads').where('bookingId', 'in', ownBookingIds(ctx)).execute();
+}
+
+/** The answers kept for a mechanic's or an admin's retries can quote the owner's bookings. */
+function forgetStaffAnswers(ctx) {
+  const mechanics = ctx.db.selectFrom('offers').select('mechanicId as id').where('bookingId', 'in', ownBookingIds(ctx));
+  const admins = ctx.db.selectFrom('users').select('id').where('role', '=', 'admin');
+  return ctx.db
+    .deleteFrom('idempotencyKeys')
+    .where('userId', 'in', mechanics.union(admins))
+    .where('answer', 'like', `%"customerId":"${ctx.user.id}"%`)
+    .execute();
 }
 
 async function eraseGarage(ctx) {
@@ -80,5 +96,6 @@ export async function deleteAccount(ctx) {
   await refuseLooseEnds(ctx);
 
   await anonymiseBookings(ctx);
+  await forgetStaffAnswers(ctx);
   await eraseUser(ctx, user);
 }

@@ -21,7 +21,13 @@ describeOnBoth('privacy', (world) => {
       car: { regNo: 'KA53ZQ7777', regKey: 'KA53ZQ7777' },
       address: { text: '9 Jacaranda Lane', notes: 'Blue gate', lat: 12.97312, lng: 77.61987 },
     });
-    const { booking, admin } = await world.make.job({ owner, status: 'paid', notes: 'Mind the parrot' });
+    const { booking, admin, mechanic } = await world.make.job({ owner, status: 'arrived', notes: 'Mind the parrot' });
+    for (const status of ['in_progress', 'completed']) {
+      const step = { status, handoverCode: booking.handoverCode };
+      await mechanic.patch(`/bookings/${booking.id}/status`, step, { 'idempotency-key': status });
+    }
+    const cash = await mechanic.post('/payments/cash', { bookingId: booking.id, method: 'cash' });
+    await owner.post(`/payments/${cash.id}/confirm`);
     await owner.post(`/bookings/${booking.id}/reports`, { topic: 'other', text: 'The parrot is upset' });
     await owner.post('/waitlist', { cityName: 'Ziro' }, { 'idempotency-key': 'one' });
     await world.stranger.post('/auth/otp', { phone: owner.phone });
