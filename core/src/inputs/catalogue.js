@@ -123,3 +123,17 @@ export const partForm = partFields.extend({
   prices: typedPrices,
 });
 export const carModelForm = carModelFields.extend({ aliases: typedLines });
+
+/** What a new service has until an admin says otherwise. */
+export const SERVICE_DEFAULTS = {
+  summary: '',
+  durationMin: 60,
+  pickupAllowed: false,
+  fuels: FUELS,
+  inclusions: [],
+  symptoms: [],
+  parts: [],
+  prices: {},
+  active: true,
+  sample: false,
+};

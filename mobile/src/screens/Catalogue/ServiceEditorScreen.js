@@ -1,5 +1,4 @@
-import { FUELS } from '@doorstep/core/cars';
-import { serviceForm } from '@doorstep/core/inputs/catalogue';
+import { SERVICE_DEFAULTS, serviceForm } from '@doorstep/core/inputs/catalogue';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormField, FormSwitch, QueryState, Screen, Section, useToast } from '../../components';
@@ -18,19 +17,7 @@ import {
 } from './editor-fields';
 import { UsualParts } from './UsualParts';
 
-const BLANK = {
-  category: null,
-  name: '',
-  summary: '',
-  durationMin: 60,
-  pickupAllowed: false,
-  fuels: FUELS,
-  inclusions: [],
-  symptoms: [],
-  parts: [],
-  prices: {},
-  active: true,
-};
+const BLANK = { ...SERVICE_DEFAULTS, category: null, name: '' };
 
 const formValues = (service) => ({
   ...service,

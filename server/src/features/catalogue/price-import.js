@@ -1,6 +1,6 @@
 import { CATEGORIES } from '@doorstep/core/categories';
 import { groupBy } from '@doorstep/core/group-by';
-import { categoryNamed } from '@doorstep/core/inputs/catalogue';
+import { categoryNamed, SERVICE_DEFAULTS } from '@doorstep/core/inputs/catalogue';
 import { fileRefusal, Refusal } from '@doorstep/core/refusal';
 import { insertRows } from '../../platform/database/rows.js';
 import { newId } from '../../platform/ids.js';
@@ -9,7 +9,6 @@ import { runInWorker } from '../../platform/workers.js';
 import { nameKeyOf } from './lists.js';
 import { differences, recordPriceChanges, withPrices } from './price-history.js';
 import { mapRows, refuseFaults } from './row-faults.js';
-import { SERVICE_DEFAULTS } from './services.js';
 
 export async function readUpload(file) {
   const reader = new URL('./price-file.js', import.meta.url);

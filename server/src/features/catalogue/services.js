@@ -1,5 +1,5 @@
-import { FUELS } from '@doorstep/core/cars';
 import { CATEGORIES } from '@doorstep/core/categories';
+import { SERVICE_DEFAULTS } from '@doorstep/core/inputs/catalogue';
 import { labourFor } from '@doorstep/core/quote';
 import { Refusal } from '@doorstep/core/refusal';
 import { found, insertRow, lockRow, updateRow } from '../../platform/database/rows.js';
@@ -7,19 +7,6 @@ import { nameKeyOf } from './lists.js';
 import { partsById } from './parts.js';
 import { recordPriceChanges, withPrices } from './price-history.js';
 import { searchServices } from './service-search.js';
-
-export const SERVICE_DEFAULTS = {
-  summary: '',
-  durationMin: 60,
-  pickupAllowed: false,
-  fuels: FUELS,
-  inclusions: [],
-  symptoms: [],
-  parts: [],
-  prices: {},
-  active: true,
-  sample: false,
-};
 
 const byCategory = (a, b) => CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category);
 
