@@ -6,28 +6,25 @@ const LATEST = 50;
 const itemsWhere = (condition) => sql`count(case when ${condition} then 1 end)`;
 const choicesWhere = (condition) => sql`count(distinct case when ${condition} then "choiceId" end)`;
 
-const latestOfMechanic = (query) =>
-  query
-    .selectFrom('lineItems as own')
-    .select('own.id')
+const latestOfMechanic = ({ selectFrom }) =>
+  selectFrom('lineItems as own')
     .whereRef('own.proposedBy', '=', 'mechanics.id')
+    .orderBy('own.askedAt', 'desc')
     .orderBy('own.id', 'desc')
     .limit(LATEST);
 
-const oldestCounted = (query) =>
-  query.selectFrom(latestOfMechanic(query).as('latest')).select(({ fn }) => fn.min('latest.id').as('id'));
+/** Each database has its own way to take a few rows for each mechanic. Any shared form reads every item on one of them. */
+function latestItems({ db, settings }) {
+  const mechanics = db.selectFrom('mechanics');
+  return settings.databaseUrl
+    ? mechanics.crossJoinLateral((query) => latestOfMechanic(query).selectAll().as('lineItems'))
+    : mechanics.crossJoin('lineItems').where('lineItems.id', 'in', (query) => latestOfMechanic(query).select('own.id'));
+}
 
 /** Counts over each mechanic's latest proposals. Alternatives are one answer: a decline only if none was taken. */
 export async function proposalRates(ctx) {
-  const rows = await ctx.db
-    .with(
-      (table) => table('cutoffs').materialized(),
-      (db) => db.selectFrom('mechanics').select((query) => ['mechanics.id', oldestCounted(query).as('oldest')]),
-    )
-    .selectFrom('cutoffs')
-    // A cross join makes SQLite start from the mechanics, and not from every item.
-    .crossJoin('lineItems')
-    .innerJoin('users', 'users.id', 'cutoffs.id')
+  const rows = await latestItems(ctx)
+    .innerJoin('users', 'users.id', 'mechanics.id')
     .select([
       'users.id',
       'users.name',
@@ -39,8 +36,6 @@ export async function proposalRates(ctx) {
       choicesWhere(sql`"lineItems"."decidedAt" is not null`).as('answered'),
       choicesWhere(sql`approval = 'approved'`).as('taken'),
     ])
-    .whereRef('lineItems.proposedBy', '=', 'cutoffs.id')
-    .whereRef('lineItems.id', '>=', 'cutoffs.oldest')
     .groupBy(['users.id', 'users.name'])
     .execute();
 

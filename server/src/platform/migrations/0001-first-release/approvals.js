@@ -47,7 +47,7 @@ export default {
       { on: ['bookingId'] },
       { on: ['choiceId'], unique: true, where: `approval = 'approved'` },
       { on: ['approval', 'askedAt'], where: '"askedAt" is not null' },
-      { on: ['proposedBy', 'id'], where: '"proposedBy" is not null' },
+      { on: ['proposedBy', 'askedAt', 'id'], where: '"proposedBy" is not null' },
     ],
   },
   jobSheets: {
