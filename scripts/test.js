@@ -1,7 +1,7 @@
 // `node scripts/test.js` runs every stage. `node scripts/test.js STAGE [ARGUMENTS]` runs one.
 import { installDependencies } from './lib/dependencies.js';
 import { SetupError, main, step } from './lib/run.js';
-import { STAGES } from './lib/stages.js';
+import { SPARE_TIME_STAGES, STAGES } from './lib/stages.js';
 
 const [only, ...args] = process.argv.slice(2);
 
@@ -15,12 +15,22 @@ async function runStage(name) {
   return { name, seconds: Math.round((Date.now() - startedAt) / 1000), ...counts };
 }
 
+async function runInTurn(names) {
+  const results = [];
+  for (const name of names) results.push(await runStage(name));
+  return results;
+}
+
+async function runAll() {
+  const others = Object.keys(STAGES).filter((name) => !SPARE_TIME_STAGES.includes(name));
+  return (await Promise.all([runInTurn(others), runInTurn(SPARE_TIME_STAGES)])).flat();
+}
+
 await main(async () => {
   if (only && !STAGES[only]) throw new SetupError(`The stages are: ${Object.keys(STAGES).join(', ')}.`);
   await installDependencies();
 
-  const results = [];
-  for (const name of only ? [only] : Object.keys(STAGES)) results.push(await runStage(name));
+  const results = only ? [await runStage(only)] : await runAll();
 
   console.log();
   for (const { name, passed, failed, seconds, problem } of results) {

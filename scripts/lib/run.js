@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { constants, setPriority } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -9,14 +10,15 @@ export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 /** A failure whose message says all that the reader needs, so no stack trace is printed. */
 export class SetupError extends Error {}
 
-/** Runs a program with its output on the terminal. Resolves to its exit code. */
-export async function run(command, args, { env, ...options } = {}) {
+/** Runs a program with its output on the terminal, on `spareTime` only if asked. Resolves to its exit code. */
+export async function run(command, args, { env, spareTime, ...options } = {}) {
   const child = spawn(command, args, {
     cwd: ROOT,
     stdio: 'inherit',
     env: { ...process.env, ...env },
     ...options,
   });
+  if (spareTime) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   const [code] = await once(child, 'close');
   return code ?? 1;
 }

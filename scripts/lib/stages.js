@@ -58,12 +58,15 @@ async function nodeTests(folders, args, env) {
 const databaseTests = (folders, args) =>
   withTestDatabase((url) => nodeTests(folders, args, { TEST_DATABASE_URL: url }));
 
+/** These wait for nothing but the processor, so they can run beside the rest, in the time that those spend waiting. */
+export const SPARE_TIME_STAGES = ['phones', 'lint'];
+
 export const STAGES = {
   lint: async () =>
     countExitCodes(
       await Promise.all([
-        runTool('eslint/bin/eslint.js', ['--max-warnings=0', '.']),
-        runTool('prettier/bin/prettier.cjs', ['--check', '--log-level=warn', '.']),
+        runTool('eslint/bin/eslint.js', ['--max-warnings=0', '.'], { spareTime: true }),
+        runTool('prettier/bin/prettier.cjs', ['--check', '--log-level=warn', '.'], { spareTime: true }),
       ]),
     ),
 
@@ -118,7 +121,7 @@ export const STAGES = {
       const codes = [];
       for (const platform of ['android', 'ios']) {
         const args = ['export', '--platform', platform, '--output-dir', join(folder, platform), ...bytecode];
-        codes.push(await runTool('expo/bin/cli', args, { ...inMobile, env }));
+        codes.push(await runTool('expo/bin/cli', args, { ...inMobile, env, spareTime: true }));
       }
       return countExitCodes(codes);
     }),
