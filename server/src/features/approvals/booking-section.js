@@ -48,8 +48,9 @@ export function viewItem(item) {
 export default {
   fields: { items: z.array(itemAnswer) },
   async load(ctx, bookings) {
-    const ids = bookings.map(({ id }) => id);
+    // A booking that has just been made brings its items with it.
+    const ids = bookings.filter(({ items }) => !items).map(({ id }) => id);
     const itemsOf = await rowsByParent(ctx, 'lineItems', 'bookingId', ids);
-    return (booking) => ({ items: itemsOf(booking.id).map(viewItem) });
+    return (booking) => ({ items: (booking.items ?? itemsOf(booking.id)).map(viewItem) });
   },
 };

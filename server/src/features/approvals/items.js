@@ -40,6 +40,11 @@ export function newItemRow(ctx, booking, action, details) {
     proposedAt: ctx.now,
     reason: null,
     priceReason: null,
+    proposedBy: null,
+    askedAt: null,
+    remindedAt: null,
+    decidedAt: null,
+    notFitted: false,
     urgency: null,
     essential: false,
     photoIds: [],
@@ -88,7 +93,7 @@ export const bookDetails = ({ name, brand, grade, unit, warrantyMonths, taxCode,
 
 /** The price book's estimate joins the booking as pending items, outside its total. */
 export async function addEstimatedItems(ctx, booking, parts) {
-  if (parts.length === 0) return;
+  if (parts.length === 0) return [];
   const lastFitted = await lastFittedOn(ctx, booking.carId);
   const rows = parts.map(({ partId, quantity, price, ...part }) =>
     newItemRow(ctx, booking, 'estimated', {
@@ -100,6 +105,7 @@ export async function addEstimatedItems(ctx, booking, parts) {
     }),
   );
   await insertRows(ctx, 'lineItems', rows);
+  return rows;
 }
 
 export async function refuseWhileItemsPending(ctx, booking) {

@@ -61,9 +61,9 @@ export async function book(ctx, order, { offering, address, city }) {
     steps: [{ name: 'requested', at: ctx.now }],
     createdAt: ctx.now,
   });
-  await addEstimatedItems(ctx, booking, parts);
+  const items = await addEstimatedItems(ctx, booking, parts);
   if (coupon) await spendCoupon(ctx, booking, coupon, customer);
   await postReward(ctx, { userId: ctx.user.id, amount: -lines.rewardUsed, reason: 'redeem', bookingId: booking.id });
   if (booking.timing === 'instant') await dispatchAtOnce(ctx, booking);
-  return booking;
+  return { ...booking, items };
 }

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { HOUR } from '@doorstep/core/city-time';
 import { assertRefused } from '../../../test/caller.js';
-import { describeOnBoth } from '../../../test/world.js';
+import { describeOnBoth, openWorld } from '../../../test/world.js';
 import { findRow, updateRow } from '../../platform/database/rows.js';
+import { loadSampleCatalogue } from '../catalogue/sample-catalogue.js';
 
 const statusesOf = (answers) => answers.map(({ status }) => status).sort();
 
@@ -77,6 +78,19 @@ describeOnBoth('booking', (world) => {
     const booking = await confirm();
     await owner.delete(`/addresses/${owner.address.id}`);
     assert.equal((await confirm()).id, booking.id);
+  });
+
+  it('answers a new booking, estimated parts included, just as it reads back', async (t) => {
+    const fresh = await openWorld({ database: world.database });
+    t.after(() => fresh.close());
+    await loadSampleCatalogue(fresh.ctx(), { active: true });
+    const owner = await fresh.make.owner();
+    const { items } = await owner.get(`/services?carId=${owner.car.id}`);
+    const booking = await fresh.make.booking(owner, {
+      serviceId: items.find(({ name }) => name === 'Major service').id,
+    });
+    assert.ok(booking.items.length > 1);
+    assert.deepEqual(booking, await owner.get(`/bookings/${booking.id}`));
   });
 
   it('books once for a repeated Confirm while seats remain', async () => {

@@ -12,6 +12,9 @@ import { lockMechanic } from '../mechanics/standing.js';
 
 const UNDER_WAY = sql.raw(`(status in ('${UNDER_WAY_STATUSES.join("', '")}') or "returnPending")`);
 
+// A position that a crash loses is replaced within seconds. This lasts for the one statement's transaction.
+const WITHOUT_WAITING_FOR_DISK = sql`set_config('synchronous_commit', 'off', true)`;
+
 /** Takes a fix that is plainly the newest of an open job. Gives false if it needs a closer look. */
 async function advancePosition(ctx, jobId, { lat, lng, at }) {
   const values = { lat, lng, at, placedAt: Math.min(at, ctx.now), now: ctx.now, mechanicId: ctx.user.id, jobId };
@@ -24,7 +27,7 @@ async function advancePosition(ctx, jobId, { lat, lng, at }) {
       set lat = ${$.lat}, lng = ${$.lng}, "locatedAt" = ${$.placedAt}, "phoneAt" = ${$.at}, "heardPhoneAt" = ${$.at}, "heardAt" = ${$.now}
       where id = ${$.mechanicId} and "positionJobId" = ${$.jobId} and "phoneAt" < ${$.at} and "locatedAt" <= ${$.placedAt}
         and exists (select 1 from bookings where id = "positionJobId" and "mechanicId" = mechanics.id and ${UNDER_WAY})
-      returning id
+      returning ${ctx.settings.databaseUrl ? WITHOUT_WAITING_FOR_DISK : sql`id`}
     `,
   );
   return moved.length > 0;
