@@ -1,15 +1,22 @@
 import { api } from '../services/api';
-import { useAction, useScreenQuery } from './base';
+import { useAction, usePagedQuery, useScreenQuery } from './base';
 import { citiesKey } from './cities';
 import { UPLOAD_TIMEOUT_MS } from './uploads';
 
 const useCityAction = (request) => useAction({ request, invalidates: [citiesKey, ['slots'], ['operations']] });
 
-export const useAdminCities = () =>
-  useScreenQuery({ queryKey: [...citiesKey, 'admin'], queryFn: () => api.get('/admin/cities') });
+export const useAdminCities = () => usePagedQuery({ queryKey: [...citiesKey, 'admin'], url: '/admin/cities' });
 
-export const useWaitlist = () =>
-  useScreenQuery({ queryKey: [...citiesKey, 'waitlist'], queryFn: () => api.get('/admin/waitlist') });
+/** Never from the cache: a form must start from the city as it is now. */
+export const useAdminCity = (id) =>
+  useScreenQuery({
+    queryKey: [...citiesKey, 'admin', id],
+    queryFn: () => api.get(`/admin/cities/${encodeURIComponent(id)}`),
+    enabled: Boolean(id),
+    gcTime: 0,
+  });
+
+export const useWaitlist = () => usePagedQuery({ queryKey: [...citiesKey, 'waitlist'], url: '/admin/waitlist' });
 
 /** Without an id it adds a city. */
 export const useSaveCity = (id) =>

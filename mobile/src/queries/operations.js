@@ -42,7 +42,7 @@ export const useMoveBooking = (id) =>
 export const useAuditLog = () =>
   usePagedQuery({ queryKey: ['operations', 'audit'], url: '/admin/audit', staleTime: 0 });
 
-export const useAdmins = () => useScreenQuery({ queryKey: adminsKey, queryFn: () => api.get('/admin/admins') });
+export const useAdmins = () => usePagedQuery({ queryKey: adminsKey, url: '/admin/admins' });
 
 export const useAddAdmin = () =>
   useAction({ request: (data) => ({ method: 'post', url: '/admin/admins', data }), invalidates: [adminsKey] });

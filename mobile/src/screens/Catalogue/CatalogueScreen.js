@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components';
+import { countSoFar, dotted } from '../../i18n/phrases';
 import { useUnlistedCars } from '../../queries/catalogue';
 import { ModelList } from './ModelList';
 import { PartGrid } from './PartGrid';
@@ -23,10 +24,9 @@ export default function CatalogueScreen() {
   const unlisted = useUnlistedCars();
   const List = SECTIONS[section];
 
-  const waiting = unlisted.items?.length ? ` · ${unlisted.items.length}${unlisted.hasNextPage ? '+' : ''}` : '';
   const options = Object.keys(SECTIONS).map((value) => ({
     value,
-    label: t(`catalogue.sections.${value}`) + (value === 'unlisted' ? waiting : ''),
+    label: dotted(t(`catalogue.sections.${value}`), value === 'unlisted' && countSoFar(unlisted)),
   }));
   const chips = <ChipGroup name={t('catalogue.section')} options={options} value={section} onChange={setSection} />;
   return <List frame={{ title: t('catalogue.title'), wide: true, gap: 'sm' }} chips={chips} onOpen={setSection} />;

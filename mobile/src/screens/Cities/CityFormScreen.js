@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { useForm } from '../../forms/useForm';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
-import { useAdminCities, useSaveCity } from '../../queries/city-admin';
+import { useAdminCity, useSaveCity } from '../../queries/city-admin';
 import { BackdropSection } from './BackdropSection';
 
 const NEW_CITY = { name: '', radiusKm: 20, active: false, autoDispatch: true };
@@ -33,12 +33,11 @@ const asTyped = ({ name, center, radiusKm, active, autoDispatch, gstin, backdrop
 
 export default function CityFormScreen({ route: { params: { cityId, name = '' } = {} } }) {
   const { t } = useTranslation();
-  const cities = useAdminCities();
-  if (cities.data)
-    return <CityForm city={cities.data.items.find(({ id }) => id === cityId) ?? { ...NEW_CITY, name }} />;
+  const city = useAdminCity(cityId);
+  if (!cityId || city.data) return <CityForm city={city.data ?? { ...NEW_CITY, name }} />;
   return (
     <Screen title={t('operations.tools.Cities.title')}>
-      <QueryState query={cities} />
+      <QueryState query={city} />
     </Screen>
   );
 }

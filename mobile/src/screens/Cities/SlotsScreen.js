@@ -18,7 +18,8 @@ import {
   Text,
 } from '../../components';
 import { useCityTime } from '../../i18n/times';
-import { useAdminCities, useSetCapacity } from '../../queries/city-admin';
+import { useCities } from '../../queries/cities';
+import { useAdminCity, useSetCapacity } from '../../queries/city-admin';
 import { useMe } from '../../queries/me';
 import { useSlots } from '../../queries/slots';
 import { ClosedDays } from './ClosedDays';
@@ -28,9 +29,8 @@ const dateOf = (slot) => cityDate(toMillis(slot.start));
 
 export default function SlotsScreen({ navigation }) {
   const { t } = useTranslation();
-  const cities = useAdminCities();
+  const cities = useCities();
   const [chosenId, setChosenId] = useState(useMe().cityId);
-  const [editingTemplate, setEditingTemplate] = useState(false);
 
   function draw({ items }) {
     const city = items.find(({ id }) => id === chosenId) ?? items.find(({ active }) => active) ?? items[0];
@@ -53,14 +53,7 @@ export default function SlotsScreen({ navigation }) {
           onChange={setChosenId}
         />
         <Week cityId={city.id} />
-        <Button
-          variant="tinted"
-          icon="calendar-week-outline"
-          title={t('cities.template.title')}
-          onPress={() => setEditingTemplate(true)}
-        />
-        <ClosedDays city={city} />
-        {editingTemplate ? <TemplateSheet city={city} onClose={() => setEditingTemplate(false)} /> : null}
+        <Schedule cityId={city.id} />
       </>
     );
   }
@@ -69,6 +62,27 @@ export default function SlotsScreen({ navigation }) {
     <Screen title={t('operations.tools.Slots.title')} onRefresh={cities.refetch}>
       <QueryState query={cities}>{draw}</QueryState>
     </Screen>
+  );
+}
+
+function Schedule({ cityId }) {
+  const { t } = useTranslation();
+  const [editingTemplate, setEditingTemplate] = useState(false);
+  return (
+    <QueryState query={useAdminCity(cityId)} compact>
+      {(city) => (
+        <>
+          <Button
+            variant="tinted"
+            icon="calendar-week-outline"
+            title={t('cities.template.title')}
+            onPress={() => setEditingTemplate(true)}
+          />
+          <ClosedDays city={city} />
+          {editingTemplate ? <TemplateSheet city={city} onClose={() => setEditingTemplate(false)} /> : null}
+        </>
+      )}
+    </QueryState>
   );
 }
 

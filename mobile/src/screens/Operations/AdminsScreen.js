@@ -10,50 +10,47 @@ import {
   FormField,
   IconButton,
   ListRow,
-  QueryState,
+  ListScreen,
   ReasonSheet,
-  Screen,
   Sheet,
 } from '../../components';
 import { useForm } from '../../forms/useForm';
+import { useMe } from '../../queries/me';
 import { useAddAdmin, useAdmins, useRemoveAdmin } from '../../queries/operations';
 
 export default function AdminsScreen() {
   const { t } = useTranslation();
+  const me = useMe();
   const admins = useAdmins();
   const remove = useRemoveAdmin();
   const [adding, setAdding] = useState(false);
   const [leaving, setLeaving] = useState(null);
   return (
-    <Screen
+    <ListScreen
       title={t('operations.tools.Admins.title')}
-      onRefresh={admins.refetch}
+      query={admins}
+      gap="sm"
       footer={<Button icon="plus" title={t('operations.admins.add')} onPress={() => setAdding(true)} />}
+      renderItem={(admin) => (
+        <Card list>
+          <ListRow
+            leading={<Avatar name={admin.name} size={40} />}
+            title={admin.id === me.id ? t('operations.admins.you', { name: admin.name }) : admin.name}
+            note={formatPhone(admin.phone)}
+            trailing={
+              admins.items.length > 1 ? (
+                <IconButton
+                  icon="account-remove-outline"
+                  color="danger"
+                  label={t('operations.admins.remove', { name: admin.name })}
+                  onPress={() => setLeaving(admin)}
+                />
+              ) : null
+            }
+          />
+        </Card>
+      )}
     >
-      <QueryState query={admins}>
-        {({ items }) => (
-          <Card list>
-            {items.map((admin) => (
-              <ListRow
-                key={admin.id}
-                leading={<Avatar name={admin.name} size={40} />}
-                title={admin.name}
-                note={formatPhone(admin.phone)}
-                trailing={
-                  items.length > 1 ? (
-                    <IconButton
-                      icon="account-remove-outline"
-                      color="danger"
-                      label={t('operations.admins.remove', { name: admin.name })}
-                      onPress={() => setLeaving(admin)}
-                    />
-                  ) : null
-                }
-              />
-            ))}
-          </Card>
-        )}
-      </QueryState>
       {adding ? <NewAdminSheet onClose={() => setAdding(false)} /> : null}
       {leaving ? (
         <ReasonSheet
@@ -64,7 +61,7 @@ export default function AdminsScreen() {
           onClose={() => setLeaving(null)}
         />
       ) : null}
-    </Screen>
+    </ListScreen>
   );
 }
 

@@ -1,8 +1,9 @@
 import { reason } from '@doorstep/core/fields';
 import { newAdmin } from '@doorstep/core/inputs/operations';
 import * as z from 'zod';
+import { pageOf } from '../../platform/database/rows.js';
 import { ADMIN } from '../../platform/http/access.js';
-import { listOf } from '../../platform/http/answers.js';
+import { listOf, pageQuery } from '../../platform/http/answers.js';
 import { allAdmins, makeAdmin, removeAdmin } from './admins.js';
 import { userAnswer } from './users.js';
 
@@ -14,8 +15,9 @@ export default [
     url: '/admin/admins',
     summary: 'List admins',
     access: ADMIN,
+    query: pageQuery,
     answer: listOf(adminAnswer),
-    handle: async (ctx) => ({ items: await allAdmins(ctx).execute() }),
+    handle: (ctx, { query }) => pageOf(allAdmins(ctx), query.cursor),
   },
   {
     method: 'POST',

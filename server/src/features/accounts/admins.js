@@ -3,7 +3,7 @@ import { found, updateRow } from '../../platform/database/rows.js';
 import { unsettledBookingOf } from '../bookings/conditions.js';
 import { createUser, findUserByPhone } from './users.js';
 
-export const allAdmins = (ctx) => ctx.db.selectFrom('users').selectAll().where('role', '=', 'admin').orderBy('id');
+export const allAdmins = (ctx) => ctx.db.selectFrom('users').selectAll().where('role', '=', 'admin');
 
 /** An admin has no owner's or mechanic's screens, so no one with work to finish there becomes one. */
 export async function makeAdmin(ctx, { phone, name }) {
@@ -16,7 +16,7 @@ export async function makeAdmin(ctx, { phone, name }) {
 
 /** Every admin's row is locked, so two who remove each other at once can't leave none. */
 export async function removeAdmin(ctx, userId) {
-  const admins = await allAdmins(ctx).forNoKeyUpdate().execute();
+  const admins = await allAdmins(ctx).orderBy('id').forNoKeyUpdate().execute();
   found(admins.find(({ id }) => id === userId));
   if (admins.length === 1) throw new Refusal('last_admin');
   return updateRow(ctx, 'users', userId, { role: 'customer' });

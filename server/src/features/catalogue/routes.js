@@ -5,12 +5,12 @@ import * as z from 'zod';
 import { findRow, found } from '../../platform/database/rows.js';
 import { SIGNED_IN } from '../../platform/http/access.js';
 import { listOf, pageQuery } from '../../platform/http/answers.js';
+import { pageOfList } from '../../platform/http/page-of-list.js';
 import { readBooking } from '../bookings/records.js';
 import { ownCar } from '../garage/cars.js';
 import { carModelAnswer, pricedPartAnswer, pricedServiceAnswer, serviceDetailAnswer } from './answers.js';
 import { modelList } from './car-models.js';
 import { estimateFor, usualParts } from './estimates.js';
-import { pageOfList } from './lists.js';
 import { fitting, listParts } from './parts.js';
 import { listServices, pricedFor } from './services.js';
 

@@ -3,7 +3,8 @@ import { Refusal } from '@doorstep/core/refusal';
 import * as z from 'zod';
 import { findRow, found, updateRow } from '../../platform/database/rows.js';
 import { ADMIN } from '../../platform/http/access.js';
-import { listOf } from '../../platform/http/answers.js';
+import { listOf, pageQuery } from '../../platform/http/answers.js';
+import { pageOfList } from '../../platform/http/page-of-list.js';
 import { weekOfSlots } from '../slots/slots.js';
 import { prepareBackdrop, removeBackdrop, saveBackdrop } from './backdrop.js';
 import { adminCityAnswer, allCities, createCity } from './cities.js';
@@ -21,8 +22,17 @@ export default [
     url: '/admin/cities',
     summary: 'List cities with their templates and closed days',
     access: ADMIN,
+    query: pageQuery,
     answer: listOf(adminCityAnswer),
-    handle: async (ctx) => ({ items: await allCities(ctx) }),
+    handle: async (ctx, { query }) => pageOfList(await allCities(ctx), query.cursor),
+  },
+  {
+    method: 'GET',
+    url: '/admin/cities/:id',
+    summary: 'Read a city with its template and closed days',
+    access: ADMIN,
+    answer: adminCityAnswer,
+    handle: async (ctx, { params }) => found(await findRow(ctx, 'cities', params.id)),
   },
   {
     method: 'POST',
@@ -74,14 +84,8 @@ export default [
     url: '/admin/waitlist',
     summary: 'List the cities that people are waiting for',
     access: ADMIN,
+    query: pageQuery,
     answer: listOf(z.object({ name: z.string(), waiting: z.int(), cityId: z.string().optional() })),
-    async handle(ctx) {
-      const [wanted, cities] = await Promise.all([wantedCities(ctx), allCities(ctx)]);
-      const known = new Map(cities.map(({ id, name }) => [cityKey(name), { cityId: id, name }]));
-      // Those who wait for a city that has just opened are about to be told.
-      const open = new Set(cities.filter(({ active }) => active).map(({ name }) => cityKey(name)));
-      const unserved = wanted.filter((entry) => !open.has(entry.cityKey));
-      return { items: unserved.map((entry) => ({ ...entry, ...known.get(entry.cityKey) })) };
-    },
+    handle: async (ctx, { query }) => pageOfList(await wantedCities(ctx), query.cursor),
   },
 ];

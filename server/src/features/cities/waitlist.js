@@ -8,7 +8,6 @@ import { cityKey } from './names.js';
 
 const JOINS = { name: 'waitlist joins', max: 10, window: DAY };
 const TOLD_AT_A_TIME = 100;
-const MOST_WANTED = 100;
 
 const untold = (ctx) => ctx.db.selectFrom('cityWaitlist').where('toldAt', 'is', null);
 
@@ -22,15 +21,26 @@ export async function joinWaitlist(ctx, cityName) {
     .execute();
 }
 
-/** The cities that people are waiting for, most wanted first. */
-export const wantedCities = (ctx) =>
-  untold(ctx)
-    .select(({ fn }) => ['cityKey', fn.min('cityName').as('name'), fn.countAll().as('waiting')])
-    .groupBy('cityKey')
-    .orderBy('waiting', 'desc')
-    .orderBy('cityKey')
-    .limit(MOST_WANTED)
-    .execute();
+/** The cities that people are waiting for, most wanted first. An entry's id is that of its first request. */
+export async function wantedCities(ctx) {
+  const [wanted, cities] = await Promise.all([
+    untold(ctx)
+      .select(({ fn }) => [
+        'cityKey',
+        fn.min('id').as('id'),
+        fn.min('cityName').as('name'),
+        fn.countAll().as('waiting'),
+      ])
+      .groupBy('cityKey')
+      .orderBy('waiting', 'desc')
+      .orderBy('cityKey')
+      .execute(),
+    ctx.db.selectFrom('cities').select(['id as cityId', 'name', 'active']).execute(),
+  ]);
+  const known = new Map(cities.map((city) => [cityKey(city.name), city]));
+  // Those who wait for a city that has just opened are about to be told.
+  return wanted.map((entry) => ({ ...entry, ...known.get(entry.cityKey) })).filter(({ active }) => !active);
+}
 
 /** Tells the next batch of those whose city is open. Marking an entry is what claims it, so each is told once. */
 export async function tellWaitlist(ctx) {

@@ -1,7 +1,7 @@
 import { carEdit, newCar, newReading, readingDecision } from '@doorstep/core/inputs/garage';
 import { CUSTOMER } from '../../platform/http/access.js';
 import { listOf, nothing, pageQuery } from '../../platform/http/answers.js';
-import { pageOfList } from '../catalogue/lists.js';
+import { pageOfList } from '../../platform/http/page-of-list.js';
 import { addCar, deleteCar, editCar, ownCar, ownCars } from './cars.js';
 import { decideReading, readingsOf, recordOwnerReading } from './odometer.js';
 import { carAnswer, readingAnswer, viewCar, viewCars } from './view.js';
