@@ -1,4 +1,4 @@
-import { sharedRead } from './database/shared-reads.js';
+import { sharedRead } from './database/shared-queries.js';
 import { plainHash, randomToken } from './secrets.js';
 
 export async function openSession(ctx, userId) {
@@ -10,11 +10,11 @@ export async function openSession(ctx, userId) {
   return token;
 }
 
-const readSessionUser = sharedRead('users of sessions', (db, tokenHashes) =>
+const readSessionUser = sharedRead('users of sessions', 'tokenHash', (db, tokenHashes) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['tokenHash as key', 'users.id', 'users.role', 'users.name'])
+    .select(['tokenHash', 'users.id', 'users.role', 'users.name'])
     .where('tokenHash', 'in', tokenHashes),
 );
 

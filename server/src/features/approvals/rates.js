@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { isPostgres } from '../../platform/database/dialects.js';
 
 /** Enough to show a habit, and a cost that does not grow with the business's history. */
 const LATEST = 50;
@@ -14,9 +15,9 @@ const latestOfMechanic = ({ selectFrom }) =>
     .limit(LATEST);
 
 /** Each database has its own way to take a few rows for each mechanic. Any shared form reads every item on one of them. */
-function latestItems({ db, settings }) {
+function latestItems({ db }) {
   const mechanics = db.selectFrom('mechanics');
-  return settings.databaseUrl
+  return isPostgres(db)
     ? mechanics.crossJoinLateral((query) => latestOfMechanic(query).selectAll().as('lineItems'))
     : mechanics.crossJoin('lineItems').where('lineItems.id', 'in', (query) => latestOfMechanic(query).select('own.id'));
 }

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { CATEGORIES } from '@doorstep/core/categories';
 import { groupBy } from '@doorstep/core/group-by';
 import { categoryNamed, SERVICE_DEFAULTS } from '@doorstep/core/inputs/catalogue';
@@ -26,7 +27,7 @@ function serviceFor({ row, service: name, category: categoryText }, namesakes) {
   const categories = (namesakes.length > 0 ? namesakes.map((service) => service.category) : CATEGORIES).join(', ');
   if (namesakes.length > 0) throw fileRefusal('price_file_which_service', { row, service: name, categories });
   if (!category) throw fileRefusal('price_file_unknown_service', { row, service: name, categories });
-  return { ...SERVICE_DEFAULTS, category, name, nameKey: nameKeyOf(name), active: false };
+  return { category, name, nameKey: nameKeyOf(name), prices: {} };
 }
 
 function planEdits(rows, services, faults) {
@@ -62,16 +63,20 @@ function planEdits(rows, services, faults) {
  * the changes are still exactly those that were shown.
  */
 export async function importPrices(ctx, { rows, faults: unreadable, ignoredColumns }, { dryRun, expected }) {
-  const query = ctx.db.selectFrom('services').selectAll().orderBy('id');
+  const query = ctx.db.selectFrom('services').select(['id', 'category', 'name', 'nameKey', 'prices']).orderBy('id');
+  const known = await (dryRun ? query : query.forNoKeyUpdate()).execute();
+  await letOthersRun();
   const faults = [...unreadable];
-  const edits = planEdits(rows, await (dryRun ? query : query.forNoKeyUpdate()).execute(), faults);
+  const edits = planEdits(rows, known, faults);
   refuseFaults(faults);
+  await letOthersRun();
   const changes = edits.flatMap((edit) => edit.changes);
   const digest = plainHash(JSON.stringify(changes));
   if (expected && expected !== digest) throw new Refusal('prices_moved');
 
   if (!dryRun) {
-    const services = edits.map((edit) => edit.after);
+    // The defaults reach new services only.
+    const services = edits.map((edit) => ({ ...SERVICE_DEFAULTS, active: false, ...edit.after }));
     await insertRows(ctx, 'services', services, { orUpdate: ['prices', 'sample'] });
     await recordPriceChanges(ctx, { kind: 'service', via: 'import' }, edits);
   }

@@ -1,12 +1,11 @@
 import { quoteFor } from '@doorstep/core/quote';
 import { findRow, found, lockRow } from '../../platform/database/rows.js';
-import { sharedRow } from '../../platform/database/shared-reads.js';
 import { estimateFor, usualParts } from '../catalogue/estimates.js';
 import { couponFor } from '../coupons/coupons.js';
 import { ownCar } from '../garage/cars.js';
 
 export async function readOffering(ctx, serviceId) {
-  const service = found(await sharedRow(ctx, 'services', serviceId));
+  const service = found(await findRow(ctx, 'services', serviceId));
   return { service, parts: await usualParts(ctx, service) };
 }
 

@@ -4,8 +4,7 @@ import { Refusal } from '@doorstep/core/refusal';
 import { SLOT_START_HOURS } from '@doorstep/core/slots';
 import * as z from 'zod';
 import { runCompiled } from '../../platform/database/compiled.js';
-import { insertRow } from '../../platform/database/rows.js';
-import { sharedRow } from '../../platform/database/shared-reads.js';
+import { findRow, insertRow } from '../../platform/database/rows.js';
 
 const DEFAULT_CAPACITY = 3;
 
@@ -34,7 +33,7 @@ export async function cityAt(ctx, pin) {
   );
   const serving = cityServing(circles, pin);
   if (!serving) throw new Refusal('outside_service_area', { field: 'addressId' });
-  return sharedRow(ctx, 'cities', serving.id);
+  return findRow(ctx, 'cities', serving.id);
 }
 
 /** The nearest named locality: enough for a mechanic to weigh an offer without seeing the address. */

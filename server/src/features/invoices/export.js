@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { cityDate } from '@doorstep/core/city-time';
 import Papa from 'papaparse';
 
@@ -51,6 +51,6 @@ export async function* invoicesCsv(ctx, from, to) {
     if (batch.length === 0) return;
     yield csvOf(batch.flatMap(rowsOf));
     last = batch.at(-1);
-    await nextTurn();
+    await letOthersRun();
   }
 }

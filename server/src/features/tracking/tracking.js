@@ -1,37 +1,51 @@
-// The two busiest calls of the service. Each is one statement unless something is out of the ordinary.
+// The two busiest calls of the service. Simultaneous ones share a statement, unless something is out of the ordinary.
 import { isUnderWay, UNDER_WAY_STATUSES } from '@doorstep/core/booking-status';
 import { isClockRight, placeFix } from '@doorstep/core/positions';
 import { Refusal } from '@doorstep/core/refusal';
 import { sql } from 'kysely';
-import { runCompiled } from '../../platform/database/compiled.js';
+import { runForRows } from '../../platform/database/compiled.js';
+import { withoutWaitingForDisk } from '../../platform/database/dialects.js';
 import { found, updateRow } from '../../platform/database/rows.js';
-import { sharedRead } from '../../platform/database/shared-reads.js';
+import { sharedQuery, sharedRead } from '../../platform/database/shared-queries.js';
 import { transact } from '../../platform/database/transact.js';
 import { partIn, readBooking } from '../bookings/records.js';
 import { lockMechanic } from '../mechanics/standing.js';
 
 const UNDER_WAY = sql.raw(`(status in ('${UNDER_WAY_STATUSES.join("', '")}') or "returnPending")`);
 
-// A position that a crash loses is replaced within seconds. This lasts for the one statement's transaction.
-const WITHOUT_WAITING_FOR_DISK = sql`set_config('synchronous_commit', 'off', true)`;
+const FIX_COLUMNS = {
+  mechanicId: 'text',
+  jobId: 'text',
+  lat: 'double precision',
+  lng: 'double precision',
+  at: 'bigint',
+  now: 'bigint',
+  placedAt: 'bigint',
+};
+
+// Waiting for one locked mechanic would hold up all the others, and could deadlock.
+const ifUnlocked = (db) =>
+  db.selectFrom('mechanics as own').select('id').whereRef('id', '=', 'given.mechanicId').forNoKeyUpdate().skipLocked();
+
+// No wait for the disk, since a lost position is replaced within seconds.
+const advanceAll = (db) => sql`
+  update mechanics
+  set lat = given.lat, lng = given.lng, "locatedAt" = "placedAt", "phoneAt" = at, "heardPhoneAt" = at, "heardAt" = now
+  from given
+  where id = ${ifUnlocked(db)} and "positionJobId" = "jobId" and "phoneAt" < at and "locatedAt" <= "placedAt"
+    and id = (select "mechanicId" from bookings where id = "jobId" and ${UNDER_WAY})
+  returning id, "positionJobId", "phoneAt", ${withoutWaitingForDisk(db)}
+`;
 
 /** Takes a fix that is plainly the newest of an open job. Gives false if it needs a closer look. */
-async function advancePosition(ctx, jobId, { lat, lng, at }) {
-  const values = { lat, lng, at, placedAt: Math.min(at, ctx.now), now: ctx.now, mechanicId: ctx.user.id, jobId };
-  const moved = await runCompiled(
-    ctx,
-    'advance a position',
-    values,
-    (db, $) => sql`
-      update mechanics
-      set lat = ${$.lat}, lng = ${$.lng}, "locatedAt" = ${$.placedAt}, "phoneAt" = ${$.at}, "heardPhoneAt" = ${$.at}, "heardAt" = ${$.now}
-      where id = ${$.mechanicId} and "positionJobId" = ${$.jobId} and "phoneAt" < ${$.at} and "locatedAt" <= ${$.placedAt}
-        and exists (select 1 from bookings where id = "positionJobId" and "mechanicId" = mechanics.id and ${UNDER_WAY})
-      returning ${ctx.settings.databaseUrl ? WITHOUT_WAITING_FOR_DISK : sql`id`}
-    `,
-  );
-  return moved.length > 0;
-}
+const advancePosition = sharedQuery(async (ctx, fixes) => {
+  const moved = await runForRows(ctx, 'positions', FIX_COLUMNS, fixes, advanceAll);
+  const byMechanic = new Map(moved.map((row) => [row.id, row]));
+  return fixes.map(({ mechanicId, jobId, at }) => {
+    const row = byMechanic.get(mechanicId);
+    return row?.positionJobId === jobId && row.phoneAt === at;
+  });
+});
 
 /** A job's first fix, one out of order, one from a wrong clock, or one that must be refused. */
 async function weighFix(ctx, jobId, { lat, lng, at: phoneAt }) {
@@ -48,15 +62,17 @@ async function weighFix(ctx, jobId, { lat, lng, at: phoneAt }) {
 }
 
 export async function recordFix(ctx, jobId, fix) {
-  if (isClockRight(fix.at, ctx.now) && (await advancePosition(ctx, jobId, fix))) return;
+  const heard = { ...fix, jobId, mechanicId: ctx.user.id, now: ctx.now, placedAt: Math.min(fix.at, ctx.now) };
+  if (isClockRight(fix.at, ctx.now) && (await advancePosition(ctx, heard))) return;
   await transact(ctx, (ctx) => weighFix(ctx, jobId, fix));
 }
 
 // Only a position taken for this job is joined, so one from duty or from another job can never show.
 const readPosition = sharedRead(
   'tracks',
+  'id',
   (db, bookingIds) => sql`
-    select bookings.id as key, status, revision, "returnPending", "customerId", lat, lng, "locatedAt" as at
+    select bookings.id, status, revision, "returnPending", "customerId", lat, lng, "locatedAt" as at
     from bookings left join mechanics on mechanics.id = "mechanicId" and "positionJobId" = bookings.id
     where bookings.id in (${sql.join(bookingIds)})
   `,

@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { HOUR, MINUTE, SECOND } from '@doorstep/core/city-time';
 import { assertRefused } from '../../../test/caller.js';
 import { describeOnBoth } from '../../../test/world.js';
+import { lockRow } from '../../platform/database/rows.js';
+import { transact } from '../../platform/database/transact.js';
 
 const iso = (time) => new Date(time).toISOString();
 const hidden = (status) => ({ lat: null, lng: null, at: null, status });
@@ -64,6 +66,43 @@ describeOnBoth('tracking', (world) => {
     world.clock.advance(5 * SECOND);
     await assertRefused(job.post(12.96), 409, 'not_tracking');
     assert.deepEqual(await job.track(), hidden('completed'));
+  });
+
+  test('simultaneous fixes each get their own answer, and a job keeps its newest', async () => {
+    const jobs = await Promise.all([1, 2, 3].map(() => trackedJob()));
+    const [first, second, ended] = jobs;
+    await Promise.all(jobs.map((job) => job.post(12.9)));
+    await ended.owner.patch(`/bookings/${ended.id}/status`, { status: 'cancelled', expectedFee: 99_00 });
+    world.clock.advance(MINUTE);
+
+    const answers = await Promise.all([
+      first.post(12.92, -5 * SECOND),
+      first.post(12.93),
+      first.post(12.91, -10 * SECOND),
+      ended.post(12.95),
+      second.post(12.94),
+      second.mechanic.try.post(`/jobs/${first.id}/location`, first.fix(12.99)),
+    ]);
+    assert.deepEqual(
+      answers.map(({ status }) => status),
+      [200, 200, 200, 409, 200, 404],
+    );
+    const tracks = await Promise.all(jobs.map((job) => job.track()));
+    assert.deepEqual(
+      tracks.map(({ lat }) => lat),
+      [12.93, 12.94, null],
+    );
+  });
+
+  test('a fix is taken while a long write is under way', async () => {
+    const job = await trackedJob();
+    await job.post(12.9);
+    world.clock.advance(MINUTE);
+    await transact(world.ctx(), async (ctx) => {
+      await lockRow(ctx, 'services', job.booking.serviceId);
+      assert.equal((await job.post(12.91)).status, 200);
+    });
+    assert.equal((await job.track()).lat, 12.91);
   });
 
   test('cancelling hides the position, unless the mechanic still has the car', async () => {

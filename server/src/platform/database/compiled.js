@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 const placeholders = new Proxy({}, { get: (_, name) => Symbol(name) });
@@ -20,4 +21,25 @@ export async function runCompiled({ db }, name, values, build) {
 
   const parameters = query.parameters.map((given) => (typeof given === 'symbol' ? values[given.description] : given));
   return (await db.executeQuery({ ...query, parameters })).rows;
+}
+
+/** Runs `build(db, keys)`, a query about a list of keys, which is built once for each length of list. */
+export const runForKeys = (ctx, name, keys, build) =>
+  runCompiled(ctx, `${keys.length} ${name}`, keys, (db, $) =>
+    build(
+      db,
+      keys.map((_, index) => $[index]),
+    ),
+  );
+
+/** Runs `build(db)`, a statement that reads `rows` as a table named `given`. `columns` gives each one's SQL type. */
+export function runForRows(ctx, name, columns, rows, build) {
+  const names = Object.keys(columns);
+  const values = rows.flatMap((row) => names.map((column) => row[column]));
+  return runCompiled(ctx, `${rows.length} ${name}`, values, (db, $) => {
+    const cellsOf = (index) =>
+      names.map((column, place) => sql`cast(${$[index * names.length + place]} as ${sql.raw(columns[column])})`);
+    const table = sql.join(rows.map((_, index) => sql`(${sql.join(cellsOf(index))})`));
+    return sql`with given (${sql.join(names.map((column) => sql.id(column)))}) as (values ${table}) ${build(db)}`;
+  });
 }

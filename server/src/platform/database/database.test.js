@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { sql } from 'kysely';
 import { callerFor } from '../../../test/caller.js';
 import { describeOnBoth } from '../../../test/world.js';
+import { isPostgres, withoutWaitingForDisk } from './dialects.js';
 import { findRow, pageOf, updateRow } from './rows.js';
 import { transact } from './transact.js';
 
@@ -52,6 +54,21 @@ describeOnBoth('the database', (world) => {
       answers.map(({ body }) => body.id),
       callers.map(({ id }) => id),
     );
+  });
+
+  it('waits for the disk again after a write that did not, even one that failed', async () => {
+    const { db } = world;
+    const city = await world.make.city();
+    const unsynced = (values) =>
+      db.updateTable('cities').set(values).where('id', '=', city.id).returning(withoutWaitingForDisk(db)).execute();
+    const setting = isPostgres(db) ? sql`show synchronous_commit` : sql`select * from pragma_synchronous`;
+    const readSetting = () => transact(world.ctx(), async (ctx) => (await setting.execute(ctx.db)).rows);
+    const before = await readSetting();
+
+    await unsynced({ radiusKm: 3 });
+    await assert.rejects(unsynced({ radiusKm: null }));
+    assert.equal((await findRow(world.ctx(), 'cities', city.id)).radiusKm, 3);
+    assert.deepEqual(await readSetting(), before);
   });
 
   it('pages through every row once, newest first', async () => {

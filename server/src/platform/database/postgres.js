@@ -4,7 +4,7 @@ import { encodeJson } from './parameters.js';
 
 // Each connection keeps what it prepares, so long `in` lists and rare queries go unprepared.
 const MAX_PREPARED = 600;
-const MAX_PREPARED_PARAMETERS = 100;
+const MAX_PREPARED_PARAMETERS = 250;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);

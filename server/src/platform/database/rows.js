@@ -1,6 +1,8 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { Refusal } from '@doorstep/core/refusal';
 import { newId } from '../ids.js';
-import { runCompiled } from './compiled.js';
+import { runCompiled, runForKeys } from './compiled.js';
+import { sharedRead } from './shared-queries.js';
 
 const PAGE_SIZE = 30;
 const ROWS_PER_INSERT = 50;
@@ -11,17 +13,25 @@ export function found(row) {
   return row;
 }
 
-const byId = (db, table, id) => db.selectFrom(table).selectAll().where('id', '=', id);
 const columnsOf = (row) => Object.keys(row).filter((column) => row[column] !== undefined);
 
+const rowFinders = new Map();
+
+/** Simultaneous callers share a query, and may get the same object, so none may change it. */
 export async function findRow(ctx, table, id) {
-  const [row] = await runCompiled(ctx, `find ${table}`, { id }, (db, $) => byId(db, table, $.id));
-  return row;
+  if (!id) return undefined;
+  if (!rowFinders.has(table)) {
+    const byIds = (db, ids) => db.selectFrom(table).selectAll().where('id', 'in', ids);
+    rowFinders.set(table, sharedRead(`rows of ${table}`, 'id', byIds));
+  }
+  return rowFinders.get(table)(ctx, id);
 }
 
 /** Reads a row and holds it until the transaction ends. */
 export async function lockRow(ctx, table, id) {
-  const [row] = await runCompiled(ctx, `lock ${table}`, { id }, (db, $) => byId(db, table, $.id).forNoKeyUpdate());
+  const [row] = await runCompiled(ctx, `lock ${table}`, { id }, (db, $) =>
+    db.selectFrom(table).selectAll().where('id', '=', $.id).forNoKeyUpdate(),
+  );
   return row;
 }
 
@@ -46,6 +56,8 @@ export async function insertRows(ctx, table, rows, { orUpdate } = {}) {
   const finish = (insert) =>
     orUpdate ? insert.onConflict((conflict) => conflict.column('id').doUpdateSet(newValues)) : insert;
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    // SQLite answers without leaving the event loop, so a long insert would hold up every poll.
+    if (start > 0) await letOthersRun();
     await runInsert(ctx, table, rows.slice(start, start + ROWS_PER_INSERT), `or update ${orUpdate}`, finish);
   }
 }
@@ -61,16 +73,8 @@ export function updateRow(ctx, table, id, values) {
 /** The rows whose `column` is one of `keys`, oldest first. */
 export async function rowsWhere(ctx, table, column, keys) {
   if (keys.length === 0) return [];
-  return runCompiled(ctx, `${table} with ${keys.length} ${column}`, keys, (db, $) =>
-    db
-      .selectFrom(table)
-      .selectAll()
-      .where(
-        column,
-        'in',
-        keys.map((_, index) => $[index]),
-      )
-      .orderBy('id'),
+  return runForKeys(ctx, `${table} by ${column}`, keys, (db, wanted) =>
+    db.selectFrom(table).selectAll().where(column, 'in', wanted).orderBy('id'),
   );
 }
 

@@ -16,14 +16,19 @@ export class SharedCommits {
   async begin() {
     await this.#turn.acquire();
     try {
-      // After a full disk SQLite drops the whole batch, and nothing may join it until it has been failed.
-      if (this.#durable && !this.#writer.connection.inTransaction) throw new Error('The database could not write');
       this.#durable ??= this.#openBatch();
-      this.#writer.run('savepoint work');
+      this.run('savepoint work');
     } catch (error) {
       this.#turn.release();
       throw error;
     }
+  }
+
+  /** Runs a statement of the transaction whose turn it is. */
+  run(sql, parameters) {
+    // After a full disk SQLite drops the whole batch, and what followed would be committed by itself.
+    if (!this.#writer.connection.inTransaction) throw new Error('The database could not write');
+    return this.#writer.run(sql, parameters);
   }
 
   /** Resolves once the work is on disk. */
@@ -34,6 +39,23 @@ export class SharedCommits {
   /** Also waits, because a refusal may rest on another transaction in the batch. */
   undo() {
     return this.#finish(['rollback to work', 'release work']);
+  }
+
+  /** Runs one statement that may be lost, at once and with no sync of its own. */
+  async runUnsynced(sql, parameters) {
+    const { connection } = this.#writer;
+    if (connection.inTransaction) {
+      const result = this.#writer.run(sql, parameters);
+      // A turn is taken only while a bulk write pauses. The statement then shares its fate, without waiting for it.
+      if (!this.#turn.isLocked()) await this.#durable;
+      return result;
+    }
+    connection.exec('pragma synchronous = NORMAL');
+    try {
+      return this.#writer.run(sql, parameters);
+    } finally {
+      connection.exec('pragma synchronous = FULL');
+    }
   }
 
   #finish(statements) {

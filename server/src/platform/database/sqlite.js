@@ -1,4 +1,5 @@
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { UNSYNCED_MARK } from './dialects.js';
 import { SharedCommits } from './shared-commits.js';
 import { SqliteHandle } from './sqlite-handle.js';
 
@@ -38,9 +39,10 @@ class Connection {
   }
 
   async executeQuery({ sql, parameters }) {
-    if (this.#inTransaction) return this.writer.run(sql, parameters);
+    if (this.#inTransaction) return this.commits.run(sql, parameters);
     // The second connection sees committed rows only, and never waits for a writer.
     if (this.reader?.onlyReads(sql)) return this.reader.run(sql, parameters);
+    if (sql.includes(UNSYNCED_MARK)) return this.commits.runUnsynced(sql, parameters);
 
     await this.begin();
     try {

@@ -1,10 +1,10 @@
 // Copies one database into another of either kind. It knows no table by name, so a new one needs nothing here.
-import { PostgresAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
+import { isPostgres } from '../database/dialects.js';
 
 const ROWS_PER_BATCH = 250;
 const FILES_PER_BATCH = 10;
 
-const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 const columnsOfType = (table, type) => table.columns.filter(({ dataType }) => dataType.toLowerCase() === type);
 
 async function* postgresBatches(db, table, size) {
