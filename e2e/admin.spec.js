@@ -59,8 +59,8 @@ test('a sick mechanic’s jobs are passed on or rescheduled, and Back returns to
 
   await tab(page, /^On duty/).click();
   await button(page, /^Ravi Kumar, On a job, 2 jobs/).click();
-  await button(page, 'Give the day off').click();
-  await submitSheet(page, 'Give the day off', 'Reason', 'Fever');
+  await button(page, 'Give time off').click();
+  await submitSheet(page, 'Give time off', 'Reason', 'Fever');
   await tab(page, 'Attention 2').click();
   await button(page, /^Off duty during a job/).click();
   await button(page, 'Pass to Imran Pasha').click();

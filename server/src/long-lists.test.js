@@ -1,8 +1,24 @@
 // Lists that outgrow a page: following `next` must give every row once, in order.
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { approvePart, finish } from '../test/money.js';
 import { describeOnBoth } from '../test/world.js';
 import { joinWaitlist } from './features/cities/waitlist.js';
+import { findRow, insertRow } from './platform/database/rows.js';
+import { newId } from './platform/ids.js';
+
+const PART = {
+  category: 'periodic',
+  brand: 'Sample',
+  grade: 'oem',
+  unit: 'piece',
+  warrantyMonths: 0,
+  taxCode: '8708',
+  taxRate: 18,
+  fuels: ['petrol'],
+  prices: { hatch: 300_00 },
+  active: true,
+};
 
 const numbered = (name, length) => Array.from({ length }, (_, index) => `${name} ${String(index).padStart(3, '0')}`);
 
@@ -36,6 +52,39 @@ describeOnBoth('long lists', (world) => {
     }
     await (await world.make.user()).post('/waitlist', { cityName: villages.at(-1) });
     assert.deepEqual(await namesIn('/admin/waitlist'), [villages.at(-1), ...villages.slice(0, -1)]);
+  });
+
+  it('pages and searches the parts price book', async () => {
+    const admin = await world.make.defaultAdmin();
+    const names = numbered('Filter', 65);
+    for (const name of names) await admin.post('/admin/parts', { ...PART, name });
+    assert.deepEqual(await namesIn('/admin/parts'), names);
+    const { items } = await admin.get('/admin/parts?q=064%20SAMPLE');
+    assert.deepEqual(
+      items.map(({ name }) => name),
+      ['Filter 064'],
+    );
+  });
+
+  it('pages the mechanics’ cash and proposals, with totals over every page', async () => {
+    const admin = await world.make.defaultAdmin();
+    const job = await world.make.job({ status: 'in_progress' });
+    const { id: itemId } = await approvePart(job);
+    await finish(job);
+    const { id: paymentId } = await job.mechanic.post('/payments/cash', { bookingId: job.booking.id, method: 'cash' });
+    const ctx = world.ctx();
+    const [item, payment] = [await findRow(ctx, 'lineItems', itemId), await findRow(ctx, 'payments', paymentId)];
+    const names = numbered('Mechanic', 62);
+    for (const name of names) {
+      const { id } = await world.make.mechanic({ name });
+      await insertRow(ctx, 'lineItems', { ...item, id: newId(), choiceId: newId(), proposedBy: id });
+      await insertRow(ctx, 'payments', { ...payment, id: newId(), orderRef: name, status: 'success', mechanicId: id });
+    }
+
+    assert.deepEqual(await namesIn('/admin/money/collections'), [...names, 'Ravi Kumar']);
+    assert.deepEqual(await namesIn('/admin/proposal-rates'), [...names, 'Ravi Kumar']);
+    const { items, everyone } = await admin.get(`/admin/proposal-rates?userId=${job.mechanic.id}`);
+    assert.deepEqual([items.map(({ name }) => name), everyone.proposed], [['Ravi Kumar'], 63]);
   });
 
   it('pages the admins, newest first', async () => {

@@ -53,6 +53,8 @@ export const weeklyTemplate = z.object({
   weeklyCapacity: z.array(z.array(seats).length(SLOT_START_HOURS.length)).length(7),
 });
 export const closedDay = z.object({ date, reason });
+/** `until` is the last day off. Without it, that is today. */
+export const timeOff = z.object({ until: date.optional(), reason });
 
 export const bookingSearch = z.object({
   q: optionalText(60),

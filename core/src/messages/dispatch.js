@@ -37,8 +37,8 @@ export default {
     hi: 'नया काम: {{area}} में {{service}}। 2 मिनट में जवाब दें।',
   },
   notice_day_off: {
-    en: 'The office took you off duty, and today’s unstarted jobs off your list: {{reason}}',
-    hi: 'ऑफ़िस ने आपकी ड्यूटी बंद कर दी है और आज के बिना शुरू हुए काम आपकी सूची से हटा दिए हैं: {{reason}}',
+    en: 'The office took you off duty, and your unstarted jobs up to {{lastDay, date}} off your list: {{reason}}',
+    hi: 'ऑफ़िस ने आपकी ड्यूटी बंद कर दी है और {{lastDay, date}} तक के बिना शुरू हुए काम आपकी सूची से हटा दिए हैं: {{reason}}',
   },
   notice_taken_back: {
     en: 'The office took the {{service}} job off your list: {{reason}}',

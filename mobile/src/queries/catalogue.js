@@ -28,6 +28,7 @@ const searchable = (queryKey, url, q) => ({
 });
 
 export const useAdminServices = (q) => usePagedQuery(searchable([...catalogueKey, 'services'], '/admin/services', q));
+export const useAdminParts = (q) => usePagedQuery(searchable([...catalogueKey, 'parts'], '/admin/parts', q));
 export const useModelList = (q) => usePagedQuery(searchable([...carModelsKey, 'list'], '/car-models', q));
 
 /** Never from the cache: an editor must start from the prices as they are now. */
@@ -38,10 +39,6 @@ export function useAdminService(id) {
     enabled: Boolean(id),
     gcTime: 0,
   });
-}
-
-export function useAdminParts() {
-  return useScreenQuery({ queryKey: [...catalogueKey, 'parts'], queryFn: () => api.get('/admin/parts') });
 }
 
 export const usePriceHistory = () =>

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { useAction, useScreenQuery } from './base';
+import { useAction, usePagedQuery, useScreenQuery } from './base';
 import { bookingsKey } from './bookings';
 
 /** Stays busy until the booking has been read again, so that an item never shows beside a stale total. */
@@ -52,5 +52,6 @@ export const useDismissAdvice = () =>
     invalidates: [adviceKey],
   });
 
-export const useProposalRates = () =>
-  useScreenQuery({ queryKey: ['proposal-rates'], queryFn: () => api.get('/admin/proposal-rates') });
+/** Every mechanic's, or with `userId` that one's. Each page also has `latest` and the totals of `everyone`. */
+export const useProposalRates = (userId) =>
+  usePagedQuery({ queryKey: ['proposal-rates', userId], url: '/admin/proposal-rates', params: { userId } });

@@ -66,7 +66,7 @@ export const useDecide = (userId) => useAdminAction('post', `${userId}/decision`
 /** `mutate({suspended, reason})` */
 export const useSuspend = (userId) => useAdminAction('post', `${userId}/suspension`);
 
-/** `mutate({reason})` → `{returned}` */
+/** `mutate({until, reason})` → `{returned}` */
 export const useGiveDayOff = (userId) => useAdminAction('post', `${userId}/day-off`);
 
 /** `mutate({cityId?, skills?})` */

@@ -3,7 +3,7 @@ import { Card, Fact, Row, Section, Stack, Text } from '../../components';
 import { useProposalRates } from '../../queries/items';
 
 /** Each rate, with the count that it is a share of. */
-export const RATES = { aboveBook: 'fromBook', declined: 'answered', offBook: 'parts' };
+const RATES = { aboveBook: 'fromBook', declined: 'answered', offBook: 'parts' };
 
 export function RateCard({ counts, title, ...card }) {
   const { t } = useTranslation();
@@ -36,11 +36,10 @@ export function RateCard({ counts, title, ...card }) {
 /** For an admin's page about one mechanic. It draws nothing until they have proposed something. */
 export function MechanicRates({ userId }) {
   const { t } = useTranslation();
-  const { data } = useProposalRates();
-  const counts = data?.items.find(({ id }) => id === userId);
+  const { items: [counts] = [], latest } = useProposalRates(userId).data?.pages[0] ?? {};
   if (!counts) return null;
   return (
-    <Section title={t('approvals.rates.title')} note={t('approvals.rates.latest', { latest: data.latest })}>
+    <Section title={t('approvals.rates.title')} note={t('approvals.rates.latest', { latest })}>
       <RateCard counts={counts} />
     </Section>
   );

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListScreen, Row, SearchField } from '../../components';
+import { useDebounced } from '../../forms/useDebounced';
 import { useAdminParts } from '../../queries/catalogue';
 import { usePartFacts } from '../Services/wording';
-import { partsMatching } from './part-search';
 import { PartSheet } from './PartSheet';
 import { PriceRow } from './PriceRow';
 
 export function PartGrid({ frame, chips }) {
   const { t } = useTranslation();
   const factsOf = usePartFacts();
-  const parts = useAdminParts();
   const [typed, setTyped] = useState('');
+  const parts = useAdminParts(useDebounced(typed.trim()));
   const [sheet, setSheet] = useState(null);
   const add = { title: t('catalogue.parts.add'), icon: 'plus', onPress: () => setSheet({}) };
 
@@ -19,11 +19,10 @@ export function PartGrid({ frame, chips }) {
     <ListScreen
       {...frame}
       query={parts}
-      items={partsMatching(parts.data?.items ?? [], typed)}
       top={
         <>
           {chips}
-          <SearchField label={t('catalogue.parts.search')} value={typed} onChange={setTyped} />
+          <SearchField label={t('catalogue.parts.search')} maxLength={200} value={typed} onChange={setTyped} />
           <Row>
             <Button small {...add} />
           </Row>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormField, FormSwitch, QueryState, Screen, Section, useToast } from '../../components';
 import { useForm } from '../../forms/useForm';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
-import { useAdminParts, useAdminService, useSaveService } from '../../queries/catalogue';
+import { useAdminService, useSaveService } from '../../queries/catalogue';
 import {
   byClass,
   CategoryField,
@@ -24,8 +24,8 @@ const formValues = (service) => ({
   durationMin: String(service.durationMin),
   inclusions: service.inclusions.join('\n'),
   symptoms: service.symptoms.join('\n'),
-  parts: service.parts.map(({ partId, quantities }) => ({
-    partId,
+  parts: service.parts.map(({ quantities, ...usual }) => ({
+    ...usual,
     quantities: byClass((carClass) => String(quantities[carClass])),
   })),
   prices: pricesAsText(service.prices),
@@ -35,8 +35,6 @@ export default function ServiceEditorScreen({ route }) {
   const { t } = useTranslation();
   const serviceId = route.params?.serviceId;
   const query = useAdminService(serviceId);
-  // The form needs the price book too, which must not wait for the service.
-  useAdminParts();
   if (!serviceId || query.data) return <Editor opened={query.data ?? BLANK} />;
   return (
     <Screen title={t('catalogue.services.edit')}>

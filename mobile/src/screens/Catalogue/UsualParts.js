@@ -16,62 +16,33 @@ import {
   Sheet,
   Text,
 } from '../../components';
+import { useDebounced } from '../../forms/useDebounced';
 import { useAdminParts } from '../../queries/catalogue';
 import { usePartFacts } from '../Services/wording';
 import { byClass } from './editor-fields';
-import { partsMatching } from './part-search';
-
-const CHOICES_SHOWN = 30;
 
 /** The parts that a service usually needs, with a quantity for each class. */
 export function UsualParts({ control }) {
   const { t } = useTranslation();
-  const book = useAdminParts();
   const { fields, append, remove } = useFieldArray({ control, name: 'parts' });
   const [isChoosing, setChoosing] = useState(false);
 
   function add(part) {
-    append({ partId: part.id, quantities: byClass(() => '1') }, { shouldFocus: false });
+    append({ partId: part.id, part, quantities: byClass(() => '1') }, { shouldFocus: false });
     setChoosing(false);
   }
 
   return (
     <Section title={t('catalogue.usualParts.title')} note={t('catalogue.usualParts.note')}>
-      <QueryState query={book} compact>
-        {({ items }) => (
-          <>
-            {fields.map((field, index) => {
-              const part = items.find(({ id }) => id === field.partId);
-              return (
-                part && (
-                  <UsualPart
-                    key={field.id}
-                    control={control}
-                    index={index}
-                    part={part}
-                    onRemove={() => remove(index)}
-                  />
-                )
-              );
-            })}
-            {fields.length < MAX_LINES ? (
-              <Button
-                variant="tinted"
-                icon="plus"
-                title={t('catalogue.usualParts.add')}
-                onPress={() => setChoosing(true)}
-              />
-            ) : null}
-            {isChoosing ? (
-              <PartChooser
-                parts={items.filter((part) => part.active && !fields.some((field) => field.partId === part.id))}
-                onChoose={add}
-                onClose={() => setChoosing(false)}
-              />
-            ) : null}
-          </>
-        )}
-      </QueryState>
+      {fields.map(({ id, part }, index) => (
+        <UsualPart key={id} control={control} index={index} part={part} onRemove={() => remove(index)} />
+      ))}
+      {fields.length < MAX_LINES ? (
+        <Button variant="tinted" icon="plus" title={t('catalogue.usualParts.add')} onPress={() => setChoosing(true)} />
+      ) : null}
+      {isChoosing ? (
+        <PartChooser listed={fields.map(({ partId }) => partId)} onChoose={add} onClose={() => setChoosing(false)} />
+      ) : null}
     </Section>
   );
 }
@@ -115,18 +86,34 @@ function Quantity({ control, index, part, carClass }) {
   );
 }
 
-function PartChooser({ parts, onChoose, onClose }) {
+function PartChooser({ listed, onChoose, onClose }) {
   const { t } = useTranslation();
   const factsOf = usePartFacts();
   const [typed, setTyped] = useState('');
-  const matches = partsMatching(parts, typed).slice(0, CHOICES_SHOWN);
+  const book = useAdminParts(useDebounced(typed.trim()));
+  const choices = book.items?.filter(({ id, active }) => active && !listed.includes(id));
   return (
     <Sheet title={t('catalogue.usualParts.add')} onClose={onClose}>
-      <SearchField label={t('catalogue.parts.search')} value={typed} onChange={setTyped} />
-      {matches.map((part) => (
-        <ListRow key={part.id} bare title={part.name} note={factsOf(part)} onPress={() => onChoose(part)} />
-      ))}
-      {matches.length === 0 ? <Text color="muted">{t('catalogue.usualParts.none')}</Text> : null}
+      <SearchField label={t('catalogue.parts.search')} maxLength={200} value={typed} onChange={setTyped} />
+      <QueryState query={book} compact>
+        {() => (
+          <>
+            {choices.map((part) => (
+              <ListRow key={part.id} bare title={part.name} note={factsOf(part)} onPress={() => onChoose(part)} />
+            ))}
+            {book.hasNextPage ? (
+              <Button
+                variant="ghost"
+                title={t('catalogue.usualParts.more')}
+                busy={book.isFetchingNextPage}
+                onPress={book.loadMore}
+              />
+            ) : choices.length === 0 ? (
+              <Text color="muted">{t('catalogue.usualParts.none')}</Text>
+            ) : null}
+          </>
+        )}
+      </QueryState>
     </Sheet>
   );
 }

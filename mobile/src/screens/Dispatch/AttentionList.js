@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, PagedList, Text } from '../../components';
+import { Banner, Card, ListRow, PagedList, Text } from '../../components';
 import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { RequestCard } from '../Operations/RequestCard';
@@ -44,13 +44,17 @@ function AttentionRow({ entry, onOpen }) {
   );
 }
 
-export function AttentionList({ overview, callBacks = [], onOpen }) {
+/** The most pressing jobs, then the call-backs, which come a page at a time. */
+export function AttentionList({ overview, callBacks, emptyAction, onOpen }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const { attention = [], counts } = overview.data ?? {};
+  const cut = { shown: attention.length, all: counts?.attention };
   return (
     <PagedList
-      query={overview}
-      items={[...(overview.data?.attention ?? []), ...callBacks]}
+      query={overview.data ? callBacks : overview}
+      items={[...attention, ...(callBacks.items ?? [])]}
+      top={cut.all > cut.shown ? <Banner tone="warning" message={t('dispatch.mostPressing', cut)} /> : null}
       keyOf={(entry) => entry.id ?? `${entry.kind} ${entry.bookingId}`}
       gap="sm"
       style={{ paddingHorizontal: 0 }}
@@ -69,6 +73,7 @@ export function AttentionList({ overview, callBacks = [], onOpen }) {
         tone: 'success',
         title: t('dispatch.empty.attention'),
         message: t('dispatch.empty.attentionNote'),
+        action: emptyAction,
       }}
     />
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner, Row, Stack, useIsTablet, useOnline } from '../../components';
@@ -12,6 +13,7 @@ import { TeamPane } from './TeamPane';
 /** One city's board. A phone shows one pane at a time; a tablet keeps the mechanics beside the jobs. */
 export function Board({ city }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const tablet = useIsTablet();
   const online = useOnline();
   const overview = useBoardOverview(city.id);
@@ -24,15 +26,27 @@ export function Board({ city }) {
   const onDuty = mechanics?.filter(({ state }) => !['off_duty', 'barred'].includes(state)).length;
   const tabs = [
     { name: 'unassigned', count: counts?.unassigned },
-    { name: 'attention', count: attention, alarming: attention > 0 },
+    {
+      name: 'attention',
+      count: callBacks.hasNextPage && counts ? `${attention}+` : attention,
+      alarming: attention > 0,
+    },
     { name: 'assigned', count: counts?.assigned },
     ...(tablet ? [] : [{ name: 'team', count: onDuty }]),
   ].map((tab) => ({ ...tab, label: t(`dispatch.tabs.${tab.name}`) }));
   const tab = tablet && chosenTab === 'team' ? 'unassigned' : chosenTab;
 
+  // An empty pane leads to one that has jobs, or else to the latest bookings.
+  const withJobs = ['unassigned', 'assigned'].find((name) => name !== tab && counts?.[name] > 0);
+  const emptyAction = {
+    variant: 'tinted',
+    title: t(`dispatch.empty.see.${withJobs ?? 'latest'}`),
+    onPress: () => (withJobs ? setTab(withJobs) : navigation.navigate('FindBooking')),
+  };
+  const list = { emptyAction, onOpen: setOpened };
   const team = <TeamPane city={city} overview={overview} onOpen={setOpened} />;
   const panes = {
-    attention: <AttentionList overview={overview} callBacks={callBacks.items} onOpen={setOpened} />,
+    attention: <AttentionList overview={overview} callBacks={callBacks} {...list} />,
     team,
   };
 
@@ -42,7 +56,7 @@ export function Board({ city }) {
       <Row flex gap="lg" align="stretch" style={{ minHeight: 0 }}>
         <Stack flex={4} gap="sm">
           <BoardTabs tabs={tabs} value={tab} onChange={setTab} />
-          {panes[tab] ?? <JobList key={tab} city={city} group={tab} onOpen={setOpened} />}
+          {panes[tab] ?? <JobList key={tab} city={city} group={tab} {...list} />}
         </Stack>
         {tablet ? <Stack flex={5}>{team}</Stack> : null}
       </Row>

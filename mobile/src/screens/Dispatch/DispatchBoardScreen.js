@@ -54,7 +54,7 @@ export default function DispatchBoardScreen({ navigation, route }) {
                 icon="city-variant-outline"
                 title={t('dispatch.city.none')}
                 message={t('dispatch.city.noneNote')}
-                action={{ title: t('dispatch.city.add'), onPress: () => navigation.navigate('Cities') }}
+                action={{ title: t('dispatch.city.add'), onPress: () => navigation.navigate('CityForm') }}
               />
             </>
           )

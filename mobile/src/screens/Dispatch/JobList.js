@@ -81,7 +81,7 @@ function JobRow({ job, city, now, onOpen }) {
 }
 
 /** A city's unassigned or assigned jobs, earliest deadline first. */
-export function JobList({ city, group, onOpen }) {
+export function JobList({ city, group, emptyAction, onOpen }) {
   const { t } = useTranslation();
   const now = useServerNow(MINUTE / 4);
   return (
@@ -95,6 +95,7 @@ export function JobList({ city, group, onOpen }) {
         icon: 'clipboard-check-outline',
         title: t(`dispatch.empty.${group}`),
         message: t(`dispatch.empty.${group}Note`),
+        action: emptyAction,
       }}
     />
   );

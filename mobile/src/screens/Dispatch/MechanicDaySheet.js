@@ -1,32 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, ListRow, ReasonSheet, Row, Sheet, Stack, Text, useToast } from '../../components';
+import { Badge, Button, Card, ListRow, Row, Sheet, Stack, Text } from '../../components';
 import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
-import { useGiveDayOff, useMechanic } from '../../queries/mechanics';
+import { useMechanic } from '../../queries/mechanics';
 import { DialButton } from '../Operations/DialButton';
 import { DayTrack, HourMarks, kindOfStop, toneOfStop } from './DayTrack';
-
-function DayOffSheet({ id, name, onClose }) {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const dayOff = useGiveDayOff(id);
-
-  async function submit(reason) {
-    const { returned } = await dayOff.mutateAsync({ reason });
-    toast(t('dispatch.dayOff.done', { name, count: returned }));
-  }
-
-  return (
-    <ReasonSheet
-      title={t('dispatch.dayOff.title')}
-      message={t('dispatch.dayOff.message', { name })}
-      onSubmit={submit}
-      onClose={onClose}
-    />
-  );
-}
+import { TimeOffSheet } from './TimeOffSheet';
 
 export function MechanicDaySheet({ mechanic: { id, name, state, position, stops }, now, onOpen, onClose }) {
   const { t } = useTranslation();
@@ -46,7 +27,7 @@ export function MechanicDaySheet({ mechanic: { id, name, state, position, stops 
     navigation.navigate('AdminMechanic', { userId: id });
   }
 
-  if (leaving) return <DayOffSheet id={id} name={name} onClose={onClose} />;
+  if (leaving) return <TimeOffSheet id={id} name={name} onClose={onClose} />;
   return (
     <Sheet
       title={name}

@@ -66,13 +66,19 @@ export default function CouponsScreen() {
   const { t } = useTranslation();
   const query = useAllCoupons();
   const [creating, setCreating] = useState(false);
+  const add = { icon: 'plus', title: t('money.coupons.new'), onPress: () => setCreating(true) };
   return (
     <ListScreen
       title={t('money.coupons.title')}
       query={query}
       renderItem={(coupon) => <CouponCard coupon={coupon} />}
-      empty={{ icon: 'ticket-percent-outline', title: t('money.coupons.none'), message: t('money.coupons.noneNote') }}
-      footer={<Button icon="plus" title={t('money.coupons.new')} onPress={() => setCreating(true)} />}
+      empty={{
+        icon: 'ticket-percent-outline',
+        title: t('money.coupons.none'),
+        message: t('money.coupons.noneNote'),
+        action: add,
+      }}
+      footer={query.items?.length ? <Button {...add} /> : null}
     >
       {creating ? <CouponSheet onClose={() => setCreating(false)} /> : null}
     </ListScreen>

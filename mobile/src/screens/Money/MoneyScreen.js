@@ -1,4 +1,4 @@
-import { cityDate } from '@doorstep/core/city-time';
+import { cityDate, DAY, startOfCityDate } from '@doorstep/core/city-time';
 import { formatMoney } from '@doorstep/core/money';
 import { isHeld } from '@doorstep/core/payments';
 import { useState } from 'react';
@@ -120,14 +120,26 @@ const ROWS = { matches: PaymentMatter, disputes: PaymentMatter, refunds: RefundM
 export default function MoneyScreen({ navigation }) {
   const { t } = useTranslation();
   const today = cityDate(serverNow());
-  const [list, setList] = useState('matches');
+  const [chosen, setList] = useState(null);
   const [q, setQ] = useState('');
   const [date, setDate] = useState(today);
   const sizes = useQueueSizes().data;
-  const query = useMoneyList(list, { matches: { q }, collections: { date: date || today } }[list]);
+  const waiting = Object.keys(LISTS).find((name) => sizes?.[name] > 0);
+  // It opens on the first list with work in it, and stays there when that work is done.
+  if (sizes && !chosen) setList(waiting ?? 'matches');
+  const list = chosen ?? 'matches';
+  const day = date || today;
+  const query = useMoneyList(list, { matches: { q }, collections: { date: day } }[list]);
 
   const Item = ROWS[list];
   const emptyKey = `money.empty.${list === 'matches' && q.trim() ? 'search' : list}`;
+  function emptyAction() {
+    if (list === 'matches' && q.trim()) return { title: t('catalogue.clearSearch'), onPress: () => setQ('') };
+    if (waiting && waiting !== list) return { title: t(`money.see.${waiting}`), onPress: () => setList(waiting) };
+    if (list !== 'collections') return { title: t('money.see.collections'), onPress: () => setList('collections') };
+    return { title: t('money.see.dayBefore'), onPress: () => setDate(cityDate(startOfCityDate(day) - DAY)) };
+  }
+
   const options = Object.keys(LISTS).map((value) => ({
     value,
     label: dotted(t(`money.lists.${value}`), sizes?.[value]),
@@ -162,7 +174,12 @@ export default function MoneyScreen({ navigation }) {
       query={query}
       top={top}
       renderItem={(item) => <Item item={item} navigation={navigation} />}
-      empty={{ icon: LISTS[list], title: t(`${emptyKey}.title`), message: t(`${emptyKey}.note`) }}
+      empty={{
+        icon: LISTS[list],
+        title: t(`${emptyKey}.title`),
+        message: t(`${emptyKey}.note`),
+        action: { variant: 'tinted', ...emptyAction() },
+      }}
     />
   );
 }

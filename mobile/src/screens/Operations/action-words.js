@@ -21,6 +21,7 @@ export function useActionWords() {
     upiId: String,
     gstin: String,
     date: (date) => when.date(startOfCityDate(date)),
+    until: (date) => worded('until')(when.date(startOfCityDate(date))),
     slotStart: when.dayTime,
     capacity: worded('capacity'),
     radiusKm: worded('radiusKm'),

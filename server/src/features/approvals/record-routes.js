@@ -1,7 +1,10 @@
+import { id } from '@doorstep/core/fields';
+import { sum } from '@doorstep/core/money';
 import * as z from 'zod';
 import { findRow, found, updateRow } from '../../platform/database/rows.js';
 import { ADMIN, CUSTOMER, SIGNED_IN } from '../../platform/http/access.js';
-import { isoTime, listOf, nothing, orNull } from '../../platform/http/answers.js';
+import { isoTime, listOf, nothing, orNull, pageQuery } from '../../platform/http/answers.js';
+import { pageOfList } from '../../platform/http/page-of-list.js';
 import { readBooking } from '../bookings/records.js';
 import { ownCar } from '../garage/cars.js';
 import { adviceOn } from './advice.js';
@@ -26,9 +29,7 @@ const adviceAnswer = itemAnswer
   .pick({ id: true, bookingId: true, name: true, price: true, reason: true, urgency: true, photoIds: true })
   .extend({ decidedAt: isoTime, serviceId: orNull(text) });
 
-const rateAnswer = z.object({
-  id: text,
-  name: text,
+const ratesAnswer = z.object({
   proposed: count,
   parts: count,
   fromBook: count,
@@ -84,7 +85,13 @@ export default [
     url: '/admin/proposal-rates',
     summary: 'Count each mechanic’s above-book prices and declined proposals',
     access: ADMIN,
-    answer: listOf(rateAnswer).extend({ latest: z.int() }),
-    handle: proposalRates,
+    query: pageQuery.extend({ userId: id.optional() }),
+    answer: listOf(ratesAnswer.extend({ id: text, name: text })).extend({ latest: z.int(), everyone: ratesAnswer }),
+    async handle(ctx, { query: { userId, cursor } }) {
+      const { latest, items } = await proposalRates(ctx);
+      const totals = Object.keys(ratesAnswer.shape).map((name) => [name, sum(items.map((row) => row[name]))]);
+      const wanted = userId ? items.filter((row) => row.id === userId) : items;
+      return { ...pageOfList(wanted, cursor), latest, everyone: Object.fromEntries(totals) };
+    },
   },
 ];

@@ -15,9 +15,16 @@ import { findRow, found } from '../../platform/database/rows.js';
 import { ADMIN } from '../../platform/http/access.js';
 import { listOf, nothing, pageQuery } from '../../platform/http/answers.js';
 import { pageOfList } from '../../platform/http/page-of-list.js';
-import { adminPartAnswer, adminServiceAnswer, carModelAnswer, importAnswer, priceChangeAnswer } from './answers.js';
+import {
+  adminPartAnswer,
+  adminServiceAnswer,
+  carModelAnswer,
+  editedServiceAnswer,
+  importAnswer,
+  priceChangeAnswer,
+} from './answers.js';
 import { saveModel } from './car-models.js';
-import { listParts, savePart } from './parts.js';
+import { listParts, partsById, partsMatching, savePart } from './parts.js';
 import { writePriceFile } from './price-file.js';
 import { priceHistory } from './price-history.js';
 import { importPrices, readUpload } from './price-import.js';
@@ -84,16 +91,24 @@ export default [
     url: '/admin/services/:id',
     summary: 'Read a service for editing',
     access: ADMIN,
-    answer: adminServiceAnswer,
-    handle: async (ctx, { params }) => found(await findRow(ctx, 'services', params.id)),
+    answer: editedServiceAnswer,
+    async handle(ctx, { params }) {
+      const service = found(await findRow(ctx, 'services', params.id));
+      const book = await partsById(
+        ctx,
+        service.parts.map(({ partId }) => partId),
+      );
+      return { ...service, parts: service.parts.map((usual) => ({ ...usual, part: book.get(usual.partId) })) };
+    },
   },
   {
     method: 'GET',
     url: '/admin/parts',
-    summary: 'Read the whole parts price book',
+    summary: 'List or search the parts price book',
     access: ADMIN,
+    query: pageQuery.extend({ q: searchText }),
     answer: listOf(adminPartAnswer),
-    handle: async (ctx) => ({ items: await listParts(ctx) }),
+    handle: async (ctx, { query }) => pageOfList(partsMatching(await listParts(ctx), query.q), query.cursor),
   },
   {
     method: 'POST',

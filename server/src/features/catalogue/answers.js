@@ -48,10 +48,8 @@ export const estimatedPartAnswer = partFacts.extend({
 
 export const pricedServiceAnswer = service.extend({ price: money.nullable() });
 export const serviceDetailAnswer = pricedServiceAnswer.extend({ estimatedParts: z.array(estimatedPartAnswer) });
-export const adminServiceAnswer = service.extend({
-  symptoms: texts,
-  parts: z.array(z.object({ partId: text, quantities: byClass })),
-});
+const usualPart = z.object({ partId: text, quantities: byClass });
+export const adminServiceAnswer = service.extend({ symptoms: texts, parts: z.array(usualPart) });
 
 export const pricedPartAnswer = partFacts.extend({ id: text, category: text, unitPrice: money });
 export const adminPartAnswer = partFacts.extend({
@@ -61,6 +59,10 @@ export const adminPartAnswer = partFacts.extend({
   prices: byClass,
   active: z.boolean(),
   sample: z.boolean(),
+});
+
+export const editedServiceAnswer = adminServiceAnswer.extend({
+  parts: z.array(usualPart.extend({ part: adminPartAnswer })),
 });
 
 const priceMove = z.object({ carClass: text, from: money.nullable(), to: money.nullable() });

@@ -7,6 +7,12 @@ export const listParts = async (ctx) => {
   return parts.sort((a, b) => a.name.localeCompare(b.name, 'en'));
 };
 
+/** Parts whose name or brand holds every typed word. */
+export function partsMatching(parts, typed) {
+  const words = typed.toLowerCase().split(/\s+/);
+  return parts.filter(({ name, brand }) => words.every((word) => `${name} ${brand}`.toLowerCase().includes(word)));
+}
+
 export async function partsById(ctx, ids) {
   const parts = await rowsWhere(ctx, 'parts', 'id', ids);
   return new Map(parts.map((part) => [part.id, part]));

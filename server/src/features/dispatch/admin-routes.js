@@ -1,5 +1,6 @@
-import { id, reason } from '@doorstep/core/fields';
+import { id } from '@doorstep/core/fields';
 import { newOffer, passingOn, takingBack, withdrawal } from '@doorstep/core/inputs/dispatch';
+import { timeOff } from '@doorstep/core/inputs/operations';
 import * as z from 'zod';
 import { ADMIN } from '../../platform/http/access.js';
 import { nothing } from '../../platform/http/answers.js';
@@ -91,10 +92,10 @@ export default [
   {
     method: 'POST',
     url: '/admin/mechanics/:userId/day-off',
-    summary: 'Take a mechanic off duty, and today’s unstarted jobs back',
+    summary: 'Take a mechanic off duty, and take back their unstarted jobs up to a day',
     access: ADMIN,
-    body: z.object({ reason }),
+    body: timeOff,
     answer: z.object({ returned: z.int() }),
-    handle: async (ctx, { params, body }) => ({ returned: await giveDayOff(ctx, params.userId, body.reason) }),
+    handle: async (ctx, { params, body }) => ({ returned: await giveDayOff(ctx, params.userId, body) }),
   },
 ];

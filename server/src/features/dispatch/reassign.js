@@ -1,6 +1,6 @@
 // Taking a job from its mechanic: back to the board before the handover, straight to another mechanic after it.
 import { isBeforeHandover, isUnderWay, OPEN_STATUSES } from '@doorstep/core/booking-status';
-import { endOfCityDay } from '@doorstep/core/city-time';
+import { cityDate, endOfCityDay, startOfCityDate } from '@doorstep/core/city-time';
 import { INSTANT_WAIT } from '@doorstep/core/dispatch/day-plan';
 import { Refusal } from '@doorstep/core/refusal';
 import { insertRow } from '../../platform/database/rows.js';
@@ -46,22 +46,24 @@ export async function takeBack(ctx, booking, { reason, ...choice }) {
 }
 
 /**
- * For a mechanic who is sick or called away. They go off duty, and the jobs due today that they have not started
- * return to the board as if given back. The reason is kept from customers. Gives how many returned.
+ * For a mechanic who is sick or called away. They go off duty, and the jobs due by the end of `until` that they
+ * have not started return to the board as if given back. The reason is kept from customers. Gives how many returned.
  */
-export async function giveDayOff(ctx, mechanicId, reason) {
-  const dueToday = (where) => where('slotStart', 'is', null).or('slotStart', '<=', endOfCityDay(ctx.now));
+export async function giveDayOff(ctx, mechanicId, { reason, until = cityDate(ctx.now) }) {
+  if (until < cityDate(ctx.now)) throw new Refusal('date_passed', { field: 'until' });
+  const lastDay = startOfCityDate(until);
+  const isDue = (where) => where('slotStart', 'is', null).or('slotStart', '<=', endOfCityDay(lastDay));
   const held = await ctx.db
     .selectFrom('bookings')
     .selectAll()
     .where('mechanicId', '=', mechanicId)
     .where('status', 'in', OPEN_STATUSES)
-    .where(dueToday)
+    .where(isDue)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
   await endDuty(ctx, await lockMechanic(ctx, mechanicId));
-  await notify(ctx, mechanicId, 'day_off', { reason });
+  await notify(ctx, mechanicId, 'day_off', { reason, lastDay });
 
   const unstarted = held.filter(isBeforeHandover);
   for (const booking of unstarted) {

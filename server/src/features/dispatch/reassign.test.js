@@ -40,6 +40,20 @@ describeOnBoth('changing a job’s mechanic', (world) => {
     );
   });
 
+  it('takes back the jobs of every day off, up to the last', async () => {
+    const { admin, mechanic, owner, booking: today } = await world.make.job();
+    const { items: slots } = await owner.get(`/slots?cityId=${today.cityId}`);
+    const lastOfTomorrow = await world.make.job({ mechanic, slotId: slots[11].id });
+    const dayAfter = await world.make.job({ mechanic, slotId: slots[12].id });
+    const giveOff = (until) => admin.try.post(`/admin/mechanics/${mechanic.id}/day-off`, { until, reason: 'Fever' });
+
+    await assertRefused(giveOff('2030-01-08'), 422, 'date_passed', 'until');
+    assert.deepEqual((await giveOff('2030-01-10')).body, { returned: 2 });
+    const statusOf = async ({ booking }) => (await admin.get(`/bookings/${booking.id}`)).status;
+    assert.deepEqual([await statusOf(lastOfTomorrow), await statusOf(dayAfter)], ['requested', 'assigned']);
+    assert.match((await mechanic.get('/notices')).items[0].text, /up to 10 Jan 2030 off your list: Fever/);
+  });
+
   it('lets a mechanic give a job back, which ends their access and tracking and waives the fee', async () => {
     const town = await townIn(world, { autoDispatch: true });
     const job = await town.job({ status: 'en_route' });

@@ -10,6 +10,7 @@ import {
 import * as z from 'zod';
 import { ADMIN } from '../../platform/http/access.js';
 import { listOf, pageQuery } from '../../platform/http/answers.js';
+import { pageOfList } from '../../platform/http/page-of-list.js';
 import { lockBooking } from '../bookings/records.js';
 import { bookingAnswer, viewBooking } from '../bookings/view.js';
 import { closeJob, recordReceipt, recordTransfer, refund, waive } from './adjustments.js';
@@ -107,8 +108,8 @@ export default [
     url: '/admin/money/collections',
     summary: 'List what each mechanic collected on a day',
     access: ADMIN,
-    query: z.object({ date: time.optional() }),
+    query: pageQuery.extend({ date: time.optional() }),
     answer: listOf(z.object({ id: text, name: text, jobs: whole, cash: whole, upi: whole, unconfirmed: whole })),
-    handle: async (ctx, { query }) => ({ items: await collectionsOn(ctx, query.date ?? ctx.now) }),
+    handle: async (ctx, { query }) => pageOfList(await collectionsOn(ctx, query.date ?? ctx.now), query.cursor),
   },
 ];
