@@ -15,7 +15,7 @@ const world = await openWorld();
 try {
   await setScene(world);
   const backup = join(world.settings.dataFolder, 'backup');
-  snapshotFile(world.settings.databaseFile, backup);
+  await snapshotFile(world.settings.databaseFile, backup);
   mkdirSync(folder, { recursive: true });
   writeFileSync(fixture, gzipSync(readFileSync(backup), { level: 9 }));
   console.log(`Wrote ${fixture}`);

@@ -12,6 +12,7 @@ import {
   rmSync,
   statSync,
 } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
 import { readFact, writeFact } from '../platform/facts.js';
 import { currentMigration, migrate } from '../platform/migrations/index.js';
@@ -48,6 +49,8 @@ export async function backup(name) {
   const settings = readSettings(process.env);
   const file = resolve(name);
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Give the backup a new name.`);
+  // On a small machine, the server comes first.
+  setPriority(constants.priority.PRIORITY_LOW);
 
   await withExistingDatabase(settings, (db, migration) =>
     withWorkingFile(dirname(file), async (databaseFile) => {
@@ -56,7 +59,7 @@ export async function backup(name) {
         await withDatabase({ databaseFile }, (copy) => migrate(copy, migration).then(() => copyRows(db, copy)));
         foldLog(databaseFile);
       } else {
-        snapshotFile(settings.databaseFile, databaseFile);
+        await snapshotFile(settings.databaseFile, databaseFile);
       }
       const damage = damageInFile(databaseFile);
       if (damage) throw new OperatorError(`The copy came out damaged, so it was not kept: ${damage}`);

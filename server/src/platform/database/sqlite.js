@@ -40,8 +40,9 @@ class Connection {
 
   async executeQuery({ sql, parameters }) {
     if (this.#inTransaction) return this.commits.run(sql, parameters);
-    // The second connection sees committed rows only, and never waits for a writer.
-    if (this.reader?.onlyReads(sql)) return this.reader.run(sql, parameters);
+    // The second connection sees committed rows only, and never waits. But every write empties its cache.
+    const reader = this.writer.connection.inTransaction ? this.reader : this.writer;
+    if (reader?.onlyReads(sql)) return reader.run(sql, parameters);
     if (sql.includes(UNSYNCED_MARK)) return this.commits.runUnsynced(sql, parameters);
 
     await this.begin();

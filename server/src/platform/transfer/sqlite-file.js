@@ -1,4 +1,9 @@
+import { open } from 'node:fs/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import Database from 'better-sqlite3';
+import { runInWorker } from '../workers.js';
+
+const SYNC_EVERY_MS = 10;
 
 function withFile(file, options, work) {
   const connection = new Database(file, { fileMustExist: true, ...options });
@@ -9,9 +14,20 @@ function withFile(file, options, work) {
   }
 }
 
-/** Writes a consistent copy, without holding up a server that is using the file. */
-export const snapshotFile = (file, target) =>
+export const vacuumInto = ({ file, target }) =>
   withFile(file, { readonly: true }, (connection) => connection.prepare('vacuum into ?').run(target));
+
+/** Writes a consistent copy, without holding up a server that is using the file. */
+export async function snapshotFile(file, target) {
+  const copy = await open(target, 'wx');
+  let isCopying = true;
+  // Left to the end, the whole copy would reach the disk at once, and the server's commits would queue behind it.
+  async function keepSyncing() {
+    while (isCopying) await copy.datasync().then(() => pause(SYNC_EVERY_MS));
+  }
+  const copying = runInWorker(import.meta.url, 'vacuumInto', { file, target }).finally(() => (isCopying = false));
+  await Promise.all([copying, keepSyncing()]).finally(() => copy.close());
+}
 
 /** SQLite's account of the first damage that it finds, or undefined. */
 export function damageInFile(file) {
