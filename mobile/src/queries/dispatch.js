@@ -1,5 +1,6 @@
+import { usePrefetchInfiniteQuery, usePrefetchQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { useAction, usePagedQuery, useScreenQuery } from './base';
+import { pagedOptions, useAction, usePagedQuery, useScreenQuery } from './base';
 import { bookingsKey } from './bookings';
 
 const live = { refetchInterval: 5000, staleTime: 0 };
@@ -7,16 +8,27 @@ const live = { refetchInterval: 5000, staleTime: 0 };
 // Under `bookingsKey`, so that whatever changes a booking refreshes the board too.
 const boardKey = [...bookingsKey, 'dispatch'];
 
-/** `group` is 'unassigned' or 'assigned'. */
-export const useBoardJobs = (cityId, group) =>
-  usePagedQuery({ queryKey: [...boardKey, group, cityId], url: '/admin/dispatch', params: { cityId, group }, ...live });
+const jobsOf = (cityId, group) => ({
+  queryKey: [...boardKey, group, cityId],
+  url: '/admin/dispatch',
+  params: { cityId, group },
+});
 
-export const useBoardOverview = (cityId) =>
-  useScreenQuery({
-    queryKey: [...boardKey, 'overview', cityId],
-    queryFn: () => api.get('/admin/dispatch/overview', { cityId }),
-    ...live,
-  });
+const overviewOf = (cityId) => ({
+  queryKey: [...boardKey, 'overview', cityId],
+  queryFn: () => api.get('/admin/dispatch/overview', { cityId }),
+});
+
+/** `group` is 'unassigned' or 'assigned'. */
+export const useBoardJobs = (cityId, group) => usePagedQuery({ ...jobsOf(cityId, group), ...live });
+
+export const useBoardOverview = (cityId) => useScreenQuery({ ...overviewOf(cityId), ...live });
+
+/** Fetches what the board opens on, once. */
+export function useBoardAhead(cityId) {
+  usePrefetchInfiniteQuery(pagedOptions(jobsOf(cityId, 'unassigned')));
+  usePrefetchQuery(overviewOf(cityId));
+}
 
 export const useCandidates = (bookingId) =>
   useScreenQuery({

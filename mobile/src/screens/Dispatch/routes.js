@@ -1,11 +1,5 @@
 import { lazyScreen } from '../../navigation/lazy-screen';
-import { useCities } from '../../queries/cities';
-
-/** The board can ask for nothing until it has its city, so the cities are fetched beside its code. */
-function CitiesAhead() {
-  useCities();
-  return null;
-}
+import { BoardAhead } from './BoardAhead';
 
 export default [
   {
@@ -16,4 +10,4 @@ export default [
   },
 ];
 
-export const companions = [{ roles: ['admin'], component: CitiesAhead }];
+export const companions = [{ roles: ['admin'], component: BoardAhead }];

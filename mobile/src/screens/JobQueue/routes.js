@@ -1,9 +1,18 @@
 import { lazyScreen } from '../../navigation/lazy-screen';
+import { useJobs } from '../../queries/jobs';
+import { useMechanicProfile } from '../../queries/mechanics';
 import { OfferHaptics } from './OfferHaptics';
+
+/** Fetches what the queue shows beside its code, instead of after it. */
+function QueueAhead() {
+  useJobs();
+  useMechanicProfile();
+  return null;
+}
 
 export default [
   { name: 'JobQueue', path: 'jobs', roles: ['mechanic'], screen: lazyScreen(() => import('./JobQueueScreen')) },
   { name: 'PastJobs', path: 'past-jobs', roles: ['mechanic'], screen: lazyScreen(() => import('./PastJobsScreen')) },
 ];
 
-export const companions = [{ roles: ['mechanic'], component: OfferHaptics }];
+export const companions = [OfferHaptics, QueueAhead].map((component) => ({ roles: ['mechanic'], component }));
