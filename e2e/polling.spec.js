@@ -1,9 +1,10 @@
-import { MINUTE } from '@doorstep/core/city-time';
+import { MINUTE, SECOND } from '@doorstep/core/city-time';
 import { expect, test } from './support/index.js';
 import { setVisibility, watchTraffic } from './support/traffic.js';
 
 const TRACK = 'GET /bookings/:id/track';
 const BOOKING = 'GET /bookings/:id';
+const POSITION = 'POST /jobs/:id/location';
 
 test('tracking polls only the track, and nothing once it is covered or in the background', async ({ world, open }) => {
   const { owner, mechanic, booking } = await world.make.job({ status: 'in_progress' });
@@ -28,4 +29,29 @@ test('tracking polls only the track, and nothing once it is covered or in the ba
   await page.getByRole('button', { name: 'Report a problem' }).click();
   await expect(page.getByRole('heading', { name: 'Report a problem' })).toBeVisible();
   expect(Object.keys(await traffic.during(MINUTE))).not.toContain(TRACK);
+});
+
+test('a mechanic on a job posts positions and little else, yet hears of news at once', async ({ world, open }) => {
+  const { owner, mechanic, admin, booking } = await world.make.job({ status: 'in_progress' });
+  const item = await mechanic.post(`/bookings/${booking.id}/items`, { kind: 'extra', name: 'Horn', price: 800_00 });
+  const geolocation = { latitude: owner.address.lat, longitude: owner.address.lng };
+  const page = await open(mechanic, '', { permissions: ['geolocation'], geolocation });
+  const traffic = await watchTraffic(page);
+  await Promise.all([page.waitForResponse(/\/location$/), page.goto(`jobs/${booking.id}`)]);
+
+  const { [POSITION]: positions, ...others } = await traffic.during(2 * MINUTE);
+  expect(positions).toBeGreaterThanOrEqual(8);
+  expect(Object.values(others).reduce((sum, count) => sum + count, 0)).toBeLessThanOrEqual(6);
+
+  await owner.patch(`/items/${item.id}`, { approval: 'approved', version: item.version });
+  const next = await world.make.booking(owner);
+  await admin.post(`/admin/bookings/${next.id}/offer`, { mechanicId: mechanic.id, overrule: true });
+  expect(await traffic.during(20 * SECOND)).toHaveProperty(['GET /jobs']);
+  await expect(
+    page
+      .getByText(/approved.*Horn|Horn.*approved/i)
+      .or(page.getByText('Approved'))
+      .first(),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: /offer: General check/i })).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { bookingsKey } from './bookings';
 
 // A new offer comes through the PushChannel. Nothing announces one that is withdrawn, so a live offer is watched.
 const OFFER_POLL_MS = 5000;
-const QUIET_POLL_MS = 60_000;
+const QUIET_POLL_MS = 5 * 60_000;
 
 export const jobsKey = ['jobs'];
 

@@ -5,7 +5,9 @@ import { bookingsKey } from './bookings';
 import { meKey } from './me';
 import { waitingKey } from './waiting';
 
-const POLL_MS = 10_000;
+const LIST_POLL_MS = 30_000;
+// A decision, a suspension or a job taken back comes as a notice, which refreshes it. This catches the rest.
+const PROFILE_POLL_MS = 5 * 60_000;
 
 // It names the job under way, so it sits with the jobs and is refreshed by whatever changes one.
 const profileKey = ['jobs', 'profile'];
@@ -16,7 +18,7 @@ export function useMechanicProfile() {
   return useQuery({
     queryKey: profileKey,
     queryFn: () => api.get('/mechanic/profile').catch((error) => (error.status === 404 ? null : Promise.reject(error))),
-    refetchInterval: ({ state }) => Boolean(state.data) && POLL_MS,
+    refetchInterval: ({ state }) => Boolean(state.data) && PROFILE_POLL_MS,
     meta: { offline: true },
   });
 }
@@ -42,7 +44,7 @@ export function useMechanics(filter) {
     url: '/admin/mechanics',
     params: filter,
     placeholderData: filter.q ? keepPreviousData : undefined,
-    refetchInterval: 3 * POLL_MS,
+    refetchInterval: LIST_POLL_MS,
   });
 }
 

@@ -3,12 +3,14 @@ import { api } from './api';
 
 const POLL_MS = 5000;
 const RESTING_POLL_MS = 60_000;
+// A mechanic at rest posts a position every 10 s, and the next fix may take a moment.
+const HINT_LASTS_MS = 15_000;
 
 /**
  * @typedef {object} PushChannel
  * @property {() => () => void} register Starts delivery for the signed-in account, and returns how to stop it.
  * @property {(handler: (notice: object) => void) => () => void} onMessage Returns how to unsubscribe.
- * @property {(isQuiet: boolean) => void} hint What another poll just learnt: whether the job on screen is unchanged.
+ * @property {(isQuiet: boolean) => void} hint What a job's own track poll or position post just learnt.
  */
 
 /** @returns {PushChannel} One that needs no vendor: it polls the inbox while the app is in front. */
@@ -16,10 +18,11 @@ export function createPollingChannel() {
   const handlers = new Set();
   let quietUntil = 0;
   let hasNews = false;
+  let pollNow;
 
   function register() {
     let stopped = false;
-    let timer;
+    let isAsking = false;
     let newestId;
     let caughtUp = false;
     let askedAt = 0;
@@ -35,19 +38,23 @@ export function createPollingChannel() {
       askedAt = Date.now();
     }
 
-    // While the track poll vouches for the job, the inbox is read only for news of anything else.
+    // While hints say that nothing has changed, the inbox is read only for what they can't know.
     const isResting = () => !hasNews && Date.now() < Math.min(quietUntil, askedAt + RESTING_POLL_MS);
 
     async function poll() {
+      if (stopped || isAsking || !focusManager.isFocused() || isResting()) return;
+      isAsking = true;
       // A failed poll loses nothing: the next one asks from the same notice.
-      if (focusManager.isFocused() && !isResting()) await deliverNew().catch(() => {});
-      if (!stopped) timer = setTimeout(poll, POLL_MS);
+      await deliverNew().catch(() => (hasNews = true));
+      isAsking = false;
     }
 
+    const timer = setInterval(poll, POLL_MS);
+    pollNow = poll;
     poll();
     return () => {
       stopped = true;
-      clearTimeout(timer);
+      clearInterval(timer);
     };
   }
 
@@ -57,8 +64,10 @@ export function createPollingChannel() {
   }
 
   function hint(isQuiet) {
-    if (!isQuiet) hasNews = true;
-    quietUntil = Date.now() + 2 * POLL_MS;
+    quietUntil = Date.now() + HINT_LASTS_MS;
+    if (isQuiet) return;
+    hasNews = true;
+    pollNow?.();
   }
 
   return { register, onMessage, hint };

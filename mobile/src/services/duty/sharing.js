@@ -4,6 +4,7 @@ import { coarsen, DUTY_REPORT_GAP, isReportDue } from '@doorstep/core/positions'
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { api } from '../api';
+import { pushChannel } from '../push-channel';
 import { serverNow } from '../server-clock';
 import { useSession } from '../session';
 import { announceOffers } from './offer-alerts';
@@ -12,6 +13,8 @@ import { createWatcher } from './watcher';
 export { worksInBackground } from './watcher';
 
 const CHECK_IN_GAP_MS = 15_000;
+// On a job, the answer to each position says whether there is anything to check.
+const JOB_CHECK_IN_GAP_MS = 5 * 60_000;
 const ROUGH_METRES = 100;
 const ROUGH_WAIT_MS = 30_000;
 const NO_LONGER_A_MECHANIC = [401, 403, 404];
@@ -23,6 +26,7 @@ export const useSharing = create(() => ({ mode: undefined, jobId: null, sent: nu
 const watcher = createWatcher(handleFix);
 let lastChange = Promise.resolve();
 let checkedInAt = 0;
+let checkedNoticeId;
 let isBusy = false;
 
 export const modeOf = ({ onDuty, activeJobId }) => (activeJobId ? 'job' : onDuty ? 'duty' : 'off');
@@ -57,28 +61,42 @@ async function checkIn() {
   if (profile.onDuty) await announceOffers();
 }
 
+/** An offer, an approval and every other change that concerns a mechanic comes with a notice. */
+async function followNotices({ newestNoticeId }) {
+  const isQuiet = newestNoticeId === checkedNoticeId;
+  pushChannel.hint(isQuiet);
+  // In front, the notice itself refreshes the profile and the queue.
+  if (!isQuiet && AppState.currentState !== 'active') await checkIn();
+  checkedNoticeId = newestNoticeId;
+}
+
 async function report(fix) {
   const { mode, jobId, sent } = useSharing.getState();
   const now = Date.now();
+  const noteSent = () => useSharing.setState({ sent: { ...fix, at: now, serverAt: serverNow() } });
   if (mode === 'job' && isReportDue(sent, fix, now)) {
     // A fix from a cell tower is worth sending only when the satellites have been gone a while.
     if (fix.accuracy > ROUGH_METRES && sent?.accuracy <= ROUGH_METRES && now - sent.at < ROUGH_WAIT_MS) return;
-    await api.post(`/jobs/${jobId}/location`, { lat: fix.lat, lng: fix.lng, at: new Date(fix.at).toISOString() });
+    const position = { lat: fix.lat, lng: fix.lng, at: new Date(fix.at).toISOString() };
+    const answer = await api.post(`/jobs/${jobId}/location`, position);
+    noteSent();
+    await followNotices(answer);
   } else if (mode === 'duty' && (!sent || Math.abs(now - sent.at) >= DUTY_REPORT_GAP)) {
     await api.post('/mechanic/position', coarsen(fix));
-  } else return;
-  useSharing.setState({ sent: { ...fix, at: now, serverAt: serverNow() } });
+    noteSent();
+  }
 }
 
 async function handleFix(fix) {
   if (isBusy) return;
   isBusy = true;
   try {
-    if (Math.abs(Date.now() - checkedInAt) >= CHECK_IN_GAP_MS) await checkIn();
+    const gap = useSharing.getState().mode === 'job' ? JOB_CHECK_IN_GAP_MS : CHECK_IN_GAP_MS;
+    if (Math.abs(Date.now() - checkedInAt) >= gap) await checkIn();
     await report(fix);
   } catch (error) {
     // A refusal means that the job or the duty has ended. Without a network, the next fix simply tries again.
-    if ([404, 409].includes(error.status)) checkedInAt = 0;
+    if ([403, 404, 409].includes(error.status)) checkedInAt = 0;
   } finally {
     isBusy = false;
   }

@@ -18,13 +18,14 @@ jest.mock('expo-location', () => ({
 function launch({ profile, appState = 'background', jobs = [] }) {
   jest.resetModules();
   require('react-native').AppState.currentState = appState;
-  const server = { profile };
+  const server = { profile, jobs, newestNoticeId: null };
   const { api } = require('../api');
   api.get.mockImplementation(async (url) => {
-    if (url === '/jobs') return { items: jobs };
+    if (url === '/jobs') return { items: server.jobs };
     if (server.profile.status) throw server.profile;
     return server.profile;
   });
+  api.post.mockImplementation(async () => ({ newestNoticeId: server.newestNoticeId }));
   const sharing = require('./sharing');
   const [[, task]] = require('expo-task-manager').defineTask.mock.calls;
   const located = (latitude, { ageMs = 0, accuracy = 8 } = {}) => ({
@@ -106,4 +107,22 @@ test('an offer rings once on a locked phone', async () => {
   await wake(located(12.971));
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.body).toMatch(/^Jump start/);
+});
+
+test('on a job a locked phone only posts positions, until an answer tells of a notice', async () => {
+  const { api, server, wake, located, Notifications } = launch({ profile: ON_JOB });
+  async function rest() {
+    jest.advanceTimersByTime(10_000);
+    await wake(located(12.971));
+  }
+  await rest();
+  api.get.mockClear();
+  for (let post = 0; post < 12; post += 1) await rest();
+  expect(api.get).not.toHaveBeenCalled();
+
+  Object.assign(server, { jobs: [OFFER], newestNoticeId: 'notice-1' });
+  api.get.mockRejectedValueOnce({ status: 0 });
+  await rest();
+  await rest();
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
 });

@@ -2,17 +2,17 @@ import { STATUSES } from '@doorstep/core/booking-status';
 import { jobFix } from '@doorstep/core/inputs/mechanics';
 import * as z from 'zod';
 import { ADMIN, CUSTOMER, MECHANIC } from '../../platform/http/access.js';
-import { isoTime, nothing, orNull } from '../../platform/http/answers.js';
+import { isoTime, orNull } from '../../platform/http/answers.js';
 import { readTrack, recordFix } from './tracking.js';
 
 export default [
   {
     method: 'POST',
     url: '/jobs/:id/location',
-    summary: 'Report your position during a job',
+    summary: 'Report your position during a job, and learn whether there is a new notice',
     access: MECHANIC,
     body: jobFix,
-    answer: nothing,
+    answer: z.object({ newestNoticeId: z.string().nullable() }),
     transaction: false,
     routine: true,
     handle: (ctx, { params, body }) => recordFix(ctx, params.id, body),

@@ -27,6 +27,9 @@ const FIX_COLUMNS = {
 const ifUnlocked = (db) =>
   db.selectFrom('mechanics as own').select('id').whereRef('id', '=', 'given.mechanicId').forNoKeyUpdate().skipLocked();
 
+// The mechanic's app asks for its notices, offers and profile only when this changes.
+const NEWEST_NOTICE = sql`(select max(id) from notices where "userId" = mechanics.id)`.as('newestNoticeId');
+
 // No wait for the disk, since a lost position is replaced within seconds.
 const advanceAll = (db) => sql`
   update mechanics
@@ -34,7 +37,7 @@ const advanceAll = (db) => sql`
   from given
   where id = ${ifUnlocked(db)} and "positionJobId" = "jobId" and "phoneAt" < at and "locatedAt" <= "placedAt"
     and id = (select "mechanicId" from bookings where id = "jobId" and ${UNDER_WAY})
-  returning id, "positionJobId", "phoneAt", ${withoutWaitingForDisk(db)}
+  returning id, "positionJobId", "phoneAt", ${NEWEST_NOTICE}, ${withoutWaitingForDisk(db)}
 `;
 
 /** Takes a fix that is plainly the newest of an open job. Gives false if it needs a closer look. */
@@ -43,7 +46,7 @@ const advancePosition = sharedQuery(async (ctx, fixes) => {
   const byMechanic = new Map(moved.map((row) => [row.id, row]));
   return fixes.map(({ mechanicId, jobId, at }) => {
     const row = byMechanic.get(mechanicId);
-    return row?.positionJobId === jobId && row.phoneAt === at;
+    return row?.positionJobId === jobId && row.phoneAt === at && row;
   });
 });
 
@@ -59,12 +62,13 @@ async function weighFix(ctx, jobId, { lat, lng, at: phoneAt }) {
     heardAt: ctx.now,
     ...(locatedAt !== null && { lat, lng, locatedAt, phoneAt, positionJobId: jobId }),
   });
+  return ctx.db.selectFrom('mechanics').select(NEWEST_NOTICE).where('id', '=', mechanic.id).executeTakeFirst();
 }
 
 export async function recordFix(ctx, jobId, fix) {
   const heard = { ...fix, jobId, mechanicId: ctx.user.id, now: ctx.now, placedAt: Math.min(fix.at, ctx.now) };
-  if (isClockRight(fix.at, ctx.now) && (await advancePosition(ctx, heard))) return;
-  await transact(ctx, (ctx) => weighFix(ctx, jobId, fix));
+  const moved = isClockRight(fix.at, ctx.now) && (await advancePosition(ctx, heard));
+  return moved || transact(ctx, (ctx) => weighFix(ctx, jobId, fix));
 }
 
 // Only a position taken for this job is joined, so one from duty or from another job can never show.

@@ -27,6 +27,21 @@ describeOnBoth('tracking', (world) => {
     };
   }
 
+  test('the answer to a fix names the mechanic’s newest notice, whether or not the fix is in order', async () => {
+    const job = await trackedJob({ status: 'in_progress' });
+    const post = (offset) => job.mechanic.post(`/jobs/${job.id}/location`, job.fix(12.95, offset));
+    const newest = async () => ({ newestNoticeId: (await job.mechanic.get('/notices')).items[0].id });
+    const before = await post(0);
+    assert.deepEqual(before, await newest());
+
+    const item = await job.mechanic.post(`/bookings/${job.id}/items`, { kind: 'extra', name: 'Horn', price: 100 });
+    assert.deepEqual(await post(SECOND), before);
+    await job.owner.patch(`/items/${item.id}`, { approval: 'approved', version: item.version });
+    assert.notDeepEqual(await newest(), before);
+    assert.deepEqual(await post(2 * SECOND), await newest());
+    assert.deepEqual(await post(-SECOND), await newest());
+  });
+
   test('the track’s revision is the booking’s, and rises with each change but not with a fix or a refusal', async () => {
     const job = await trackedJob({ status: 'in_progress' });
     const url = `/bookings/${job.id}`;
