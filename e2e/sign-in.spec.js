@@ -55,6 +55,26 @@ test('a code that expires while the name is typed can be sent again', async ({ w
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
+test('signed out, Back works, Privacy has an address, and a link waits for its owner', async ({ world, open }) => {
+  const owner = await world.make.owner();
+  const page = await open(null, 'privacy');
+  const heading = (name) => page.getByRole('heading', { name });
+  await expect(heading('What we hold, and why')).toBeVisible();
+
+  await page.goto('addresses');
+  await page.getByRole('button', { name: 'Help' }).click();
+  await expect(page).toHaveURL(/\/help$/);
+  await page.goBack();
+  await askForCode(page, owner.phone);
+  await expect(heading('Enter your code')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('textbox', { name: 'Mobile number' })).toHaveValue(owner.phone);
+
+  await page.goForward();
+  await page.getByLabel('6-digit code').fill(await codeSentTo(world, owner.phone));
+  await expect(heading('Saved addresses')).toBeVisible();
+});
+
 test('a session survives a reload, and each pane has its own', async ({ world, open }) => {
   const page = await open(await world.make.owner());
   await page.reload();

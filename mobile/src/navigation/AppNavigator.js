@@ -40,8 +40,7 @@ export function AppNavigator() {
     <NavigationContainer
       key={role}
       theme={theme}
-      // Signed out, the address is left alone, so that a link opens once its owner has signed in.
-      linking={{ ...linking, enabled: signedIn && followsLinks }}
+      linking={{ ...linking, enabled: followsLinks }}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       {signedIn ? <AccountServices /> : null}

@@ -1,6 +1,7 @@
 import { preloaderOf } from './lazy-screen';
 import { routeFiles } from './route-files';
 import { TABS } from './tabs';
+import { visitorLinking } from './visitor-linking';
 
 const areas = routeFiles.keys().map((path) => routeFiles(path));
 
@@ -15,17 +16,14 @@ export function screenMapFor(role) {
     .filter((tab) => tab.screen || tab.opens);
   const stack = reachable.filter((route) => !tabs.some((tab) => tab.name === route.name));
 
-  const linking = {
-    prefixes: ['doorstep://'],
-    config: {
-      path: 'app',
-      // A deep link gets the tabs behind it, so that Back has somewhere to go.
-      initialRouteName: 'Tabs',
-      screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stack) },
-    },
-  };
-  return { tabs, stack, companions, linking };
+  // A deep link gets the tabs behind it, so that Back has somewhere to go.
+  const screens = { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stack) };
+  const links =
+    role === 'visitor'
+      ? visitorLinking(pathsOf(stack))
+      : { config: { path: 'app', initialRouteName: 'Tabs', screens } };
+  return { tabs, stack, companions, linking: { prefixes: ['doorstep://'], ...links } };
 }
 
 const pathsOf = (screens) =>
-  Object.fromEntries(screens.filter(({ screen }) => screen).map(({ name, path }) => [name, path]));
+  Object.fromEntries(screens.filter(({ path }) => path !== undefined).map(({ name, path }) => [name, path]));

@@ -17,7 +17,7 @@ test.each(ROLES)('a %s has every tab, and no two screens share a name', (role) =
 });
 
 test('every screen that the source navigates to exists', () => {
-  const known = ['Tabs', ...ROLES.flatMap(namesFor)];
+  const known = ['Tabs', ...[...ROLES, 'visitor'].flatMap(namesFor)];
   const targets = findInSources(/\bnavigation\.(?:navigate|push|replace|popTo)\(\s*'(\w+)'/g);
   expect(targets).toContain('Checkout');
   expect(targets.filter((name) => !known.includes(name))).toEqual([]);

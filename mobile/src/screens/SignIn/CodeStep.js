@@ -67,7 +67,7 @@ export function CodeStep({ phone, resendAt, profile, onResend, onNewNumber }) {
 
 function Resend({ at, onResend }) {
   const { t } = useTranslation();
-  const resend = useMutation({ mutationFn: onResend });
+  const resend = useMutation({ mutationFn: () => onResend() });
   const seconds = Math.ceil((at - useServerNow()) / SECOND);
   if (seconds > 0) {
     return (

@@ -7,11 +7,11 @@ import { useSession } from '../../services/session';
 
 const DIAL_CODE = '+91';
 
-export function PhoneStep({ phone = '', onSend }) {
+export function PhoneStep({ onSend }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const expired = useSession((session) => session.expired);
-  const form = useForm(codeRequest, { defaultValues: { phone: phone.replace(DIAL_CODE, '') } });
+  const form = useForm(codeRequest, { defaultValues: { phone: '' } });
   const send = form.submit((values) => onSend(values.phone));
 
   return (

@@ -1,3 +1,8 @@
+import CodeScreen from './CodeScreen';
 import SignInScreen from './SignInScreen';
 
-export default [{ name: 'SignIn', path: 'sign-in', roles: ['visitor'], screen: SignInScreen }];
+// Neither has a path, since the address is kept for the screen that opens after signing in.
+export default [
+  { name: 'SignIn', roles: ['visitor'], screen: SignInScreen },
+  { name: 'SignInCode', roles: ['visitor'], screen: CodeScreen },
+];
