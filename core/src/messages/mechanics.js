@@ -4,6 +4,10 @@ export default {
     en: 'Only a verified mechanic can take jobs.',
     hi: 'सिर्फ़ सत्यापित मैकेनिक ही काम ले सकते हैं।',
   },
+  name_is_verified: {
+    en: 'Your name was checked against your ID. To change it, first send new documents from Availability.',
+    hi: 'आपका नाम आपके पहचान पत्र से मिलाया गया है। बदलने के लिए पहले उपलब्धता से नए दस्तावेज़ भेजें।',
+  },
   upload_empty: { en: 'That file is empty.', hi: 'यह फ़ाइल खाली है।' },
   upload_wrong_type: {
     en: 'Use a JPEG, PNG or WebP picture, or a PDF.',

@@ -6,6 +6,7 @@ import { isoTime, nothing } from '../../platform/http/answers.js';
 import { closeAllSessions, closeSession } from '../../platform/sessions.js';
 import { ownCar } from '../garage/cars.js';
 import { changeDuty } from '../mechanics/duty.js';
+import { refuseRenamingVerified } from '../mechanics/standing.js';
 import { sendCode, signIn } from './sign-in.js';
 import { userAnswer } from './users.js';
 
@@ -59,6 +60,7 @@ export default [
     answer: userAnswer,
     async handle(ctx, { body }) {
       if (body.cityId) found(await findRow(ctx, 'cities', body.cityId));
+      await refuseRenamingVerified(ctx, body.name);
       const user = await updateRow(ctx, 'users', ctx.user.id, body);
       // After the user's row, which is the order in which booking and deleting a car lock the two.
       if (body.defaultCarId) await ownCar(ctx, body.defaultCarId);

@@ -23,6 +23,16 @@ describeOnBoth('mechanics', (world) => {
     return { id, ...(await admin.try.post(`/admin/bookings/${id}/offer`, { mechanicId: mechanic.id })) };
   }
 
+  test('a verified name changes only together with new documents', async () => {
+    const { user, papers, decide } = await applicant();
+    await decide({ verified: 'verified' });
+    await assertRefused(user.try.patch('/me', { name: 'Someone Else' }), 422, 'name_is_verified');
+    assert.equal((await user.patch('/me', { name: user.name, language: 'hi' })).name, user.name);
+
+    await user.post('/mechanic/application', papers);
+    assert.equal((await user.patch('/me', { name: 'Asha R. Rao' })).name, 'Asha R. Rao');
+  });
+
   test('an application goes through rejection and resubmission to approval', async () => {
     const { user, papers, profile, decide } = await applicant();
     assert.deepEqual([profile.standing, profile.skills], ['pending', CATEGORIES]);

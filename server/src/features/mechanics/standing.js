@@ -17,6 +17,13 @@ export const mayWork = (mechanic, now) => standingOf(mechanic, now) === 'verifie
 
 export const lockMechanic = async (ctx, mechanicId) => found(await lockRow(ctx, 'mechanics', mechanicId));
 
+/** Owners are shown this name as checked against an ID, so it changes only while new documents are being checked. */
+export async function refuseRenamingVerified(ctx, name) {
+  if (ctx.user.role !== 'mechanic' || !name || name === ctx.user.name) return;
+  const mechanic = await lockRow(ctx, 'mechanics', ctx.user.id);
+  if (mechanic?.verified === 'verified') throw new Refusal('name_is_verified', { field: 'name' });
+}
+
 /** Holds the mechanic's row, so that a suspension or a second job can't cross with what follows. */
 export async function lockWorkingMechanic(ctx, mechanicId) {
   const mechanic = await lockMechanic(ctx, mechanicId);
