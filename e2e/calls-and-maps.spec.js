@@ -54,3 +54,13 @@ test('the map’s pin moves by drag and by keyboard', async ({ world, open }) =>
   await page.getByRole('application').press('Enter');
   await expect.poll(async () => (await centre())[0]).toBeCloseTo(lat, 2);
 });
+
+test('a tap that just misses a small marker opens it', async ({ world, open }) => {
+  const mechanic = await world.make.mechanic();
+  const page = await open(await world.make.admin(), '', { viewport: { width: 1280, height: 900 } });
+  const marker = page.getByRole('img', { name: new RegExp(`^${mechanic.name}`) });
+  await marker.hover();
+  const { x, y, width, height } = await marker.boundingBox();
+  await page.mouse.click(x + width / 2 + 20, y + height / 2);
+  await expect(page.getByRole('dialog', { name: mechanic.name })).toBeVisible();
+});

@@ -104,16 +104,19 @@ function GlidingMarker({ lat, lng, kind, label, color, small, ring, onPress }) {
       accessibilityLabel={label}
       onPress={onPress}
     >
-      <View style={[styles.disc, small && styles.small, { backgroundColor: color, borderColor: ring }]}>
-        <Svg width={small ? 12 : 18} height={small ? 12 : 18} viewBox="0 0 24 24">
-          <Path d={GLYPHS[kind]} fill={ring} fillRule="evenodd" />
-        </Svg>
+      <View style={styles.target}>
+        <View style={[styles.disc, small && styles.small, { backgroundColor: color, borderColor: ring }]}>
+          <Svg width={small ? 12 : 18} height={small ? 12 : 18} viewBox="0 0 24 24">
+            <Path d={GLYPHS[kind]} fill={ring} fillRule="evenodd" />
+          </Svg>
+        </View>
       </View>
     </Marker>
   );
 }
 
 const styles = StyleSheet.create({
+  target: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
   disc: {
     width: 36,
     height: 36,

@@ -4,6 +4,7 @@ import { GLYPHS, PIN } from '../glyphs';
 
 const DISC = 38;
 const SMALL_DISC = 22;
+const REACH = 22;
 
 function describe(marker, label) {
   const element = marker.getElement();
@@ -24,6 +25,14 @@ export function createMarkers(map, onPress) {
   const drawn = new Map();
   const link = L.polyline([], { weight: 3, dashArray: '1 8', lineCap: 'round', interactive: false, renderer: L.svg() });
   const relink = () => link.setLatLngs([...drawn.values()].map(({ marker }) => marker.getLatLng()));
+
+  // A small disc is no target for a thumb, and larger boxes would cover each other, so a near miss takes the nearest.
+  map.on('click', ({ layerPoint }) => {
+    const [nearest] = [...drawn]
+      .map(([id, { marker }]) => ({ id, away: layerPoint.distanceTo(map.latLngToLayerPoint(marker.getLatLng())) }))
+      .sort((a, b) => a.away - b.away);
+    if (nearest?.away <= REACH) onPress(nearest.id);
+  });
 
   function draw({ id, lat, lng, kind, label, color, small }) {
     if (drawn.get(id)?.kind !== kind) {
