@@ -1,8 +1,8 @@
-const { mkdir, readdir, readFile, rename, writeFile } = require('node:fs/promises');
+const { readdir, readFile } = require('node:fs/promises');
 const { basename, join } = require('node:path');
 const subsetFont = require('subset-font');
+const saveCut = require('./save-cut');
 
-const OUTPUT = join(__dirname, '../dist-fonts');
 const SOURCES = ['../src', '../../core/src'].map((folder) => join(__dirname, folder));
 
 const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
@@ -31,26 +31,20 @@ async function iconsInUse() {
   return Object.fromEntries(Object.entries(require(ICON_NAMES)).filter(([name]) => literals.has(name)));
 }
 
-/** Renamed into place, since exports for several platforms may run at once. */
-async function save(name, contents) {
-  const path = join(OUTPUT, name);
-  await writeFile(`${path}.${process.pid}`, contents);
-  await rename(`${path}.${process.pid}`, path);
-  return path;
-}
-
 async function cutFont(path, characters, options) {
   const whole = await readFile(path);
   const cut = async (extension, targetFormat) =>
-    save(basename(path).replace('ttf', extension), await subsetFont(whole, characters, { ...options, targetFormat }));
+    saveCut(
+      basename(path).replace('ttf', extension),
+      await subsetFont(whole, characters, { ...options, targetFormat }),
+    );
   return [path, { native: await cut('ttf', 'truetype'), web: await cut('woff2', 'woff2') }];
 }
 
 /** Writes the fonts with only the glyphs that the app uses. Gives a map from each original to `{ native, web }`. */
 module.exports = async function cutFonts() {
-  await mkdir(OUTPUT, { recursive: true });
   const icons = await iconsInUse();
-  const names = await save(basename(ICON_NAMES), JSON.stringify(icons));
+  const names = await saveCut(basename(ICON_NAMES), JSON.stringify(icons));
   const fonts = await Promise.all([
     cutFont(ICON_FONT, String.fromCodePoint(...Object.values(icons)), { keepFeatures: [] }),
     ...TEXT_FONTS.map((path) => cutFont(path, TEXT, TEXT_OPTIONS)),
