@@ -75,6 +75,14 @@
         border: 2px solid #243044;
         border-radius: 24px;
       }
+      @media (max-width: 440px) {
+        main {
+          grid-template-columns: 100%;
+          grid-auto-rows: 660px;
+          flex: none;
+          padding-inline: 8px;
+        }
+      }
     </style>
   </head>
   <body>
