@@ -63,6 +63,8 @@ test('a pickup job runs from an early start to cash, and the owner sees both end
   await button(page, 'Complete').click();
   await expect(shown(page, 'The report will show 1 line as not ticked')).toBeVisible();
   await shots(page, 'run-complete');
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Check fluid levels' }).click();
+  await expect(shown(page, 'Every line is ticked')).toBeVisible();
   await button(page, 'Finish and bill').click();
   await expect(page.getByRole('button', { name: /cash/i })).toBeVisible();
   await shots(page, 'run-cash');
@@ -78,6 +80,11 @@ test('a locked code waits for the office, and a dead dashboard stops nothing', a
   ]);
   await expect(shown(page, /handover code is locked/)).toBeVisible();
   await expect(button(page, 'Start work')).toBeDisabled();
+  await button(page, 'Ask the office').click();
+  await expect(button(page, 'The office has been asked')).toBeDisabled();
+  expect((await admin.get('/admin/support')).items).toMatchObject([
+    { text: expect.stringContaining('code is locked') },
+  ]);
 
   await button(office, 'Waive the code').click();
   await office.getByLabel('Reason').fill('Spoke to the owner');
@@ -128,11 +135,14 @@ test('a car whose booking was cancelled comes back, and its owner says so', asyn
   await job.owner.patch(`/bookings/${job.booking.id}/status`, { status: 'cancelled', expectedFee: 99_00 });
   const page = await open(job.mechanic, `jobs/${job.booking.id}`);
   await expect(shown(page, '12, 4th Cross, Indiranagar')).toBeVisible();
+  await expect(button(page, 'Navigate')).toBeInViewport();
+  await expect(button(page, 'Cash received')).toBeHidden();
   await shots(page, 'run-return');
   await button(page, 'Return the car').click();
   await noteCar(page, { km: '45,004', fuel: 'Full', colour: 'steelblue' });
   await button(page, 'Hand the car back').click();
-  await expect(shown(page, /Ask the owner to confirm/)).toBeVisible();
+  await expect(shown(page, 'You have handed the car back')).toBeVisible();
+  await expect(button(page, 'Cash received')).toBeVisible();
 
   const owner = await open(job.owner, `bookings/${job.booking.id}`);
   await expect(group(owner, 'At drop')).toContainText('45,004 km');

@@ -108,3 +108,28 @@ test('a job runs from offer to cash on a small phone whose signal keeps dropping
     await expect(shown(page, '₹2,750 taken, to be confirmed')).toBeVisible();
   });
 });
+
+test('Jobs says what keeps offers away, and leads straight to the remedy', async ({ world, open }) => {
+  const admin = await world.make.defaultAdmin();
+  const mechanic = await world.make.mechanic({ onDuty: false });
+  const page = await open(mechanic, 'jobs', SMALL_PHONE);
+  await button(page, 'Go on duty').click();
+  await expect(button(page, 'See past jobs')).toBeVisible();
+  expect((await mechanic.get('/mechanic/profile')).onDuty).toBe(true);
+
+  await admin.post(`/admin/mechanics/${mechanic.id}/decision`, { verified: 'rejected', reason: 'The ID is cut off' });
+  await page.reload();
+  await expect(shown(page, 'The ID is cut off')).toBeVisible();
+  await expect(button(page, 'Go on duty')).toBeHidden();
+  await button(page, 'Send new documents').click();
+  await expect(button(page, 'Photo: Camera')).toBeInViewport();
+});
+
+test('a mechanic who takes over a started job is given its address', async ({ world, open }) => {
+  const { admin, booking } = await world.make.job({ status: 'in_progress' });
+  const relief = await world.make.mechanic({ name: 'Imran Khan' });
+  await admin.post(`/admin/bookings/${booking.id}/pass`, { mechanicId: relief.id, reason: 'Unwell', overrule: true });
+  const page = await open(relief, `jobs/${booking.id}`, SMALL_PHONE);
+  await expect(shown(page, '12, 4th Cross, Indiranagar')).toBeInViewport();
+  await expect(button(page, 'Navigate')).toBeInViewport();
+});

@@ -6,27 +6,24 @@ import {
   Card,
   ErrorBanner,
   HeroCard,
-  IconTile,
   ListRow,
   PersonAvatar,
   QueryState,
-  Row,
   Screen,
   Section,
   Stack,
   Switch,
   Text,
-  useConfirm,
 } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useIsSimulated } from '../../queries/demo';
-import { useAskForAccess, useLocationAccess } from '../../queries/duty';
-import { useChangeDuty, useMechanicProfile } from '../../queries/mechanics';
+import { useMechanicProfile } from '../../queries/mechanics';
 import { modeOf, useSharing } from '../../services/duty/sharing';
 import { useServerNow } from '../../services/server-clock';
 import { OfferReminder } from '../JobQueue/OfferReminder';
-import { LicenceReminder, StandingBanner } from '../Mechanics/standing';
+import { LicenceReminder, StoppedBanner } from '../Mechanics/standing';
 import { AccessBanners } from './AccessBanners';
+import { useDutySwitch } from './useDutySwitch';
 
 const MODE_ICONS = { off: 'eye-off-outline', duty: 'map-marker-radius-outline', job: 'crosshairs-gps' };
 
@@ -41,47 +38,19 @@ export default function AvailabilityScreen({ navigation }) {
   );
 }
 
-/** Our own explanation comes before the system's prompts, as both app stores require. Resolves to whether it may share. */
-function useExplainedAccess() {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-  const access = useLocationAccess();
-  const ask = useAskForAccess();
-
-  async function obtain() {
-    if (access?.location === 'always') return true;
-    const agreed = await confirm({
-      icon: 'map-marker-radius-outline',
-      title: t('duty.explain.title'),
-      message: `${t('duty.explain.message')}\n\n${t('duty.explain.next')}`,
-      confirmLabel: t('duty.explain.continue'),
-      cancelLabel: t('duty.explain.notNow'),
-    });
-    const given = agreed && (await ask.mutateAsync().catch(() => null));
-    return ['always', 'in_use'].includes(given?.location);
-  }
-  return { access, obtain, error: ask.error };
-}
-
 function Availability({ profile, navigation }) {
   const { t } = useTranslation();
   const { date } = useCityTime();
-  const changeDuty = useChangeDuty();
-  const { access, obtain, error } = useExplainedAccess();
+  const { access, obtainAccess, switchDuty, switchingTo, error } = useDutySwitch();
   const isSimulated = useIsSimulated();
   const mode = modeOf(profile);
-  const openDocuments = () => navigation.navigate('MechanicApplication');
-
-  async function switchDuty(onDuty) {
-    if (!onDuty || (await obtain())) changeDuty.mutate({ onDuty });
-  }
 
   const status = (
     <>
       <Switch
         label={t('duty.switch')}
-        value={changeDuty.isPending ? changeDuty.variables.onDuty : profile.onDuty}
-        disabled={changeDuty.isPending || profile.standing !== 'verified'}
+        value={switchingTo ?? profile.onDuty}
+        disabled={switchingTo !== null || profile.standing !== 'verified'}
         onChange={switchDuty}
       />
       {mode === 'job' ? (
@@ -93,7 +62,7 @@ function Availability({ profile, navigation }) {
     </>
   );
   const words = (
-    <Stack gap="xs" flex>
+    <Stack gap="xs">
       <Text variant="title" role="heading" aria-level={2}>
         {t(`duty.state.${mode}.title`)}
       </Text>
@@ -103,26 +72,25 @@ function Availability({ profile, navigation }) {
 
   return (
     <>
-      {profile.standing === 'verified' ? null : <StandingBanner profile={profile} onResubmit={openDocuments} />}
+      <StoppedBanner profile={profile} />
       {mode === 'off' ? (
         <Card pad="xl" gap="sm">
-          <Row gap="md" align="start">
-            {words}
-            <IconTile icon="sleep" tone="neutral" size={48} round />
-          </Row>
+          {words}
           {status}
         </Card>
       ) : (
         <HeroCard icon={MODE_ICONS[mode]}>
-          <Row>{words}</Row>
+          {words}
           {isSimulated ? null : <LastSent />}
           {status}
         </HeroCard>
       )}
-      <ErrorBanner error={changeDuty.error ?? error} />
-      <LicenceReminder profile={profile} onRenew={openDocuments} />
+      <ErrorBanner error={error} />
+      <LicenceReminder profile={profile} />
       {isSimulated ? <Banner icon="robot-outline" message={t('demo.playsYou')} /> : null}
-      {access && !isSimulated ? <AccessBanners access={access} isSharing={mode !== 'off'} onAsk={obtain} /> : null}
+      {access && !isSimulated ? (
+        <AccessBanners access={access} isSharing={mode !== 'off'} onAsk={obtainAccess} />
+      ) : null}
       <Section title={t('duty.whoSees.title')}>
         <Card list>
           {Object.entries(MODE_ICONS).map(([name, icon]) => (
@@ -145,7 +113,7 @@ function Availability({ profile, navigation }) {
               ? t('mechanics.licenceUntil', { date: date(profile.licenceExpiresAt) })
               : profile.cityName
           }
-          onPress={openDocuments}
+          onPress={() => navigation.navigate('MechanicApplication')}
         />
       </Card>
     </>

@@ -4,11 +4,12 @@ import { Banner } from '../../components';
 import { goToTab } from '../../navigation/tabs';
 import { useSharing } from '../../services/duty/sharing';
 
-/** On a job's screen: says so when the customer can't see this phone, and leads to the remedy. */
+/** Says so when this phone should be sharing its position and is not. With `bookingId`, only during that job. */
 export function SharingAlert({ bookingId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!useSharing(({ jobId, failed }) => failed && jobId === bookingId)) return null;
+  const mode = useSharing(({ mode, jobId, failed }) => failed && (!bookingId || jobId === bookingId) && mode);
+  if (!mode || mode === 'off') return null;
   const action = { title: t('duty.unseen.fix'), onPress: () => goToTab(navigation, 'Availability') };
-  return <Banner tone="warning" icon="map-marker-off-outline" title={t('duty.unseen.title')} action={action} />;
+  return <Banner tone="warning" icon="map-marker-off-outline" title={t(`duty.unseen.${mode}`)} action={action} />;
 }

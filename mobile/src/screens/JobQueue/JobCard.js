@@ -43,11 +43,14 @@ export function JobCard({ job }) {
   );
 }
 
-function Outcome({ job: { status, due, collected } }) {
+function Outcome({ job: { status, total, due, collected, disputed } }) {
   const { t } = useTranslation();
-  if (collected) return <Badge tone="info" label={t('jobQueue.collected', { amount: formatMoney(collected) })} />;
-  if (status !== 'completed' || due <= 0) return <StatusChip status={status} />;
-  return <Badge tone="warning" label={t('jobQueue.due', { amount: formatMoney(due) })} />;
+  const badge = (name, tone, amount) => (
+    <Badge tone={tone} label={t(`jobQueue.${name}`, { amount: formatMoney(amount) })} />
+  );
+  if (collected) return disputed ? badge('disputed', 'danger', collected) : badge('collected', 'info', collected);
+  if (status === 'paid') return badge('paid', 'success', total);
+  return status === 'completed' ? badge('due', 'warning', due) : <StatusChip status={status} />;
 }
 
 /** A job that is over, with what is still to be collected. */
@@ -56,8 +59,9 @@ export function ClosedJobRow({ job }) {
   return (
     <ListRow
       icon={statusLook[job.status].icon}
+      tone="neutral"
       title={job.service.name}
-      note={dotted(day(job.slotStart ?? job.createdAt), carName(job.car), job.car.regNo)}
+      note={`${carName(job.car)}\n${dotted(day(job.closedAt), job.car.regNo)}`}
       onPress={useOpenJob(job)}
     >
       <Outcome job={job} />

@@ -21,15 +21,21 @@ export function JobFacts({ job }) {
   const { car, address, offer, parts, service } = job;
   const distance = offer?.distanceKm != null && t('jobQueue.away', { km: offer.distanceKm.toFixed(1) });
   const toBring = parts.map(({ name, quantity }) => (quantity === 1 ? name : `${name} × ${quantity}`));
+  const whereAndWhich = (
+    <>
+      <FactLine icon="map-marker-outline">{dotted(address.text ?? address.area, distance)}</FactLine>
+      <FactLine icon="car-outline">
+        {dotted(carName(car), t(`garage.fuels.${car.fuel}`), car.regNo ?? car.year)}
+      </FactLine>
+    </>
+  );
+  if (job.returnPending) return <Stack gap="sm">{whereAndWhich}</Stack>;
   return (
     <Stack gap="sm">
       <FactLine icon={job.timing === 'slot' ? 'calendar-clock-outline' : 'lightning-bolt-outline'}>
         {jobTime(job)}
       </FactLine>
-      <FactLine icon="map-marker-outline">{dotted(address.text ?? address.area, distance)}</FactLine>
-      <FactLine icon="car-outline">
-        {dotted(carName(car), t(`garage.fuels.${car.fuel}`), car.regNo ?? car.year)}
-      </FactLine>
+      {whereAndWhich}
       <FactLine icon="timer-outline">
         {dotted(
           t('jobQueue.takes', { time: duration(service.durationMin) }),

@@ -1,13 +1,16 @@
 import { isUnderWay } from '@doorstep/core/booking-status';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, GradientHeader, IconButton, QueryState, Screen, Section } from '../../components';
+import { Card, GradientHeader, IconButton, QueryState, Screen, Section } from '../../components';
 import { dotted } from '../../i18n/phrases';
 import { useJobs } from '../../queries/jobs';
 import { useMe } from '../../queries/me';
 import { useMechanicProfile } from '../../queries/mechanics';
+import { SharingAlert } from '../Duty/SharingAlert';
+import { StoppedBanner } from '../Mechanics/standing';
 import { NoticeBell } from '../Notices/NoticeBell';
 import { ClosedJobRow, JobCard } from './JobCard';
+import { NextOffer } from './NextOffer';
 import { OfferCard } from './OfferCard';
 
 function Queue({ jobs }) {
@@ -55,8 +58,6 @@ export default function JobQueueScreen({ navigation }) {
   const jobs = useJobs();
   const scroller = useScrollToNewOffer(jobs.data?.items);
   const profile = useMechanicProfile().data;
-  const isOffDuty = profile?.onDuty === false;
-  const toAvailability = { title: t('jobQueue.empty.goOnDuty'), onPress: () => navigation.navigate('Availability') };
   const actions = (
     <>
       <IconButton icon="history" label={t('jobQueue.past.title')} onPress={() => navigation.navigate('PastJobs')} />
@@ -68,26 +69,22 @@ export default function JobQueueScreen({ navigation }) {
       header={
         <GradientHeader
           title={t('jobQueue.title')}
-          subtitle={dotted(profile && t(isOffDuty ? 'jobQueue.offDuty' : 'jobQueue.onDuty'), useMe()?.name)}
+          subtitle={dotted(profile && t(profile.onDuty ? 'jobQueue.onDuty' : 'jobQueue.offDuty'), useMe()?.name)}
           actions={actions}
         />
       }
       onRefresh={jobs.refetch}
       scrollRef={scroller}
     >
+      {profile ? <StoppedBanner profile={profile} /> : null}
+      <SharingAlert />
       <QueryState query={jobs}>
-        {({ items }) =>
-          items.length > 0 ? (
+        {({ items }) => (
+          <>
+            <NextOffer profile={profile} empty={items.length === 0} />
             <Queue jobs={items} />
-          ) : (
-            <EmptyState
-              icon="wrench-outline"
-              title={t('jobQueue.empty.title')}
-              message={t(isOffDuty ? 'jobQueue.empty.offDuty' : 'jobQueue.empty.onDuty')}
-              action={isOffDuty ? toAvailability : undefined}
-            />
-          )
-        }
+          </>
+        )}
       </QueryState>
     </Screen>
   );

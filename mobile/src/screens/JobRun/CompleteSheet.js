@@ -2,9 +2,11 @@ import { completionForm } from '@doorstep/core/inputs/approvals';
 import { MAX_PHOTOS } from '@doorstep/core/items';
 import { inclusionsLeft } from '@doorstep/core/job-sheet';
 import { formatMoney } from '@doorstep/core/money';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, FormField, FormPhotoPicker, Sheet } from '../../components';
+import { Card, FormField, FormPhotoPicker, Sheet, Text } from '../../components';
 import { useDraftForm } from '../../forms/useDraftForm';
+import { Inclusion } from './Inclusion';
 import { SendButton } from './SendButton';
 
 const BLANK = { odometerKm: '', photoIds: [], notes: '' };
@@ -14,7 +16,9 @@ export function CompleteSheet({ booking, onSend, onClose }) {
   const { t } = useTranslation();
   const form = useDraftForm(`${booking.id} completed`, completionForm, BLANK);
   const { control } = form;
-  const unticked = inclusionsLeft(booking).map((line) => line.name);
+  const left = inclusionsLeft(booking).length;
+  // A line that is ticked here stays in place, so that a slip can be undone.
+  const [openedWith] = useState(booking.checklist);
   const hasReading = [booking.atHandover, booking.atReturn].some((report) => report?.odometerKm != null);
   const send = form.submit(({ odometerKm, ...report }) => onSend({ odometerKm, report }));
 
@@ -25,12 +29,17 @@ export function CompleteSheet({ booking, onSend, onClose }) {
       onClose={onClose}
       footer={<SendButton form={form} title={t('jobRun.complete.confirm')} onPress={send} />}
     >
-      {unticked.length > 0 ? (
-        <Banner
-          tone="warning"
-          title={t('jobRun.complete.unticked', { count: unticked.length })}
-          message={unticked.join('\n')}
-        />
+      {openedWith.some((line) => !line.doneAt) ? (
+        <Card tone={left > 0 ? 'warning' : 'success'} gap="none" pad="md">
+          <Text variant="strong" color={left > 0 ? 'warning' : 'success'}>
+            {left > 0 ? t('jobRun.complete.unticked', { count: left }) : t('jobRun.complete.allTicked')}
+          </Text>
+          {booking.checklist.map((line, position) =>
+            openedWith[position].doneAt ? null : (
+              <Inclusion key={position} bookingId={booking.id} position={position} {...line} />
+            ),
+          )}
+        </Card>
       ) : null}
       {hasReading ? null : (
         <FormField

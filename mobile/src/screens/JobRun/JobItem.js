@@ -7,6 +7,7 @@ import { Badge, Button, Card, ErrorBanner, ReasonSheet, Row, Stack, Text, useCon
 import { useCityTime } from '../../i18n/times';
 import { useChangeItem, useMarkNotFitted } from '../../queries/items';
 import { useServerNow } from '../../services/server-clock';
+import { useTheme } from '../../theme';
 import { useItemWords } from '../Approvals/item-look';
 import { LastFitted } from '../Approvals/ItemEvidence';
 import { StandingBadge } from '../Approvals/ItemRecord';
@@ -14,24 +15,27 @@ import { StandingBadge } from '../Approvals/ItemRecord';
 /** A pending or an approved item, as its mechanic sees it. */
 export function JobItem({ booking, item, ...openers }) {
   const { t } = useTranslation();
+  const { tones } = useTheme();
   const words = useItemWords();
   const summary = words.summary(item);
   const options = booking.items.filter((other) => other.choiceId === item.choiceId && isPending(other));
   return (
-    <Card gap="sm" tone={awaitsOwner(item) ? 'accent' : undefined} role="group" aria-label={item.name}>
-      <Row align="start" gap="md">
-        <Stack gap="xxs" flex>
-          <Text variant="subheading">{item.name}</Text>
-          {summary ? (
-            <Text variant="caption" color="muted">
-              {summary}
-            </Text>
-          ) : null}
-        </Stack>
-        <Text variant="subheading" style={{ flexShrink: 0 }}>
-          {formatMoney(item.price)}
-        </Text>
-      </Row>
+    <Card gap="sm" style={awaitsOwner(item) && { borderColor: tones.accent.ink }} role="group" aria-label={item.name}>
+      <Stack gap="xxs">
+        <Row align="start" gap="md">
+          <Text variant="subheading" flex>
+            {item.name}
+          </Text>
+          <Text variant="subheading" style={{ flexShrink: 0 }}>
+            {formatMoney(item.price)}
+          </Text>
+        </Row>
+        {summary ? (
+          <Text variant="caption" color="muted">
+            {summary}
+          </Text>
+        ) : null}
+      </Stack>
       <Row justify="between" wrap>
         <Row wrap gap="xs" style={{ flexShrink: 1 }}>
           <StandingBadge item={item} items={booking.items} />
@@ -107,11 +111,11 @@ function NotFitted({ item }) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button small variant="ghost" title={t('jobRun.notFitted.open')} onPress={() => setAsking(true)} />
+      <Button small variant="ghost" title={t(`jobRun.notFitted.open.${item.kind}`)} onPress={() => setAsking(true)} />
       <ReasonSheet
         danger
         visible={asking}
-        title={t('jobRun.notFitted.title', { name: item.name })}
+        title={t(`jobRun.notFitted.title.${item.kind}`, { name: item.name })}
         message={t('jobRun.notFitted.message', { price: formatMoney(item.price) })}
         label={t('jobRun.notFitted.reason')}
         confirmLabel={t('jobRun.notFitted.confirm')}

@@ -1,6 +1,7 @@
 import { isFinished, isOnSite, isOpen } from '@doorstep/core/booking-status';
 import { MINUTE } from '@doorstep/core/city-time';
 import { isBeingWorkedOn } from '@doorstep/core/job-sheet';
+import { awaitsConfirmation } from '@doorstep/core/payments';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, QueryState, Screen } from '../../components';
@@ -55,9 +56,16 @@ export default function JobRunScreen({ navigation, route }) {
   );
 }
 
+/** What a mechanic is told of a job that ended without its work. */
+function closingOf({ status, returnPending, atReturn, due, payments }) {
+  if (returnPending) return atReturn ? 'carReturned' : 'returnCar';
+  if (status !== 'cancelled') return null;
+  return due > 0 && !payments.some(awaitsConfirmation) ? 'cancelledWithFee' : 'cancelled';
+}
+
 function Job({ booking, onReport }) {
   const { t } = useTranslation();
-  const closing = booking.returnPending ? 'returnCar' : booking.status === 'cancelled' && 'cancelled';
+  const closing = closingOf(booking);
   const tickable = (line, position) => (
     <Inclusion key={position} bookingId={booking.id} position={position} {...line} />
   );
@@ -65,7 +73,7 @@ function Job({ booking, onReport }) {
     <>
       {closing ? <Banner tone="warning" {...t(`jobRun.${closing}`, { returnObjects: true })} /> : null}
       <SharingAlert bookingId={booking.id} />
-      <CashPanel booking={booking} />
+      {closing === 'returnCar' ? null : <CashPanel booking={booking} />}
       <JobSummary booking={booking} />
       {isOnSite(booking) ? <JobItems booking={booking} /> : null}
       {isOpen(booking) && !isOnSite(booking) ? (

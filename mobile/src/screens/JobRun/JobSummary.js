@@ -2,41 +2,55 @@ import { isOngoing, isOpen, statusPath } from '@doorstep/core/booking-status';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Divider, Fact, Row, Stack, StatusChip, Text } from '../../components';
-import { carName } from '../../i18n/phrases';
+import { carName, dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
-import { radius, useTheme } from '../../theme';
+import { radius, statusLook, useTheme } from '../../theme';
 import { NavigateButton } from '../Duty/NavigateButton';
 import { CallButton } from '../Support/CallButton';
 
-// The address leads while the mechanic has somewhere to drive to, and makes way for the work at a doorstep.
+// The address leads while the mechanic has somewhere to drive to. Otherwise it shrinks to a line, which is still needed
+// by one who takes the job over.
 const hasTripAhead = ({ status, mode, returnPending }) =>
   returnPending || ['assigned', 'en_route'].includes(status) || (mode === 'pickup' && status === 'in_progress');
 
 export function JobSummary({ booking }) {
   const { t } = useTranslation();
   const { slot } = useCityTime();
-  const { car, address, notes, slotStart, slotEnd } = booking;
+  const { status, car, address, notes, slotStart, slotEnd } = booking;
   const isLive = isOngoing(booking);
+  const hasShortAddress = isLive && !hasTripAhead(booking);
   return (
     <Card>
       <Row justify="between" wrap>
-        <StatusChip status={booking.status} large />
+        {status === 'assigned' ? (
+          <Badge large {...statusLook.assigned} label={t('jobRun.accepted')} />
+        ) : (
+          <StatusChip status={status} large />
+        )}
         <Badge label={t(`jobRun.mode.${booking.mode}`)} />
       </Row>
       {isOpen(booking) ? <Progress booking={booking} /> : null}
+      <Stack gap="xxs">
+        <Text variant="heading">{car.regNo}</Text>
+        <Text>{dotted(carName(car), t(`garage.fuels.${car.fuel}`), car.year)}</Text>
+      </Stack>
       <Row>
         <Stack gap="xxs" flex>
-          <Text variant="heading">{car.regNo}</Text>
-          <Text>{`${carName(car)} · ${car.year} · ${t(`garage.fuels.${car.fuel}`)}`}</Text>
-          <Text color="muted">{booking.customerName}</Text>
+          <Text variant="strong">{booking.customerName}</Text>
+          {hasShortAddress ? (
+            <Text variant="caption" color="muted">
+              {dotted(address.text, address.notes)}
+            </Text>
+          ) : null}
         </Stack>
+        {hasShortAddress ? <NavigateButton compact to={address} /> : null}
         {isLive ? <CallButton compact bookingId={booking.id} /> : null}
       </Row>
       {notes ? <Fact icon="comment-text-outline" label={t('jobRun.facts.notes')} value={notes} /> : null}
       {hasTripAhead(booking) ? (
         <>
           <Divider />
-          {['assigned', 'en_route'].includes(booking.status) ? (
+          {['assigned', 'en_route'].includes(status) ? (
             <Fact
               icon="clock-outline"
               label={t('jobRun.facts.when')}

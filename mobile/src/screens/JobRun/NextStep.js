@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { impactAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useBringCarBack } from '../../queries/job-sheet';
 import { serverNow } from '../../services/server-clock';
 import { useSteady } from '../Approvals/useSteady';
 import { OfferReminder } from '../JobQueue/OfferReminder';
+import { AskOfficeButton } from './AskOfficeButton';
 import { CarSheet } from './CarSheet';
 import { CompleteSheet } from './CompleteSheet';
 import { blockOn, isFarTooEarly, isHandover, nextStepOf } from './next-step';
@@ -42,7 +42,6 @@ export function NextStep({ booking, toQueue }) {
 function Step({ booking, step, steady }) {
   const { t } = useTranslation();
   const { slot } = useCityTime();
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const changeStatus = useChangeStatus(booking.id);
   const bringBack = useBringCarBack(booking.id);
@@ -77,13 +76,7 @@ function Step({ booking, step, steady }) {
           </Text>
         </Row>
       ) : null}
-      {block?.reason === 'codeLocked' ? (
-        <Button
-          variant="secondary"
-          title={t('jobRun.askOffice')}
-          onPress={() => navigation.navigate('ReportProblem', { bookingId: booking.id })}
-        />
-      ) : null}
+      {block?.reason === 'codeLocked' ? <AskOfficeButton bookingId={booking.id} /> : null}
       <Button
         large
         icon={ICONS[step]}

@@ -44,15 +44,18 @@ export function ApplicationForm({ profile, onSent }) {
     </>
   );
 
+  // Someone who applies again has come to replace a document, so those lead.
+  const work = <WorkFields control={form.control} />;
   return (
     <Screen title={t(profile ? 'mechanics.sendNew' : 'mechanics.apply.title')} footer={footer}>
       <Introduction profile={profile} />
-      <WorkFields control={form.control} />
+      {profile ? null : work}
       <Section title={t('mechanics.apply.papers')} note={t('mechanics.apply.privacy')}>
         {PAPERS.map((paper) => (
           <PaperField key={paper.name} control={form.control} paper={paper} />
         ))}
       </Section>
+      {profile ? work : null}
     </Screen>
   );
 }

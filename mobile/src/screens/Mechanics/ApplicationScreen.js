@@ -1,28 +1,34 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Fact, QueryState, Screen, Timeline } from '../../components';
 import { useCityTime } from '../../i18n/times';
+import { goToTab } from '../../navigation/tabs';
+import { useMe } from '../../queries/me';
 import { useMechanicProfile } from '../../queries/mechanics';
 import { ApplicationForm } from './ApplicationForm';
 import { PaperGallery } from './papers';
-import { StandingBanner } from './standing';
+import { needsNewPapers, StandingBanner } from './standing';
 import { useSkillNames } from './WorkFields';
 
 /** The form for someone who has never applied, and otherwise where their application stands. */
-export default function ApplicationScreen() {
+export default function ApplicationScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useMechanicProfile();
   const profile = query.data;
-  const [isEditing, setEditing] = useState(false);
-  if (profile === null || isEditing) return <ApplicationForm profile={profile} onSent={() => setEditing(false)} />;
+  const isMechanic = useMe().role === 'mechanic';
+  if (profile === null || (profile && route.params?.form)) {
+    return <ApplicationForm profile={profile} onSent={() => navigation.setParams({ form: undefined })} />;
+  }
 
-  const isNeeded = ['rejected', 'licence_expired'].includes(profile?.standing);
+  const canStart = isMechanic && profile?.standing === 'verified' && !profile.onDuty;
   const footer = profile && (
-    <Button
-      variant={isNeeded ? 'primary' : 'secondary'}
-      title={t('mechanics.sendNew')}
-      onPress={() => setEditing(true)}
-    />
+    <>
+      {canStart ? <Button title={t('mechanics.startWork')} onPress={() => goToTab(navigation, 'JobQueue')} /> : null}
+      <Button
+        variant={needsNewPapers(profile) ? 'primary' : 'secondary'}
+        title={t('mechanics.sendNew')}
+        onPress={() => navigation.setParams({ form: 'open' })}
+      />
+    </>
   );
   return (
     <Screen title={t('mechanics.myApplication')} onRefresh={query.refetch} footer={footer}>

@@ -1,4 +1,5 @@
 import { DAY, toMillis } from '@doorstep/core/city-time';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge, Banner } from '../../components';
 import { useCityTime } from '../../i18n/times';
@@ -20,7 +21,7 @@ export function StandingBadge({ standing, large }) {
 }
 
 /** Tells a mechanic where they stand, why, and what to do next. */
-export function StandingBanner({ profile, onResubmit }) {
+export function StandingBanner({ profile, action }) {
   const { t } = useTranslation();
   const { date } = useCityTime();
   const { standing, licenceExpiresAt } = profile;
@@ -28,28 +29,43 @@ export function StandingBanner({ profile, onResubmit }) {
     reason: standing === 'suspended' ? profile.suspensionReason : profile.rejectionReason,
     expiry: licenceExpiresAt && date(licenceExpiresAt),
   };
-  const canMend = onResubmit && ['rejected', 'licence_expired'].includes(standing);
   return (
     <Banner
       {...LOOKS[standing]}
       title={t(`mechanics.standing.${standing}.title`)}
       message={t(`mechanics.standing.${standing}.message`, { replace: facts })}
-      action={canMend ? { title: t('mechanics.sendNew'), onPress: onResubmit } : undefined}
+      action={action}
     />
   );
 }
 
-/** Work stops by itself on expiry, so a mechanic hears of it a month ahead. */
-export function LicenceReminder({ profile: { standing, licenceExpiresAt }, onRenew }) {
+export const needsNewPapers = ({ standing }) => ['rejected', 'licence_expired'].includes(standing);
+
+function useSendNewPapers() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  return { title: t('mechanics.sendNew'), onPress: () => navigation.navigate('MechanicApplication', { form: 'open' }) };
+}
+
+/** For a working screen: why this mechanic gets no jobs, and the way out. It draws nothing for one who may work. */
+export function StoppedBanner({ profile }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sendNew = useSendNewPapers();
+  if (profile.standing === 'verified') return null;
+  const getHelp = { title: t('mechanics.getHelp'), onPress: () => navigation.navigate('Help') };
+  const action = needsNewPapers(profile) ? sendNew : profile.standing === 'suspended' && getHelp;
+  return <StandingBanner profile={profile} action={action} />;
+}
+
+/** Work stops by itself on expiry, so a mechanic hears of it a month ahead. */
+export function LicenceReminder({ profile: { standing, licenceExpiresAt } }) {
+  const { t } = useTranslation();
+  const sendNew = useSendNewPapers();
   const { date } = useCityTime();
   if (standing !== 'verified' || !licenceExpiresAt || toMillis(licenceExpiresAt) - serverNow() > RENEWAL_NOTICE)
     return null;
   return (
-    <Banner
-      tone="warning"
-      message={t('mechanics.renewSoon', { date: date(licenceExpiresAt) })}
-      action={{ title: t('mechanics.sendNew'), onPress: onRenew }}
-    />
+    <Banner tone="warning" message={t('mechanics.renewSoon', { date: date(licenceExpiresAt) })} action={sendNew} />
   );
 }

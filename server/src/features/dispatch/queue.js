@@ -1,6 +1,6 @@
 // A mechanic's own list: live offers, the job under way, the jobs to come, then finished jobs still to be paid.
 import { amountDue } from '@doorstep/core/balance';
-import { FINISHED_STATUSES } from '@doorstep/core/booking-status';
+import { FINISHED_STATUSES, lastStepAt } from '@doorstep/core/booking-status';
 import { byDeadline, dayOf, isWaiting, planDay } from '@doorstep/core/dispatch/day-plan';
 import { awaitsConfirmation } from '@doorstep/core/payments';
 import { pageOf, rowsByParent } from '../../platform/database/rows.js';
@@ -20,6 +20,7 @@ function seenByMechanic(ctx, booking) {
     ...withPlaceFor(part, booking),
     customerName: isMine ? booking.customerName : null,
     car: { ...booking.car, regNo: isMine ? booking.car.regNo : null },
+    total: isMine ? booking.total : null,
     due: isMine ? amountDue(booking) : null,
   };
 }
@@ -28,10 +29,15 @@ function seenByMechanic(ctx, booking) {
 async function closedJobs(ctx, bookings) {
   const owing = bookings.filter((booking) => amountDue(booking) > 0).map(({ id }) => id);
   const paymentsOf = await rowsByParent(ctx, 'payments', 'bookingId', owing);
-  return bookings.map((booking) => ({
-    ...seenByMechanic(ctx, booking),
-    collected: paymentsOf(booking.id).find(awaitsConfirmation)?.amount,
-  }));
+  return bookings.map((booking) => {
+    const recorded = paymentsOf(booking.id).find(awaitsConfirmation);
+    return {
+      ...seenByMechanic(ctx, booking),
+      closedAt: lastStepAt(booking, 'completed') ?? lastStepAt(booking, 'cancelled'),
+      collected: recorded?.amount,
+      disputed: Boolean(recorded?.disputeReason),
+    };
+  });
 }
 
 function leavingTimes(mechanic, now) {

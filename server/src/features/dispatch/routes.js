@@ -29,8 +29,11 @@ const jobAnswer = bookingAnswer
   .extend({
     customerName: z.string().nullable(),
     car: carCopy.extend({ regNo: z.string().nullable() }),
+    total: z.int().nullable(),
     due: z.int().nullable(),
+    closedAt: isoTime.optional(),
     collected: orNull(z.int()),
+    disputed: z.boolean().optional(),
     parts: z.array(z.object({ id: z.string(), name: z.string(), quantity: z.number() })).default([]),
     offer: orNull(z.object({ id: z.string(), expiresAt: isoTime, distanceKm: z.number().nullable() })),
     arriveBy: orNull(isoTime),
