@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { pushChannel } from '../../services/push-channel';
 
 // A browser refuses, with an error, to buzz for a page that no one has touched yet.
-const mayBuzz = () => navigator.userActivation?.hasBeenActive ?? true;
+const mayBuzz = () => globalThis.navigator?.userActivation?.hasBeenActive ?? true;
 
 /** Buzzes for each new offer, whichever screen is in front. */
 export function OfferHaptics() {
