@@ -23,7 +23,7 @@ test.describe('with a bridge', () => {
   test('the mechanic gets a PIN that the phone system turns into the owner’s number', async ({ world, open }) => {
     const { owner, mechanic, booking } = await world.make.job();
     const page = await open(mechanic, `jobs/${booking.id}`);
-    await page.getByRole('button', { name: 'Call the customer' }).click();
+    await page.getByRole('button', { name: 'Call the owner' }).click();
     const pin = await page
       .getByRole('dialog')
       .getByText(/^\d{6}$/)

@@ -7,7 +7,7 @@ import { carName, dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useServerNow } from '../../services/server-clock';
 import { statusLook } from '../../theme';
-import { JobFacts } from './JobFacts';
+import { JobFacts, PartsToBring } from './JobFacts';
 
 function useOpenJob(job) {
   const navigation = useNavigation();
@@ -38,7 +38,10 @@ export function JobCard({ job }) {
         </Stack>
         <Icon name="chevron-right" color="muted" />
       </Row>
-      <JobFacts job={job} />
+      <Stack gap="sm">
+        <JobFacts job={job} />
+        <PartsToBring job={job} />
+      </Stack>
     </Card>
   );
 }

@@ -13,14 +13,13 @@ function FactLine({ icon, children }) {
   );
 }
 
-/** When, where, which car and what to bring. */
+/** When, where, which car and for how long. */
 export function JobFacts({ job }) {
   const { t } = useTranslation();
   const jobTime = useJobTime();
   const duration = useDuration();
-  const { car, address, offer, parts, service } = job;
+  const { car, address, offer, service } = job;
   const distance = offer?.distanceKm != null && t('jobQueue.away', { km: offer.distanceKm.toFixed(1) });
-  const toBring = parts.map(({ name, quantity }) => (quantity === 1 ? name : `${name} × ${quantity}`));
   const whereAndWhich = (
     <>
       <FactLine icon="map-marker-outline">{dotted(address.text ?? address.area, distance)}</FactLine>
@@ -42,9 +41,13 @@ export function JobFacts({ job }) {
           job.mode === 'pickup' && t('jobQueue.pickup'),
         )}
       </FactLine>
-      {toBring.length > 0 ? (
-        <FactLine icon="toolbox-outline">{t('jobQueue.bring', { parts: toBring.join(', ') })}</FactLine>
-      ) : null}
     </Stack>
   );
+}
+
+export function PartsToBring({ job: { parts } }) {
+  const { t } = useTranslation();
+  if (parts.length === 0) return null;
+  const names = parts.map(({ name, quantity }) => (quantity === 1 ? name : `${name} × ${quantity}`));
+  return <FactLine icon="toolbox-outline">{t('jobQueue.bring', { parts: names.join(', ') })}</FactLine>;
 }

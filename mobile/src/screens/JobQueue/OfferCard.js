@@ -3,7 +3,7 @@ import { Banner, Button, Card, Row, Stack, Text, useToast } from '../../componen
 import { useAnswerOffer } from '../../queries/jobs';
 import { useTheme } from '../../theme';
 import { Countdown, useTimeLeft } from './Countdown';
-import { JobFacts } from './JobFacts';
+import { JobFacts, PartsToBring } from './JobFacts';
 
 export function OfferCard({ job }) {
   const { t } = useTranslation();
@@ -35,7 +35,9 @@ export function OfferCard({ job }) {
         <Text variant="overline" color="brand">
           {t('jobQueue.offer')}
         </Text>
-        <Text variant="heading">{job.service.name}</Text>
+        <Text variant="heading" numberOfLines={2}>
+          {job.service.name}
+        </Text>
         <Countdown offer={job.offer} large />
       </Stack>
       <JobFacts job={job} />
@@ -43,6 +45,8 @@ export function OfferCard({ job }) {
         <Button variant="secondary" flex {...buttonFor('decline')} />
         <Button icon="check" flex={1.5} {...buttonFor('accept')} />
       </Row>
+      {/* Below the buttons, since a long list would push them off a small screen. */}
+      <PartsToBring job={job} />
     </Card>
   );
 }
