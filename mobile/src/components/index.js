@@ -1,12 +1,14 @@
 export { Avatar } from './basics/Avatar';
 export { Badge, StatusChip } from './basics/Badge';
 export { Icon, IconTile } from './basics/Icon';
-export { Columns, Divider, Grid, Row, Stack, useIsTablet } from './basics/layout';
+export { Beside, Columns, Divider, Grid, Row, Stack, useIsTablet } from './basics/layout';
 export { Text } from './basics/Text';
+export { Titled } from './basics/Titled';
 export { Touchable } from './basics/Touchable';
 export { Button, IconButton } from './controls/Button';
 export { Chip, ChipGroup } from './controls/Chip';
 export { ChoiceGroup } from './controls/ChoiceCard';
+export { ShowMore } from './controls/ShowMore';
 export { Stars } from './controls/Stars';
 export { Stepper } from './controls/Stepper';
 export { Checkbox, Switch } from './controls/toggles';

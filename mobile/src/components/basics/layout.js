@@ -1,5 +1,5 @@
 import { Children, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { PixelRatio, useWindowDimensions, View } from 'react-native';
 import { size, space, useTheme } from '../../theme';
 
 const EDGES = { start: 'flex-start', end: 'flex-end', between: 'space-between' };
@@ -17,6 +17,17 @@ export function Stack({ gap = 'md', align, justify, pad, flex, style, ...rest })
 export function Row({ gap = 'sm', align = 'center', wrap, style, ...rest }) {
   return (
     <Stack gap={gap} align={align} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} {...rest} />
+  );
+}
+
+/** Words with a figure at their side. Where that would leave them less than `least` to wrap in, it goes under them. */
+export function Beside({ aside, least = 104, align, flex, children }) {
+  const words = aside ? { flexGrow: 1, flexShrink: 1, flexBasis: least * PixelRatio.getFontScale() } : { flex: 1 };
+  return (
+    <Row wrap gap="md" align={align} flex={flex} style={{ rowGap: space.xxs }}>
+      <View style={words}>{children}</View>
+      {aside}
+    </Row>
   );
 }
 

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   large: { minHeight: 56 },
-  small: { minHeight: size.target, paddingHorizontal: space.md, gap: 6 },
+  small: { minHeight: size.target, minWidth: size.target, paddingHorizontal: space.md, gap: 6 },
   round: { ...centred, width: size.target, height: size.target, borderRadius: radius.round },
 });

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
-import { Stack } from '../basics/layout';
-import { Text } from '../basics/Text';
+import { Beside, Stack } from '../basics/layout';
+import { Titled } from '../basics/Titled';
 import { Touchable } from '../basics/Touchable';
 import { Labelled } from '../fields/Labelled';
 
@@ -14,6 +14,7 @@ function ChoiceCard({ title, note, icon, trailing, selected, compact, ...rest })
   // Not faded, since the note of a disabled choice says why it can't be had.
   const unavailable = { opacity: 1, backgroundColor: colors.sunken };
   const accent = selected ? 'brand' : 'muted';
+  const words = <Titled title={title} note={note} color={selected || rest.disabled ? accent : 'text'} />;
   return (
     <Touchable
       role="radio"
@@ -22,17 +23,13 @@ function ChoiceCard({ title, note, icon, trailing, selected, compact, ...rest })
       {...rest}
     >
       {icon ? <Icon name={icon} size={24} color={accent} /> : null}
-      <Stack gap="xxs" flex={!compact}>
-        <Text variant="strong" color={selected || rest.disabled ? accent : 'text'}>
-          {title}
-        </Text>
-        {note ? (
-          <Text variant="caption" color="muted">
-            {note}
-          </Text>
-        ) : null}
-      </Stack>
-      {trailing}
+      {compact ? (
+        words
+      ) : (
+        <Beside flex aside={trailing}>
+          {words}
+        </Beside>
+      )}
       <Icon
         name={selected ? 'check-circle' : rest.disabled ? 'minus-circle-outline' : 'circle-outline'}
         color={selected ? 'brand' : 'outline'}

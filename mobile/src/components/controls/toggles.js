@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, useTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
-import { Stack } from '../basics/layout';
-import { Text } from '../basics/Text';
+import { Titled } from '../basics/Titled';
 import { Touchable } from '../basics/Touchable';
 import { Labelled } from '../fields/Labelled';
 
@@ -18,16 +17,7 @@ function ToggleRow({ label, note, hideLabel, value, onChange, error, leading, tr
         {...rest}
       >
         {leading}
-        {hideLabel ? null : (
-          <Stack gap="xxs" flex>
-            <Text variant="strong">{label}</Text>
-            {note ? (
-              <Text variant="caption" color="muted">
-                {note}
-              </Text>
-            ) : null}
-          </Stack>
-        )}
+        {hideLabel ? null : <Titled flex title={label} note={note} />}
         {trailing}
       </Touchable>
     </Labelled>

@@ -34,7 +34,11 @@ export function Banner({
             {message}
           </Text>
         ) : null}
-        {children}
+        {children ? (
+          <Stack gap="sm" style={styles.action}>
+            {children}
+          </Stack>
+        ) : null}
         {action ? (
           <Row style={styles.action}>
             <Button variant="secondary" small {...action} />

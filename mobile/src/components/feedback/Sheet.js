@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Ground, radius, space, useTheme } from '../../theme';
 import { Row, Stack, useIsTablet } from '../basics/layout';
-import { Text } from '../basics/Text';
+import { Titled } from '../basics/Titled';
 import { IconButton } from '../controls/Button';
 import { useIsShowing } from '../screen/Frame';
 import { KeyboardAvoidingView, ShrinkingScrollView } from '../screen/keyboard';
@@ -56,16 +56,7 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
             ]}
           >
             <Row style={styles.head}>
-              <Stack gap="xxs" flex>
-                <Text variant="heading" role="heading" aria-level={2}>
-                  {title}
-                </Text>
-                {note ? (
-                  <Text variant="caption" color="muted">
-                    {note}
-                  </Text>
-                ) : null}
-              </Stack>
+              <Titled heading flex title={title} note={note} />
               <IconButton icon="close" label={t('kit.close')} onPress={close} />
             </Row>
             <ShrinkingScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>

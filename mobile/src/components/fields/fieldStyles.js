@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { fonts, radius, size, space, useTheme } from '../../theme';
 
 /** The box and the text that every kind of field shares. */
@@ -27,6 +28,7 @@ export function useFieldStyles({ error, focused, disabled }) {
       color: colors.text,
       outlineWidth: 0,
       outlineStyle: 'solid',
+      ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
     },
   };
 }

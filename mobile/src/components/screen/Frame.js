@@ -56,7 +56,10 @@ export function Frame({ header, footer, gradient, wide, onFooterHeight, children
   const scrollbars = Platform.select({ web: { colorScheme: dark ? 'dark' : 'light' } });
   const Ground = gradient ? Gradient : View;
   return (
-    <Ground style={[styles.fill, scrollbars, { backgroundColor: colors.page, paddingLeft: left, paddingRight: right }]}>
+    <Ground
+      role="main"
+      style={[styles.fill, scrollbars, { backgroundColor: colors.page, paddingLeft: left, paddingRight: right }]}
+    >
       {showing ? <StatusBar style={dark || gradient || header ? 'light' : 'dark'} /> : null}
       {header ?? <Header wide={wide} {...bar} />}
       {showing ? <OfflineStrip /> : null}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, shadow, space, useTheme } from '../../theme';
 import { Divider, Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
+import { Titled } from '../basics/Titled';
 import { Touchable } from '../basics/Touchable';
 
 /** With `list`, the children run edge to edge with a line between them, as rows do. */
@@ -31,16 +32,7 @@ export function Section({ title, note, action, gap = 'md', children }) {
   return (
     <Stack gap={gap} style={styles.section}>
       <Row>
-        <Stack gap="xxs" flex>
-          <Text variant="heading" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {note ? (
-            <Text variant="caption" color="muted">
-              {note}
-            </Text>
-          ) : null}
-        </Stack>
+        <Titled heading flex title={title} note={note} />
         {action ? (
           <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
             <Text variant="label" color="brand">

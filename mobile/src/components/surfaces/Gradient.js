@@ -5,9 +5,9 @@ import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 
 /** The brand's diagonal. Kit components inside it turn white by themselves. */
-export function Gradient({ style, children }) {
+export function Gradient({ children, ...rest }) {
   return (
-    <LinearGradient colors={useTheme().gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={style}>
+    <LinearGradient colors={useTheme().gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} {...rest}>
       <Ground value="gradient">{children}</Ground>
     </LinearGradient>
   );

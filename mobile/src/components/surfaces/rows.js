@@ -2,16 +2,10 @@ import { formatMoney } from '@doorstep/core/money';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Icon, IconTile } from '../basics/Icon';
-import { Row, Stack } from '../basics/layout';
+import { Beside, Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
+import { Note, Titled } from '../basics/Titled';
 import { Touchable } from '../basics/Touchable';
-
-const Note = ({ children }) =>
-  children ? (
-    <Text variant="caption" color="muted">
-      {children}
-    </Text>
-  ) : null;
 
 /** Padded for a `<Card list>`. Inside anything that has padding of its own, pass `bare`. */
 export function ListRow({ title, note, icon, tone, leading, value, trailing, bare, onPress, children, ...rest }) {
@@ -19,18 +13,20 @@ export function ListRow({ title, note, icon, tone, leading, value, trailing, bar
   return (
     <Box onPress={onPress} style={[styles.row, !bare && styles.padded]} {...rest}>
       {icon ? <IconTile icon={icon} tone={tone} size={40} /> : leading}
-      <Stack gap="xxs" flex>
-        <Text variant="strong" color={tone === 'danger' ? tone : 'text'}>
-          {title}
-        </Text>
-        <Note>{note}</Note>
-        {children}
-      </Stack>
-      {value == null ? null : (
-        <Text variant="strong" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      <Beside
+        flex
+        aside={
+          value == null ? null : (
+            <Text variant="strong" style={styles.figure}>
+              {value}
+            </Text>
+          )
+        }
+      >
+        <Titled title={title} note={note} color={tone === 'danger' ? tone : 'text'}>
+          {children}
+        </Titled>
+      </Beside>
       {trailing}
       {onPress ? <Icon name="chevron-right" color="muted" /> : null}
     </Box>
@@ -51,7 +47,7 @@ export function AmountRow({ label, note, amount, value, total, color, strike }) 
           color={color ?? (amount < 0 ? 'success' : 'text')}
           strike={strike}
           align="right"
-          style={styles.value}
+          style={[styles.figure, styles.amount]}
         >
           {figure}
         </Text>
@@ -64,7 +60,7 @@ export function AmountRow({ label, note, amount, value, total, color, strike }) 
 /** A small capital label over its value. */
 export function Fact({ label, value, note, icon, tone, flex }) {
   return (
-    <Row gap="md" flex={flex}>
+    <Row gap="md" align="start" flex={flex}>
       {icon ? <IconTile icon={icon} tone={tone} size={40} /> : null}
       <Stack gap="xxs" flex>
         <Text variant="overline" color="muted">
@@ -82,5 +78,6 @@ export function Fact({ label, value, note, icon, tone, flex }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 44 },
   padded: { minHeight: 60, paddingVertical: space.md, paddingHorizontal: space.lg },
-  value: { maxWidth: '55%', flexShrink: 0, fontVariant: ['tabular-nums'] },
+  figure: { fontVariant: ['tabular-nums'] },
+  amount: { maxWidth: '55%', flexShrink: 0 },
 });
