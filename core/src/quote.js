@@ -28,6 +28,10 @@ function discountOn(order, coupon) {
   return Math.min(offered, order);
 }
 
+/** The coupons that an order of this size qualifies for, the largest saving first. */
+export const bestCoupons = (order, coupons) =>
+  coupons.filter((coupon) => order >= coupon.minOrder).sort((a, b) => discountOn(order, b) - discountOn(order, a));
+
 /** The one quote behind every price. `rewardBalance` is 0 unless the customer opts in. */
 export function quoteFor({ service, car, mode, coupon, couponUses = 0, rewardBalance = 0, now }) {
   const labour = labourFor(service, car);

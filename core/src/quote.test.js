@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { FUELS } from './cars.js';
 import { DAY, startOfCityDate } from './city-time.js';
 import { MAX_PRICE } from './money.js';
-import { quoteFor } from './quote.js';
+import { bestCoupons, quoteFor } from './quote.js';
 
 const now = startOfCityDate('2030-01-09');
 const TEN_PERCENT = {
@@ -79,4 +79,11 @@ describe('a quote', () => {
     });
     fc.assert(property, { seed: 1, numRuns: 2000 });
   });
+});
+
+it('suggests only the coupons that an order qualifies for, the largest saving first', () => {
+  const flat = (value, minOrder) => ({ type: 'flat', value, minOrder });
+  const [small, large, outOfReach] = [flat(50_00, 0), flat(300_00, 1500_00), flat(500_00, 1500_01)];
+  const capped = { type: 'percent', value: 50, maxDiscount: 100_00, minOrder: 0 };
+  assert.deepEqual(bestCoupons(1500_00, [small, outOfReach, capped, large]), [large, capped, small]);
 });

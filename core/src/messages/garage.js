@@ -10,6 +10,10 @@ export default {
     en: 'A garage holds at most {{limit}} cars. Delete one first.',
     hi: 'गैराज में ज़्यादा से ज़्यादा {{limit}} कारें रह सकती हैं। पहले एक हटाएँ।',
   },
+  too_many_addresses: {
+    en: 'You can save at most {{limit}} addresses. Delete one under Account first.',
+    hi: 'ज़्यादा से ज़्यादा {{limit}} पते सहेजे जा सकते हैं। पहले खाते में जाकर एक हटाएँ।',
+  },
   car_has_open_booking: {
     status: 409,
     en: 'This car has an open booking. You can delete it once that is completed or cancelled.',

@@ -19,12 +19,13 @@ export function useCityTime() {
     const show = (at, pattern) => format(cityWallClock(at), pattern, { locale });
     // Hindi speakers write am and pm too. The locale's own words for them are bookish.
     const clock = (at, pattern) => format(cityWallClock(at), pattern);
-    const time = (at) => clock(at, 'h:mm aaa');
+    // The space before am or pm never breaks a line.
+    const time = (at) => clock(at, 'h:mm\u00a0aaa');
     const day = (at) => {
       const near = NEAR_DAYS[(startOfCityDay(toMillis(at)) - startOfCityDay(serverNow())) / DAY];
       return near ? t(`common.time.${near}`) : show(at, 'EEE, d MMM');
     };
-    const hour = (at) => clock(at, 'h aaa');
+    const hour = (at) => clock(at, 'h\u00a0aaa');
     const hours = (start, end) => `${hour(start)} – ${hour(end)}`;
     return {
       /** Any date-fns pattern. */

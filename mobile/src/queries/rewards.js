@@ -1,7 +1,8 @@
 import { usePagedQuery } from './base';
 
-/** The ledger's `items`, newest first, and the `balance`. */
-export function useRewards() {
-  const query = usePagedQuery({ queryKey: ['rewards'], url: '/rewards', staleTime: 0 });
-  return { ...query, balance: query.data?.pages[0].balance };
+/** The ledger's `items`, newest first, the `balance`, and whether a friend's referral has yet to pay. */
+export function useRewards(options) {
+  const query = usePagedQuery({ queryKey: ['rewards'], url: '/rewards', staleTime: 0, ...options });
+  const { balance, isReferralAwaited } = query.data?.pages[0] ?? {};
+  return { ...query, balance, isReferralAwaited };
 }

@@ -2,6 +2,7 @@ import { formatMoney } from '@doorstep/core/money';
 import { formatPhone } from '@doorstep/core/phones';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Button,
@@ -10,7 +11,6 @@ import {
   HeroCard,
   IconButton,
   ListRow,
-  Row,
   Screen,
   Stack,
   Text,
@@ -19,7 +19,7 @@ import {
 import { LANGUAGES, setLanguage } from '../../i18n';
 import { useCities } from '../../queries/cities';
 import { useMe, useSignOut, useUpdateMe } from '../../queries/me';
-import { THEME_MODES, useTheme } from '../../theme';
+import { space, THEME_MODES, useTheme } from '../../theme';
 import { NoticeBell } from '../Notices/NoticeBell';
 import { NameSheet } from './NameSheet';
 
@@ -41,14 +41,19 @@ export default function AccountScreen({ navigation }) {
   return (
     <Screen title={t('account.title')} actions={<NoticeBell />}>
       <HeroCard>
-        <Row gap="md">
-          <Avatar name={me.name} />
-          <Stack gap="none" flex>
-            <Text variant="heading">{me.name}</Text>
-            <Text color="muted">{formatPhone(me.phone)}</Text>
-          </Stack>
-          <IconButton icon="pencil-outline" label={t('account.rename')} onPress={() => setRenaming(true)} />
-        </Row>
+        <Stack gap="none" align="center">
+          <Avatar name={me.name} size={64} />
+          <Text variant="heading" align="center" style={styles.name}>
+            {me.name}
+          </Text>
+          <Text color="muted">{formatPhone(me.phone)}</Text>
+        </Stack>
+        <IconButton
+          icon="pencil-outline"
+          label={t('account.rename')}
+          style={styles.edit}
+          onPress={() => setRenaming(true)}
+        />
       </HeroCard>
       {me.role === 'customer' ? (
         <Card list>
@@ -103,3 +108,8 @@ function Preferences() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { alignSelf: 'stretch', marginTop: space.sm },
+  edit: { position: 'absolute', top: space.md, right: space.md },
+});

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
+  Beside,
   Button,
   Card,
   ChoiceGroup,
@@ -35,14 +36,9 @@ export function ApprovalCard({ booking, options, steady = true }) {
         <Text variant="overline" color="accent">
           {t(isChoice ? 'approvals.card.choice' : `approvals.kind.${item.kind}`, { count: options.length })}
         </Text>
-        <Row align="start" gap="md">
-          <Text variant="heading" flex>
-            {item.name}
-          </Text>
-          <Text variant="title" style={{ flexShrink: 0 }}>
-            {price}
-          </Text>
-        </Row>
+        <Beside align="start" least={140} aside={<Text variant="title">{price}</Text>}>
+          <Text variant="heading">{item.name}</Text>
+        </Beside>
       </Stack>
       {isChoice ? <Options options={options} value={item.id} onChange={setChosenId} /> : null}
       <Revision item={item} />
@@ -129,11 +125,7 @@ function Options({ options, ...choice }) {
     value: option.id,
     title: option.name,
     note: words.summary(option),
-    trailing: (
-      <Text variant="strong" style={{ flexShrink: 0 }}>
-        {formatMoney(option.price)}
-      </Text>
-    ),
+    trailing: <Text variant="strong">{formatMoney(option.price)}</Text>,
   }));
   return <ChoiceGroup name={t('approvals.card.options')} options={cards} {...choice} />;
 }
@@ -141,7 +133,7 @@ function Options({ options, ...choice }) {
 function Totals({ before, after }) {
   const { t } = useTranslation();
   const figure = (label, amount, align) => (
-    <Stack gap="xxs" flex accessible role="group" aria-label={`${label} ${formatMoney(amount)}`}>
+    <Stack gap="xxs" accessible role="group" aria-label={`${label} ${formatMoney(amount)}`} style={{ flexShrink: 1 }}>
       <Text variant="caption" color="muted" align={align}>
         {label}
       </Text>
@@ -151,7 +143,7 @@ function Totals({ before, after }) {
     </Stack>
   );
   return (
-    <Row>
+    <Row justify="between">
       {figure(t('approvals.card.before'), before)}
       <Icon name="arrow-right" color="accent" />
       {figure(t('approvals.card.after'), after, 'right')}

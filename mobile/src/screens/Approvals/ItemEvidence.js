@@ -14,24 +14,26 @@ export function ItemEvidence({ item }) {
   const againstList = words.againstList(item);
   const summary = words.summary(item);
   return (
-    <Stack>
-      <Row wrap gap="xs">
-        {item.urgency ? <Badge label={t(`approvals.urgency.${item.urgency}`)} {...urgencyLook[item.urgency]} /> : null}
-        {againstList ? <Badge {...againstList} /> : null}
-      </Row>
+    <Stack gap="sm">
+      {item.urgency || againstList ? (
+        <Row wrap gap="xs">
+          {item.urgency ? (
+            <Badge label={t(`approvals.urgency.${item.urgency}`)} {...urgencyLook[item.urgency]} />
+          ) : null}
+          {againstList ? <Badge {...againstList} /> : null}
+        </Row>
+      ) : null}
       <PhotoStrip ids={item.photoIds} label={t('approvals.photoOf', { name: item.name })} size={96} />
       {item.reason ? <Text>{t('approvals.quoted', { words: item.reason })}</Text> : null}
-      <Stack gap="sm">
-        {summary ? <Point icon="tag-outline" text={summary} /> : null}
-        {item.warrantyMonths === 0 ? <Point icon="shield-off-outline" text={t('approvals.noWarranty')} /> : null}
-        {aboveList(item) > 0 ? (
-          <Point
-            icon="book-open-outline"
-            text={t('approvals.list.why', { list: formatMoney(listPriceOf(item)), reason: item.priceReason })}
-          />
-        ) : null}
-        {item.essential ? <Point icon="wrench-outline" text={t('approvals.essential')} /> : null}
-      </Stack>
+      {summary ? <Point icon="tag-outline" text={summary} /> : null}
+      {item.warrantyMonths === 0 ? <Point icon="shield-off-outline" text={t('approvals.noWarranty')} /> : null}
+      {aboveList(item) > 0 ? (
+        <Point
+          icon="book-open-outline"
+          text={t('approvals.list.why', { list: formatMoney(listPriceOf(item)), reason: item.priceReason })}
+        />
+      ) : null}
+      {item.essential ? <Point icon="wrench-outline" text={t('approvals.essential')} /> : null}
       <LastFitted item={item} />
     </Stack>
   );

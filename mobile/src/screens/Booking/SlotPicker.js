@@ -10,8 +10,11 @@ const FEW_SEATS = 2;
 const dayOf = (slot) => cityDate(toMillis(slot.start));
 const hourOf = (slot) => sinceCityMidnight(toMillis(slot.start));
 
-/** A day, then one of its arrival windows. `slots` are the items of `useSlots`, and `value` is a slot's id. */
-export function SlotPicker({ slots, value, onChange, error }) {
+/**
+ * A day, then one of its arrival windows.
+ * `slots` are the items of `useSlots`, `value` is a slot's id, and `heldId` that of the one being given up.
+ */
+export function SlotPicker({ slots, value, onChange, heldId, error }) {
   const { t } = useTranslation();
   const times = useCityTime();
   const [browsedDay, setBrowsedDay] = useState(null);
@@ -42,6 +45,7 @@ export function SlotPicker({ slots, value, onChange, error }) {
   }
 
   function noteFor(slot) {
+    if (slot.id === heldId) return t('booking.slots.yours');
     const count = slot.capacity - slot.booked;
     if (!slot.selectable) return t(count <= 0 && !slot.closed ? 'booking.slots.full' : 'booking.slots.closed');
     return count <= FEW_SEATS ? t('booking.slots.left', { count }) : t('booking.slots.available');

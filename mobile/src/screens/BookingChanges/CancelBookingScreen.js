@@ -35,16 +35,18 @@ function Terms({ booking }) {
         title={t(fee > 0 ? 'changes.cancel.fee' : 'changes.cancel.free', { amount })}
         message={t(`changes.cancel.why.${waiver ?? `${timing}_${fee > 0 ? 'late' : 'early'}`}`, { amount })}
       />
-      <Card>
-        {amountKept(booking) > 0 ? <AmountRow label={t('changes.cancel.paid')} amount={amountKept(booking)} /> : null}
-        <AmountRow label={t('pay.bill.fee')} amount={fee} />
-        <Divider />
-        <AmountRow
-          total
-          label={t(refund > 0 ? 'changes.cancel.refund' : 'changes.cancel.due')}
-          amount={refund || due}
-        />
-      </Card>
+      {fee > 0 || refund > 0 ? (
+        <Card>
+          {amountKept(booking) > 0 ? <AmountRow label={t('changes.cancel.paid')} amount={amountKept(booking)} /> : null}
+          <AmountRow label={t('pay.bill.fee')} amount={fee} />
+          <Divider />
+          <AmountRow
+            total
+            label={t(refund > 0 ? 'changes.cancel.refund' : 'changes.cancel.due')}
+            amount={refund || due}
+          />
+        </Card>
+      ) : null}
       {rewardUsed > 0 || couponCode ? (
         <Card>
           {rewardUsed > 0 ? <AmountRow label={t('changes.cancel.rewards')} amount={rewardUsed} /> : null}

@@ -42,7 +42,7 @@ function NewTime({ booking, navigation }) {
       <BookingSummary booking={booking} />
       <Section title={t('changes.move.newTime')}>
         <QueryState compact query={slots}>
-          {({ items }) => <SlotPicker slots={items} value={slotId} onChange={setSlotId} />}
+          {({ items }) => <SlotPicker slots={items} value={slotId} heldId={booking.slotId} onChange={setSlotId} />}
         </QueryState>
       </Section>
       <Banner

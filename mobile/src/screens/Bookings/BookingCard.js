@@ -1,11 +1,12 @@
 import { amountOwed } from '@doorstep/core/balance';
+import { isOpen } from '@doorstep/core/booking-status';
 import { formatMoney } from '@doorstep/core/money';
-import { awaitsConfirmation } from '@doorstep/core/payments';
+import { amountKept, awaitsConfirmation } from '@doorstep/core/payments';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Icon, IconTile, Row, Stack, StatusChip, Text, Touchable } from '../../components';
+import { Badge, Button, Card, Icon, IconTile, Row, Stack, StatusChip, Text, Touchable } from '../../components';
 import { CATEGORY_LOOK } from '../Services/category-look';
-import { isPaymentDue, waitingItems } from './attention';
+import { decisionsWaiting, isPaymentDue } from './attention';
 import { useWhen } from './useWhen';
 
 /** A booking at a glance, with a button for whatever it needs from its owner. `children` are further actions. */
@@ -14,7 +15,7 @@ export function BookingCard({ booking, children }) {
   const navigation = useNavigation();
   const when = useWhen();
   const { id: bookingId, car, service, status } = booking;
-  const waiting = waitingItems(booking).length;
+  const waiting = decisionsWaiting(booking);
   const isDue = isPaymentDue(booking);
   const recorded = booking.payments.find(awaitsConfirmation);
   const amount = amountOwed(booking);
@@ -24,7 +25,7 @@ export function BookingCard({ booking, children }) {
     <Card tone={waiting ? 'accent' : isDue ? 'warning' : undefined}>
       <Touchable onPress={track}>
         <Stack>
-          <Row gap="md">
+          <Row gap="md" align="start">
             <IconTile {...CATEGORY_LOOK[service.category]} size={48} />
             <Stack gap="xxs" flex>
               <Text variant="subheading">{service.name}</Text>
@@ -41,6 +42,7 @@ export function BookingCard({ booking, children }) {
               </Text>
             )}
           </Row>
+          <MoneyBadge booking={booking} />
         </Stack>
       </Touchable>
       {waiting ? (
@@ -59,5 +61,19 @@ export function BookingCard({ booking, children }) {
       ) : null}
       {children}
     </Card>
+  );
+}
+
+/** Money that has moved, which the status and the total don't tell. */
+function MoneyBadge({ booking }) {
+  const { t } = useTranslation();
+  if (booking.refunded > 0) {
+    const isSent = booking.refunds.every((refund) => refund.transferredAt);
+    const label = t(isSent ? 'bookings.refundSent' : 'bookings.refundOwed', { amount: formatMoney(booking.refunded) });
+    return <Badge icon="cash-refund" tone={isSent ? 'success' : 'info'} label={label} />;
+  }
+  if (!isOpen(booking) || amountKept(booking) === 0) return null;
+  return (
+    <Badge icon="check" tone="success" label={t('bookings.prepaid', { amount: formatMoney(amountKept(booking)) })} />
   );
 }

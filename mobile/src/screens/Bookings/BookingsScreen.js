@@ -1,12 +1,14 @@
-import { isCancellable, isFinished, isOpen } from '@doorstep/core/booking-status';
+import { isCancellable, isFinished, isOpen, isUnderWay } from '@doorstep/core/booking-status';
 import { isReschedulable } from '@doorstep/core/cancellation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChipGroup, ListScreen, Row } from '../../components';
 import { useBookings } from '../../queries/bookings';
 import { useMe } from '../../queries/me';
-import { byUrgency } from './attention';
+import { byUrgency, decisionsWaiting } from './attention';
 import { BookingCard } from './BookingCard';
+
+const ACTION_LOOKS = { track: 'primary', cancel: 'danger' };
 
 export default function BookingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -46,6 +48,7 @@ function Actions({ booking, navigation }) {
   const { t } = useTranslation();
   const { id: bookingId, serviceId, carId } = booking;
   const actions = [
+    isUnderWay(booking) && decisionsWaiting(booking) === 0 && ['track', 'LiveTracking', { bookingId }],
     isReschedulable(booking, booking.cancellationFee) && ['reschedule', 'Reschedule', { bookingId }],
     isCancellable(booking) && ['cancel', 'CancelBooking', { bookingId }],
     isFinished(booking) && booking.due <= 0 && ['invoice', 'Invoice', { bookingId }],
@@ -60,7 +63,7 @@ function Actions({ booking, navigation }) {
           key={name}
           small
           flex
-          variant={name === 'cancel' ? 'danger' : 'secondary'}
+          variant={ACTION_LOOKS[name] ?? 'secondary'}
           title={t(`bookings.actions.${name}`)}
           onPress={() => navigation.navigate(screen, params)}
         />

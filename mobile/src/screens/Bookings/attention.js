@@ -1,13 +1,15 @@
 import { isOpen, isUnderWay } from '@doorstep/core/booking-status';
 import { toMillis } from '@doorstep/core/city-time';
-import { awaitsOwner } from '@doorstep/core/items';
+import { awaitsOwner, choicesIn } from '@doorstep/core/items';
 
-export const waitingItems = (booking) => (isOpen(booking) ? booking.items.filter(awaitsOwner) : []);
+/** Options of which only one can be taken are one decision. */
+export const decisionsWaiting = (booking) =>
+  isOpen(booking) ? choicesIn(booking.items.filter(awaitsOwner)).length : 0;
 
 /** An open booking's total is not owed yet. It falls due once the job is completed, or cancelled with a fee. */
 export const isPaymentDue = (booking) => !isOpen(booking) && booking.due > 0;
 
-const RANKS = [(booking) => waitingItems(booking).length > 0, isUnderWay, isPaymentDue, () => true];
+const RANKS = [(booking) => decisionsWaiting(booking) > 0, isUnderWay, isPaymentDue, () => true];
 const rankOf = (booking) => RANKS.findIndex((holds) => holds(booking));
 const startOf = (booking) => toMillis(booking.slotStart ?? booking.createdAt);
 

@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   ChoiceGroup,
+  EmptyState,
   ErrorBanner,
   Field,
   QueryState,
@@ -34,6 +35,21 @@ const showConfirmation = (bookingId) => (stack) =>
   });
 
 export default function CheckoutScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  if (route.params?.serviceId) return <Checkout navigation={navigation} route={route} />;
+  // A browser can be sent here without an order.
+  return (
+    <Screen title={t('checkout.title')}>
+      <EmptyState
+        icon="cart-outline"
+        title={t('checkout.empty')}
+        action={{ title: t('bookings.book'), onPress: () => navigation.replace('Services') }}
+      />
+    </Screen>
+  );
+}
+
+function Checkout({ navigation, route }) {
   const { t } = useTranslation();
   const { rewardBalance } = useMe();
   const takesOnline = useConfig().data?.onlinePayments;
@@ -82,7 +98,12 @@ export default function CheckoutScreen({ navigation, route }) {
               isSample={checkout.service?.sample}
             />
             <Card>
-              <CouponField order={order} problem={checkout.couponProblem} onChange={checkout.setCouponCode} />
+              <CouponField
+                order={order}
+                lines={lines}
+                problem={checkout.couponProblem}
+                onChange={checkout.setCouponCode}
+              />
               {rewardBalance > 0 ? (
                 <Switch
                   label={t('checkout.useRewards')}

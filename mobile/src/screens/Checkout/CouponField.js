@@ -1,3 +1,4 @@
+import { bestCoupons } from '@doorstep/core/quote';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, ListRow } from '../../components';
@@ -8,11 +9,11 @@ import { useCouponTerms } from '../Offers/coupon-terms';
 const OFFERS_SHOWN = 3;
 
 /** `problem` is why a coupon that had been applied came off again. */
-export function CouponField({ order, problem, onChange }) {
+export function CouponField({ order, lines, problem, onChange }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const check = useCouponCheck(order);
-  const offers = useCoupons().items ?? [];
+  const offers = bestCoupons(lines.labour + lines.pickupFee, useCoupons().items ?? []);
   const termsOf = useCouponTerms();
 
   function type(text) {

@@ -20,11 +20,11 @@ export default function AddressesScreen() {
   }
 
   const cardFor = (address) => (
-    <Card list>
+    <Card gap="sm">
       <ListRow
+        bare
         icon={ADDRESS_ICONS[address.label]}
         title={t(`booking.address.labels.${address.label}`)}
-        note={address.text}
         trailing={
           <Row gap="none">
             <IconButton
@@ -43,13 +43,13 @@ export default function AddressesScreen() {
             />
           </Row>
         }
-      >
-        {address.notes ? (
-          <Text variant="caption" color="muted">
-            {address.notes}
-          </Text>
-        ) : null}
-      </ListRow>
+      />
+      <Text>{address.text}</Text>
+      {address.notes ? (
+        <Text variant="caption" color="muted">
+          {address.notes}
+        </Text>
+      ) : null}
     </Card>
   );
 

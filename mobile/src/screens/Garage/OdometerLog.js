@@ -1,7 +1,7 @@
 import { formatKilometres } from '@doorstep/core/odometer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountRow, Button, Card, EmptyState, QueryState, Section } from '../../components';
+import { AmountRow, Button, Card, EmptyState, QueryState, Section, ShowMore } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useOdometerLog } from '../../queries/cars';
 import { OdometerChart } from './OdometerChart';
@@ -47,15 +47,11 @@ export function OdometerLog({ car }) {
             )
           }
         </QueryState>
-        {shown.length < readings.length || log.hasNextPage ? (
-          <Button
-            small
-            variant="ghost"
-            title={t('garage.showMore')}
-            busy={log.isFetchingNextPage}
-            onPress={() => (showsAll ? log.loadMore() : setShowsAll(true))}
-          />
-        ) : null}
+        {shown.length < readings.length ? (
+          <Button small variant="ghost" title={t('kit.showMore')} onPress={() => setShowsAll(true)} />
+        ) : (
+          <ShowMore query={log} />
+        )}
       </Card>
       {isLogging ? <ReadingSheet car={car} onClose={() => setLogging(false)} /> : null}
     </Section>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { lastStepAt } from '@doorstep/core/booking-status';
 import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, ListRow, QueryState, Section } from '../../components';
+import { Card, EmptyState, ListRow, QueryState, Section, ShowMore } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useBookings } from '../../queries/bookings';
 import { CATEGORY_LOOK } from '../Services/category-look';
@@ -44,15 +44,7 @@ export function ServiceHistory({ car }) {
           </Card>
         )}
       </QueryState>
-      {history.hasNextPage ? (
-        <Button
-          small
-          variant="ghost"
-          title={t('garage.showMore')}
-          busy={history.isFetchingNextPage}
-          onPress={history.loadMore}
-        />
-      ) : null}
+      <ShowMore query={history} />
     </Section>
   );
 }

@@ -1,8 +1,6 @@
-import { formatMoney } from '@doorstep/core/money';
-import { REFERRAL_REWARD } from '@doorstep/core/payments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, GradientHeader, ListRow, QueryState, Screen, SearchField, Section } from '../../components';
+import { Button, GradientHeader, QueryState, Screen, SearchField, Section } from '../../components';
 import { useDebounced } from '../../forms/useDebounced';
 import { useBookings } from '../../queries/bookings';
 import { useChosenCar } from '../../queries/cars';
@@ -16,6 +14,7 @@ import { NoticeBell } from '../Notices/NoticeBell';
 import { CityLink } from './CityLink';
 import { Categories, SearchResults, Symptoms } from './FindService';
 import { MyCar } from './MyCar';
+import { RewardsCard } from './RewardsCard';
 
 const BOOKINGS_SHOWN = 2;
 
@@ -68,17 +67,7 @@ function Home({ navigation }) {
         </QueryState>
       </Section>
       <Symptoms onPick={setTyped} />
-      <Card list tone="accent">
-        <ListRow
-          icon="gift-outline"
-          tone="accent"
-          title={t('home.invite', { reward: formatMoney(REFERRAL_REWARD) })}
-          note={
-            me.rewardBalance > 0 ? t('home.balance', { balance: formatMoney(me.rewardBalance) }) : t('home.inviteNote')
-          }
-          onPress={() => navigation.navigate('Offers')}
-        />
-      </Card>
+      <RewardsCard />
     </Screen>
   );
 }

@@ -2,8 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useToast } from '../../components';
 import { pushChannel } from '../../services/push-channel';
-
-const SHOW_OFFERS = ['JobQueue', 'Availability', 'JobRun'];
+import { isShownBy } from './notice-kinds';
 
 /** Shows each notice as it arrives, unless the screen in front is already showing that news. */
 export function NoticeToasts() {
@@ -11,12 +10,8 @@ export function NoticeToasts() {
   const navigation = useContext(NavigationContainerRefContext);
   useEffect(
     () =>
-      pushChannel.onMessage(({ kind, text, bookingId }) => {
-        const { name, params } = navigation.getCurrentRoute() ?? {};
-        const inView =
-          name === 'Notices' || (kind === 'offer' ? SHOW_OFFERS.includes(name) : params?.bookingId === bookingId);
-        // A part's card may be far down the screen, and someone is waiting on it.
-        if (!inView || kind.startsWith('item_')) toast(text, { tone: 'info' });
+      pushChannel.onMessage((notice) => {
+        if (!isShownBy(navigation.getCurrentRoute(), notice)) toast(notice.text, { tone: 'info' });
       }),
     [navigation, toast],
   );

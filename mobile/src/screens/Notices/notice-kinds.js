@@ -37,3 +37,21 @@ export function noticeOpener({ kind, bookingId }, role, navigation) {
   if (tab) return () => goToTab(navigation, tab);
   return screen ? () => navigation.navigate(screen, bookingId ? { bookingId } : undefined) : undefined;
 }
+
+const SHOW_OFFERS = ['JobQueue', 'Availability', 'JobRun'];
+
+// The news of its own booking that each screen shows. An item that leaves the page, or is far down it, needs a word.
+const SHOWN_ON = {
+  LiveTracking: /^(?!item_(withdrawn|not_fitted)|report_|referral_)/,
+  JobRun: /^(?!item_|report_)/,
+  AdminBooking: /./,
+  Invoice: /^(cash_|payment_|refund_|credit_|paid$)/,
+  CancelBooking: /^(cancelled$|refund_)/,
+};
+
+/** Whether the screen in front already tells a notice's news, which a toast would then only cover. */
+export function isShownBy({ name, params } = {}, { kind, bookingId }) {
+  if (name === 'Notices') return true;
+  if (kind === 'offer') return SHOW_OFFERS.includes(name);
+  return params?.bookingId === bookingId && Boolean(SHOWN_ON[name]?.test(kind));
+}

@@ -3,6 +3,7 @@ import { REFERRAL_REWARD } from '@doorstep/core/payments';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import {
+  Banner,
   Button,
   Card,
   EmptyState,
@@ -13,6 +14,7 @@ import {
   Row,
   Screen,
   Section,
+  ShowMore,
   Text,
   useToast,
 } from '../../components';
@@ -47,15 +49,12 @@ function CopyButton({ code }) {
 
 /** One of the screen's two paged lists. */
 function Rows({ query, empty, renderItem }) {
-  const { t } = useTranslation();
   return (
     <QueryState compact query={query}>
       {() => (
         <>
           <Card list>{query.items.length > 0 ? query.items.map(renderItem) : <EmptyState compact {...empty} />}</Card>
-          {query.hasNextPage ? (
-            <Button variant="ghost" title={t('offers.more')} busy={query.isFetchingNextPage} onPress={query.loadMore} />
-          ) : null}
+          <ShowMore query={query} />
         </>
       )}
     </QueryState>
@@ -107,6 +106,14 @@ export default function OffersScreen({ navigation }) {
         value={formatMoney(balance)}
         note={t(balance < 0 ? 'offers.negativeNote' : 'offers.balanceNote')}
       />
+      {rewards.isReferralAwaited ? (
+        <Banner
+          tone="success"
+          icon="gift-outline"
+          title={t('offers.awaited', { reward })}
+          message={t('offers.awaitedNote')}
+        />
+      ) : null}
       <Card>
         <Text variant="heading" align="center" role="heading" aria-level={2}>
           {t('offers.refer', { reward })}
@@ -115,7 +122,7 @@ export default function OffersScreen({ navigation }) {
           {t('offers.referNote', { reward })}
         </Text>
         <Row justify="center" gap="md" wrap>
-          <Text variant="display" color="brand" selectable>
+          <Text variant="title" color="brand" selectable>
             {referralCode}
           </Text>
           <CopyButton code={referralCode} />

@@ -9,16 +9,11 @@ export function ServiceCard({ service, onPress }) {
   const duration = useDuration();
   const isForCar = service.price !== null;
   return (
-    <Card pad="md" onPress={onPress}>
+    <Card pad="md" gap="sm" onPress={onPress}>
       <Row gap="md" align="start">
-        <IconTile {...CATEGORY_LOOK[service.category]} size={48} />
+        <IconTile {...CATEGORY_LOOK[service.category]} />
         <Stack gap="xxs" flex>
           <Text variant="strong">{service.name}</Text>
-          {service.summary ? (
-            <Text variant="caption" color="muted" numberOfLines={2}>
-              {service.summary}
-            </Text>
-          ) : null}
           <Row gap="xs">
             <Icon name="clock-outline" size={14} color="muted" />
             <Text variant="caption" color="muted">
@@ -35,6 +30,11 @@ export function ServiceCard({ service, onPress }) {
           </Text>
         </Stack>
       </Row>
+      {service.summary ? (
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {service.summary}
+        </Text>
+      ) : null}
     </Card>
   );
 }

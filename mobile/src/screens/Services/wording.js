@@ -5,7 +5,7 @@ export function useDuration() {
   const { t } = useTranslation();
   return (total) => {
     const [hours, minutes] = [Math.floor(total / 60), total % 60];
-    return [hours && t('services.hours', { hours }), minutes && t('services.minutes', { minutes })]
+    return [hours && t('services.hours', { count: hours }), minutes && t('services.minutes', { minutes })]
       .filter(Boolean)
       .join(' ');
   };

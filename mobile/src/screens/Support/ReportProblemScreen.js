@@ -11,6 +11,7 @@ import {
   Row,
   Screen,
   Section,
+  ShowMore,
   Text,
   useToast,
 } from '../../components';
@@ -72,6 +73,7 @@ export default function ReportProblemScreen({
               {reports.items.map((sent) => (
                 <SentReport key={sent.id} report={sent} />
               ))}
+              <ShowMore query={reports} />
             </Section>
           ) : null
         }

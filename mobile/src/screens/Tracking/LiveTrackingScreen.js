@@ -1,4 +1,4 @@
-import { isBeforeHandover, isUnderWay } from '@doorstep/core/booking-status';
+import { isBeforeHandover, isOpen, isUnderWay } from '@doorstep/core/booking-status';
 import { awaitsOwner } from '@doorstep/core/items';
 import * as Haptics from 'expo-haptics';
 import { useEffect, useRef } from 'react';
@@ -25,8 +25,10 @@ export default function LiveTrackingScreen({ route }) {
   const { t } = useTranslation();
   const query = useTrackedBooking(route.params.bookingId);
   const booking = query.data;
+  const scroller = useScrollToRequests(booking);
   return (
     <Screen
+      scrollRef={scroller}
       wide={useIsTablet()}
       title={booking?.service.name ?? t('tracking.title')}
       subtitle={booking && `${booking.car.model} · ${booking.reference}`}
@@ -36,6 +38,18 @@ export default function LiveTrackingScreen({ route }) {
       <QueryState query={query}>{() => <Panels key={booking.id} booking={booking} />}</QueryState>
     </Screen>
   );
+}
+
+/** The mechanic's requests are at the top of the page, so a new or revised one takes the owner there. */
+function useScrollToRequests(booking) {
+  const scroller = useRef(null);
+  const seen = useRef(new Set());
+  useEffect(() => {
+    const requests = booking?.items.filter(awaitsOwner).map(({ id, version }) => `${id} ${version}`) ?? [];
+    if (requests.some((request) => !seen.current.has(request))) scroller.current?.scrollTo({ y: 0 });
+    seen.current = new Set(requests);
+  }, [booking?.items]);
+  return scroller;
 }
 
 function useHapticsOnChange(status) {
@@ -58,6 +72,7 @@ function Panels({ booking }) {
   const code = isBeforeHandover(booking) ? <HandoverCode booking={booking} /> : null;
   const mechanic = booking.mechanic ? <MechanicCard booking={booking} /> : null;
   const changes = <BookingChanges booking={booking} />;
+  const links = <BookingLinks booking={booking} />;
   const isAtDoor = booking.status === 'arrived';
   const live = (
     <>
@@ -71,6 +86,7 @@ function Panels({ booking }) {
       {isAtDoor ? null : mechanic}
       {isAtDoor ? null : code}
       {booking.status === 'paid' ? <RatingCard booking={booking} /> : null}
+      {isOpen(booking) ? null : links}
       {isUnderWay(booking) ? null : changes}
       <JobProgress booking={booking} />
     </>
@@ -81,7 +97,7 @@ function Panels({ booking }) {
       <RunningBill booking={booking} />
       <EstimatedItems booking={booking} />
       <BookingDetails booking={booking} />
-      <BookingLinks booking={booking} />
+      {isOpen(booking) ? links : null}
       {isUnderWay(booking) ? changes : null}
     </>
   );

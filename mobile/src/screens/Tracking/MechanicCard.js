@@ -14,15 +14,21 @@ export function MechanicCard({ booking }) {
         <PersonAvatar name={name} photoId={photoId} verified={Boolean(verifiedAt)} size={60} />
         <Stack gap="xs" flex>
           <Text variant="subheading">{name}</Text>
-          <Row gap="xs">
-            <Icon name={rating ? 'star' : 'star-outline'} size={16} color={rating ? 'star' : 'muted'} />
-            <Text variant="caption" color="muted">
-              {rating ? t('tracking.rating', { rating: rating.toFixed(1), count: ratingCount }) : t('tracking.unrated')}
-            </Text>
+          <Row>
+            <Stack gap="xs" flex>
+              <Row gap="xs">
+                <Icon name={rating ? 'star' : 'star-outline'} size={16} color={rating ? 'star' : 'muted'} />
+                <Text variant="caption" color="muted">
+                  {rating
+                    ? t('tracking.rating', { rating: rating.toFixed(1), count: ratingCount })
+                    : t('tracking.unrated')}
+                </Text>
+              </Row>
+              {verifiedAt ? <Badge tone="success" label={t('tracking.verified', { date: date(verifiedAt) })} /> : null}
+            </Stack>
+            {isOngoing(booking) ? <CallButton compact bookingId={booking.id} /> : null}
           </Row>
-          {verifiedAt ? <Badge tone="success" label={t('tracking.verified', { date: date(verifiedAt) })} /> : null}
         </Stack>
-        {isOngoing(booking) ? <CallButton compact bookingId={booking.id} /> : null}
       </Row>
     </Card>
   );

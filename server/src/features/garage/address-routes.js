@@ -1,9 +1,12 @@
 import { newAddress } from '@doorstep/core/inputs/bookings';
+import { Refusal } from '@doorstep/core/refusal';
 import * as z from 'zod';
-import { insertRow, pageOf, updateRow } from '../../platform/database/rows.js';
+import { insertRow, lockRow, updateRow } from '../../platform/database/rows.js';
 import { CUSTOMER } from '../../platform/http/access.js';
-import { listOf, nothing, pageQuery } from '../../platform/http/answers.js';
+import { listOf, nothing } from '../../platform/http/answers.js';
 import { ownAddress } from './addresses.js';
+
+const MAX_ADDRESSES = 20;
 
 const addressAnswer = z.object({
   id: z.string(),
@@ -15,20 +18,25 @@ const addressAnswer = z.object({
   notes: z.string().nullable(),
 });
 
+const savedAddresses = (ctx) =>
+  ctx.db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('userId', '=', ctx.user.id)
+    .where('deletedAt', 'is', null)
+    .orderBy('id', 'desc')
+    .execute();
+
 export default [
   {
     method: 'GET',
     url: '/addresses',
     summary: 'List my addresses, newest first',
     access: CUSTOMER,
-    query: pageQuery,
     answer: listOf(addressAnswer.extend({ lastUsed: z.boolean() })),
-    async handle(ctx, { query }) {
-      const [{ items, next }, lastBooking] = await Promise.all([
-        pageOf(
-          ctx.db.selectFrom('addresses').selectAll().where('userId', '=', ctx.user.id).where('deletedAt', 'is', null),
-          query.cursor,
-        ),
+    async handle(ctx) {
+      const [items, lastBooking] = await Promise.all([
+        savedAddresses(ctx),
         ctx.db
           .selectFrom('bookings')
           .select('addressId')
@@ -37,7 +45,7 @@ export default [
           .limit(1)
           .executeTakeFirst(),
       ]);
-      return { items: items.map((address) => ({ ...address, lastUsed: address.id === lastBooking?.addressId })), next };
+      return { items: items.map((address) => ({ ...address, lastUsed: address.id === lastBooking?.addressId })) };
     },
   },
   {
@@ -47,7 +55,12 @@ export default [
     access: CUSTOMER,
     body: newAddress,
     answer: addressAnswer,
-    handle: (ctx, { body }) => insertRow(ctx, 'addresses', { ...body, userId: ctx.user.id }),
+    async handle(ctx, { body }) {
+      await lockRow(ctx, 'users', ctx.user.id);
+      const others = await savedAddresses(ctx);
+      if (others.length >= MAX_ADDRESSES) throw new Refusal('too_many_addresses', { params: { limit: MAX_ADDRESSES } });
+      return insertRow(ctx, 'addresses', { ...body, userId: ctx.user.id });
+    },
   },
   {
     method: 'PUT',

@@ -123,6 +123,15 @@ describeOnBoth('cars', (world) => {
     for (const attempt of attempts) await assertRefused(attempt, 404, 'not_found');
   });
 
+  it('keeps 20 addresses, lists them all, and takes another once one is deleted', async () => {
+    const { address, ...owner } = await world.make.owner();
+    for (let count = 1; count < 20; count += 1) await owner.post('/addresses', address);
+    await assertRefused(owner.try.post('/addresses', address), 422, 'too_many_addresses');
+    assert.equal((await owner.get('/addresses')).items.length, 20);
+    await owner.delete(`/addresses/${address.id}`);
+    await owner.post('/addresses', address);
+  });
+
   it('leaves a booking’s address alone when the saved one changes', async () => {
     const owner = await world.make.owner();
     const booking = await world.make.booking(owner);

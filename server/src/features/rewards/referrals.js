@@ -40,3 +40,10 @@ export async function reverseReferral(ctx, booking) {
   const reversal = { amount: -REFERRAL_REWARD, reason: 'reversal', notice: 'referral_reversed' };
   await postToBoth(ctx, booking, earned.referrerId, reversal);
 }
+
+/** Whether a user who signed up with a friend's code has their first paid booking still ahead. */
+export async function awaitsReferral(ctx, { phoneHash, referredBy }) {
+  if (!referredBy) return false;
+  const first = ctx.db.selectFrom('firstPaidBookings').select('bookingId').where('phoneHash', '=', phoneHash);
+  return !(await first.executeTakeFirst());
+}

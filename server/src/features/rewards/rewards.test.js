@@ -27,6 +27,14 @@ describeOnBoth('referrals', (world) => {
     for (const user of [owner, referrer]) assert.deepEqual(await ledgerOf(user), [['referral', 10000]]);
   });
 
+  it('tells the friend that a reward is waiting, until their first booking is paid', async () => {
+    const { referrer, owner } = await referral();
+    const isAwaited = async (user) => (await user.get('/rewards')).isReferralAwaited;
+    assert.deepEqual([await isAwaited(owner), await isAwaited(referrer)], [true, false]);
+    await world.make.job({ owner, status: 'paid' });
+    assert.equal(await isAwaited(owner), false);
+  });
+
   it('takes both back only when that booking is refunded in full', async () => {
     const { referrer, owner } = await referral();
     const first = await world.make.job({ owner, status: 'paid' });
