@@ -197,6 +197,7 @@ test('the record reaches the report, the car and the office', async ({ world, op
 
   await page.goto(`garage/${owner.car.id}`);
   await expect(group(page, 'Brake fluid')).toContainText('Dark, with water in it');
+  await expect(group(page, 'Brake fluid')).toContainText(`as part of ${book.service.name}`);
   await shots(page, 'advice');
   await button(page, 'Book this').click();
   await expect(page).toHaveURL(new RegExp(book.service.id));

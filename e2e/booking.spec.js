@@ -118,7 +118,7 @@ test('Home and Bookings put approvals and dues first, and search finds a symptom
   await expect(button(page, /^Puncture repair.*₹249/)).toBeVisible();
 
   await page.getByRole('tab', { name: 'Bookings' }).click();
-  await expect(button(page, /^General check/)).toHaveText([/In progress/, /Tue, 15 Jan, 6 pm – 8 pm.*Requested/]);
+  await expect(button(page, /^General check/)).toHaveText([/In progress/, /Tue, 15 Jan, 6\spm – 8\spm.*Requested/]);
   await shots(page, 'bookings');
   await radio(page, 'Past').click();
   await expect(button(page, /^General check/)).toHaveText([/Paid/, /Completed/]);

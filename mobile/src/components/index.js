@@ -20,6 +20,7 @@ export { Sheet } from './feedback/Sheet';
 export { EmptyState, Loading, QueryState } from './feedback/states';
 export { useOnline } from './feedback/useOnline';
 export { useOpenLink } from './feedback/useOpenLink';
+export { useUnloadGuard } from './feedback/useUnloadGuard';
 export {
   FormCheckbox,
   FormChips,

@@ -4,12 +4,14 @@ import { pushChannel } from '../services/push-channel';
 import { bookingsKey } from './bookings';
 import { meKey } from './me';
 
+const NEWSWORTHY = [['notices'], ['jobs'], ['rewards'], ['cars'], ['support'], bookingsKey, meKey];
+
 /** Runs the PushChannel for the signed-in account. A notice means that something changed, so it refreshes the lists. */
 export function useNoticeFeed() {
   const queryClient = useQueryClient();
   useEffect(() => {
     const unsubscribe = pushChannel.onMessage(() => {
-      for (const queryKey of [['notices'], ['jobs'], bookingsKey, meKey]) queryClient.invalidateQueries({ queryKey });
+      for (const queryKey of NEWSWORTHY) queryClient.invalidateQueries({ queryKey });
     });
     const unregister = pushChannel.register();
     return () => {

@@ -5,6 +5,7 @@ import { Icon } from '../basics/Icon';
 import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
+import { useOnline } from './useOnline';
 
 const ICONS = { success: 'check-circle-outline', warning: 'alert-outline', danger: 'alert-circle-outline' };
 
@@ -52,8 +53,10 @@ export function Banner({
 /** Draws nothing without an error, so it can stand in a screen unconditionally. */
 export function ErrorBanner({ error, onRetry }) {
   const { t } = useTranslation();
+  const online = useOnline();
   if (!error) return null;
   const action = onRetry && { title: t('kit.retry'), icon: 'refresh', onPress: () => onRetry() };
+  if (error.code === 'offline' && online) return <Banner message={t('kit.backOnline')} action={action} />;
   return <Banner tone="danger" message={error.message} action={action} />;
 }
 

@@ -10,7 +10,6 @@ import { Button } from '../controls/Button';
 import { Overlay } from './Overlay';
 import { answerQuestion, useOverlays } from './overlays';
 
-const ABOVE_FOOTER = 144;
 const TOAST_ICONS = { success: 'check-circle', danger: 'alert-circle', warning: 'alert' };
 
 /** Every sheet has one too, and the topmost draws, since nothing outside an open modal can cover it. */
@@ -77,15 +76,16 @@ function Question({ title, message, icon, confirmLabel, cancelLabel, danger }) {
   );
 }
 
+/** Over the header, where it hides no figure or button of the page, and the keyboard can't hide it. */
 function Toast({ message, tone }) {
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   // VoiceOver has no live regions.
   useEffect(() => {
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
   return (
-    <View style={[styles.toastLane, { bottom: bottom + ABOVE_FOOTER }]}>
+    <View style={[styles.toastLane, { top: top + space.md }]}>
       <Row role="status" aria-live="polite" style={[styles.toast, { backgroundColor: colors.inverse }]}>
         <Icon name={TOAST_ICONS[tone] ?? 'information'} size={20} color="onInverse" />
         <Text color="onInverse">{message}</Text>

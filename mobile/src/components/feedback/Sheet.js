@@ -11,6 +11,7 @@ import { DialogProvider } from './DialogProvider';
 import { Overlay } from './Overlay';
 import { useBrowserBack } from './useBrowserBack';
 import { useConfirmDiscard } from './overlays';
+import { useUnloadGuard } from './useUnloadGuard';
 
 /** A panel at the foot of a phone, or centred on a tablet. With `dirty`, closing it asks first. */
 export function Sheet({ visible = true, ...panel }) {
@@ -35,6 +36,7 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
     if (!dirty || (await confirmDiscard())) onClose();
   }
   useBrowserBack(close);
+  useUnloadGuard(dirty);
 
   return (
     <Overlay label={title} onClose={close}>

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import '../../i18n';
-import { DialogProvider, ListScreen, QueryState, ReasonSheet, Text } from '..';
+import { DialogProvider, ErrorBanner, ListScreen, QueryState, ReasonSheet, Text } from '..';
 
 // The real icon waits for its font, and would redraw after each test has ended.
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
@@ -34,6 +34,14 @@ describe('QueryState', () => {
     act(() => onlineManager.setOnline(false));
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
   });
+});
+
+test('a failure for want of a connection stops saying so once there is one', () => {
+  onlineManager.setOnline(false);
+  render(<ErrorBanner error={{ code: 'offline', message: 'Offline' }} />);
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  act(() => onlineManager.setOnline(true));
+  expect(screen.getByText(/the connection is back/)).toBeOnTheScreen();
 });
 
 describe('ListScreen', () => {

@@ -32,7 +32,7 @@ export function Header({ title, subtitle, back, actions, wide }) {
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

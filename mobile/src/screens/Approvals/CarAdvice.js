@@ -1,7 +1,7 @@
 import { formatMoney } from '@doorstep/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, ErrorBanner, PhotoStrip, Row, Section, Text, useConfirm } from '../../components';
+import { Badge, Beside, Button, Card, ErrorBanner, PhotoStrip, Row, Section, Text, useConfirm } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useCarAdvice, useDismissAdvice } from '../../queries/items';
 import { urgencyLook } from './item-look';
@@ -26,7 +26,7 @@ function Advice({ carId, item }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const dismiss = useDismissAdvice();
-  const { name, serviceId } = item;
+  const { name, serviceId, serviceName } = item;
 
   const book = () =>
     serviceId
@@ -39,17 +39,19 @@ function Advice({ carId, item }) {
 
   return (
     <Card gap="sm" role="group" aria-label={name}>
-      <Row>
-        <Text variant="subheading" flex>
-          {name}
-        </Text>
-        {item.urgency ? <Badge label={t(`approvals.urgency.${item.urgency}`)} {...urgencyLook[item.urgency]} /> : null}
-      </Row>
+      <Beside
+        least={140}
+        align="start"
+        aside={item.urgency && <Badge label={t(`approvals.urgency.${item.urgency}`)} {...urgencyLook[item.urgency]} />}
+      >
+        <Text variant="subheading">{name}</Text>
+      </Beside>
       <Text variant="caption" color="muted">
         {t('approvals.advice.declined', { date: date(item.decidedAt), price: formatMoney(item.price) })}
       </Text>
       {item.reason ? <Text>{t('approvals.quoted', { words: item.reason })}</Text> : null}
       <PhotoStrip ids={item.photoIds} label={t('approvals.photoOf', { name })} />
+      {serviceName ? <Text variant="caption">{t('approvals.advice.within', { service: serviceName })}</Text> : null}
       <ErrorBanner error={dismiss.error} />
       <Row>
         <Button
@@ -60,7 +62,12 @@ function Advice({ carId, item }) {
           busy={dismiss.isPending}
           onPress={remove}
         />
-        <Button flex={1.5} small title={t('approvals.advice.book')} onPress={book} />
+        <Button
+          flex={1.5}
+          small
+          title={t(serviceId ? 'approvals.advice.book' : 'approvals.advice.find')}
+          onPress={book}
+        />
       </Row>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { formatMoney } from '@doorstep/core/money';
 import { PICKUP_FEE } from '@doorstep/core/quote';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ChoiceGroup, QueryState, Row, Screen, Stack, Text } from '../../components';
 import { useCityTime } from '../../i18n/times';
@@ -16,6 +16,10 @@ export default function BookingSetupScreen({ navigation, route }) {
   const [addingAddress, setAddingAddress] = useState(false);
   const { service, car, mode, address, when } = draft;
 
+  // The slots open at the foot of the page, which a small phone doesn't show.
+  const scroller = useRef(null);
+  const revealSlots = () => requestAnimationFrame(() => scroller.current?.scrollToEnd());
+
   function proceed() {
     // From here on it is the customer's own choice, so that coming back shows if it has gone.
     draft.setWhen(when);
@@ -26,6 +30,7 @@ export default function BookingSetupScreen({ navigation, route }) {
 
   return (
     <Screen
+      scrollRef={scroller}
       title={t('booking.title')}
       subtitle={service?.name}
       footer={
@@ -41,7 +46,7 @@ export default function BookingSetupScreen({ navigation, route }) {
             ) : null}
             <ModeChoice draft={draft} />
             <WhereSection draft={draft} onAdd={() => setAddingAddress(true)} />
-            {draft.cityId ? <WhenSection draft={draft} /> : null}
+            {draft.cityId ? <WhenSection draft={draft} onSlotsOpen={revealSlots} /> : null}
           </>
         )}
       </QueryState>

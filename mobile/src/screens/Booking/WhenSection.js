@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ChoiceGroup, QueryState, Section } from '../../components';
 import { SlotPicker } from './SlotPicker';
 
-export function WhenSection({ draft }) {
+export function WhenSection({ draft, onSlotsOpen }) {
   const { t } = useTranslation();
   return (
     <Section title={t('booking.when.title')}>
       <QueryState query={draft.availability} compact>
-        {() => <Choices draft={draft} />}
+        {() => <Choices draft={draft} onSlotsOpen={onSlotsOpen} />}
       </QueryState>
     </Section>
   );
 }
 
-function Choices({ draft: { cityId, instant, slots, when, setWhen } }) {
+function Choices({ draft: { cityId, instant, slots, when, setWhen }, onSlotsOpen }) {
   const { t } = useTranslation();
   const instantState = instant.reason ?? (instant.allBusy ? 'all_busy' : 'ready');
   const options = [
@@ -27,15 +27,14 @@ function Choices({ draft: { cityId, instant, slots, when, setWhen } }) {
     { value: 'slot', icon: 'calendar-clock', title: t('booking.when.slot'), note: t('booking.when.slotNote') },
   ];
 
+  function chooseTiming(timing) {
+    if (timing !== when.timing) setWhen({ timing });
+    if (timing === 'slot') onSlotsOpen();
+  }
+
   return (
     <>
-      <ChoiceGroup
-        row
-        name={t('booking.when.title')}
-        options={options}
-        value={when.timing}
-        onChange={(timing) => timing === when.timing || setWhen({ timing })}
-      />
+      <ChoiceGroup row name={t('booking.when.title')} options={options} value={when.timing} onChange={chooseTiming} />
       {when.lost ? <Banner tone="warning" message={t(`booking.when.lost.${when.lost}`)} /> : null}
       {when.timing === 'instant' && instant.allBusy ? (
         <Banner tone="warning" message={t('booking.when.busyWarning')} />

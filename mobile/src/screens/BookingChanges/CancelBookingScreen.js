@@ -69,8 +69,10 @@ function Cancellation({ booking, navigation }) {
 
   // A refresh can bring in the fee just as the button is pressed, so a fee always takes a second, separate yes.
   async function cancel() {
+    const { refund } = cancellationOutcome(booking, fee);
     const question = {
       title: t('changes.cancel.askFee', { amount }),
+      message: refund > 0 && t('changes.cancel.fromPrepayment', { refund: formatMoney(refund) }),
       confirmLabel: t('changes.cancel.acceptFee', { amount }),
       cancelLabel: t('changes.cancel.keep'),
     };

@@ -47,9 +47,10 @@ export default function BookingsScreen({ navigation }) {
 function Actions({ booking, navigation }) {
   const { t } = useTranslation();
   const { id: bookingId, serviceId, carId } = booking;
+  const offersMove = !isUnderWay(booking) && isReschedulable(booking, booking.cancellationFee);
   const actions = [
-    isUnderWay(booking) && decisionsWaiting(booking) === 0 && ['track', 'LiveTracking', { bookingId }],
-    isReschedulable(booking, booking.cancellationFee) && ['reschedule', 'Reschedule', { bookingId }],
+    offersMove && ['reschedule', 'Reschedule', { bookingId }],
+    isOpen(booking) && !offersMove && decisionsWaiting(booking) === 0 && ['track', 'LiveTracking', { bookingId }],
     isCancellable(booking) && ['cancel', 'CancelBooking', { bookingId }],
     isFinished(booking) && booking.due <= 0 && ['invoice', 'Invoice', { bookingId }],
     !isOpen(booking) && ['again', 'ServiceDetail', { serviceId, carId }],

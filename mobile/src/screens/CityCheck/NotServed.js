@@ -11,7 +11,7 @@ export function NotServed({ cityName, onBack }) {
   const notify = form.submit((values) => join.mutateAsync(values));
 
   return (
-    <Screen back={onBack}>
+    <Screen title={t('city.title')} back={onBack}>
       <EmptyState
         icon="map-marker-off-outline"
         tone="warning"

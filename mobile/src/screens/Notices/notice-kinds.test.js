@@ -1,4 +1,4 @@
-import { isShownBy } from './notice-kinds';
+import { isShownBy, noticeOpener } from './notice-kinds';
 
 test.each([
   ['LiveTracking', 'item_proposed', true],
@@ -13,6 +13,8 @@ test.each([
   ['CancelBooking', 'en_route', false],
   ['JobRun', 'item_declined', false],
   ['JobRun', 'offer', true],
+  ['JobRun', 'taken_back', false],
+  ['MechanicApplication', 'application_rejected', true],
   ['Notices', 'arrived', true],
 ])('a booking’s %s screen shows %s: %s', (name, kind, isShown) => {
   expect(isShownBy({ name, params: { bookingId: 'a' } }, { kind, bookingId: 'a' })).toBe(isShown);
@@ -22,4 +24,15 @@ test('no screen shows the news of another booking', () => {
   expect(isShownBy({ name: 'LiveTracking', params: { bookingId: 'a' } }, { kind: 'arrived', bookingId: 'b' })).toBe(
     false,
   );
+});
+
+test.each([
+  ['customer', 'cash_recorded', 'Invoice'],
+  ['customer', 'refund_sent', 'Invoice'],
+  ['customer', 'item_proposed', 'LiveTracking'],
+  ['mechanic', 'report_answered', 'ReportProblem'],
+])('a %s’s notice of %s opens %s', (role, kind, screen) => {
+  const navigate = jest.fn();
+  noticeOpener({ kind, bookingId: 'a' }, role, { navigate })();
+  expect(navigate).toHaveBeenCalledWith(screen, { bookingId: 'a' });
 });

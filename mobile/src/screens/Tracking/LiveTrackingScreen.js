@@ -40,15 +40,21 @@ export default function LiveTrackingScreen({ route }) {
   );
 }
 
-/** The mechanic's requests are at the top of the page, so a new or revised one takes the owner there. */
+/** What the mechanic is waiting for: the handover code, or a decision on each version of an item. */
+const requestsOf = ({ status, items }) => [
+  ...(status === 'arrived' ? [status] : []),
+  ...items.filter(awaitsOwner).map(({ id, version }) => `${id} ${version}`),
+];
+
+/** Requests are answered at the top of the page, so a new one takes the owner there. */
 function useScrollToRequests(booking) {
   const scroller = useRef(null);
-  const seen = useRef(new Set());
+  const seen = useRef([]);
   useEffect(() => {
-    const requests = booking?.items.filter(awaitsOwner).map(({ id, version }) => `${id} ${version}`) ?? [];
-    if (requests.some((request) => !seen.current.has(request))) scroller.current?.scrollTo({ y: 0 });
-    seen.current = new Set(requests);
-  }, [booking?.items]);
+    const requests = booking ? requestsOf(booking) : [];
+    if (requests.some((request) => !seen.current.includes(request))) scroller.current?.scrollTo({ y: 0 });
+    seen.current = requests;
+  }, [booking]);
   return scroller;
 }
 

@@ -31,5 +31,8 @@ export async function adviceOn(ctx, car) {
   return [...latestOfEach.values()]
     .filter((item) => !item.adviceDismissed && !(lastFitted(item)?.at >= item.decidedAt))
     .sort((a, b) => b.decidedAt - a.decidedAt)
-    .map((item) => ({ ...item, serviceId: serviceFor(item, services)?.id }));
+    .map((item) => {
+      const service = serviceFor(item, services);
+      return { ...item, serviceId: service?.id, serviceName: service?.name };
+    });
 }

@@ -27,7 +27,7 @@ const entryAnswer = z.object({
 
 const adviceAnswer = itemAnswer
   .pick({ id: true, bookingId: true, name: true, price: true, reason: true, urgency: true, photoIds: true })
-  .extend({ decidedAt: isoTime, serviceId: orNull(text) });
+  .extend({ decidedAt: isoTime, serviceId: orNull(text), serviceName: orNull(text) });
 
 const ratesAnswer = z.object({
   proposed: count,
