@@ -1,15 +1,17 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { CATEGORIES } from '@doorstep/core/categories';
 import { groupBy } from '@doorstep/core/group-by';
 import { categoryNamed, SERVICE_DEFAULTS } from '@doorstep/core/inputs/catalogue';
 import { fileRefusal, Refusal } from '@doorstep/core/refusal';
 import { insertRows } from '../../platform/database/rows.js';
 import { newId } from '../../platform/ids.js';
+import { inChunks } from '../../platform/in-chunks.js';
 import { plainHash } from '../../platform/secrets.js';
 import { runInWorker } from '../../platform/workers.js';
 import { nameKeyOf } from './lists.js';
 import { differences, recordPriceChanges, withPrices } from './price-history.js';
 import { mapRows, refuseFaults } from './row-faults.js';
+
+const ROWS_AT_A_TIME = 200;
 
 export async function readUpload(file) {
   const reader = new URL('./price-file.js', import.meta.url);
@@ -30,11 +32,11 @@ function serviceFor({ row, service: name, category: categoryText }, namesakes) {
   return { category, name, nameKey: nameKeyOf(name), prices: {} };
 }
 
-function planEdits(rows, services, faults) {
+async function planEdits(rows, services, faults) {
   const byName = groupBy(services, (service) => service.nameKey);
 
   const rowOfService = new Map();
-  return mapRows(rows, faults, (line) => {
+  function editsFor(line) {
     const service = serviceFor(line, byName.get(nameKeyOf(line.service)) ?? []);
     const key = `${service.category} ${service.nameKey}`;
     if (rowOfService.has(key)) {
@@ -55,7 +57,20 @@ function planEdits(rows, services, faults) {
     }));
     const after = { ...service, id: service.id ?? newId(), prices, sample: false };
     return changes.length > 0 ? [{ before: service.prices, after, changes }] : [];
-  });
+  }
+
+  const edits = [];
+  for await (const chunk of inChunks(rows, ROWS_AT_A_TIME)) edits.push(...mapRows(chunk, faults, editsFor));
+  return edits;
+}
+
+async function applyEdits(ctx, edits) {
+  for await (const chunk of inChunks(edits, ROWS_AT_A_TIME)) {
+    // The defaults reach new services only.
+    const services = chunk.map((edit) => ({ ...SERVICE_DEFAULTS, active: false, ...edit.after }));
+    await insertRows(ctx, 'services', services, { orUpdate: ['prices', 'sample'] });
+    await recordPriceChanges(ctx, { kind: 'service', via: 'import' }, chunk);
+  }
 }
 
 /**
@@ -65,20 +80,13 @@ function planEdits(rows, services, faults) {
 export async function importPrices(ctx, { rows, faults: unreadable, ignoredColumns }, { dryRun, expected }) {
   const query = ctx.db.selectFrom('services').select(['id', 'category', 'name', 'nameKey', 'prices']).orderBy('id');
   const known = await (dryRun ? query : query.forNoKeyUpdate()).execute();
-  await letOthersRun();
   const faults = [...unreadable];
-  const edits = planEdits(rows, known, faults);
+  const edits = await planEdits(rows, known, faults);
   refuseFaults(faults);
-  await letOthersRun();
   const changes = edits.flatMap((edit) => edit.changes);
   const digest = plainHash(JSON.stringify(changes));
   if (expected && expected !== digest) throw new Refusal('prices_moved');
 
-  if (!dryRun) {
-    // The defaults reach new services only.
-    const services = edits.map((edit) => ({ ...SERVICE_DEFAULTS, active: false, ...edit.after }));
-    await insertRows(ctx, 'services', services, { orUpdate: ['prices', 'sample'] });
-    await recordPriceChanges(ctx, { kind: 'service', via: 'import' }, edits);
-  }
+  if (!dryRun) await applyEdits(ctx, edits);
   return { changes, digest, rowCount: rows.length, ignoredColumns };
 }

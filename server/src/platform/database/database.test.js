@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { callerFor } from '../../../test/caller.js';
 import { describeOnBoth } from '../../../test/world.js';
 import { isPostgres, withoutWaitingForDisk } from './dialects.js';
-import { findRow, pageOf, updateRow } from './rows.js';
+import { findRow, insertRows, pageOf, updateRow } from './rows.js';
 import { transact } from './transact.js';
 
 describeOnBoth('the database', (world) => {
@@ -69,6 +69,13 @@ describeOnBoth('the database', (world) => {
     await assert.rejects(unsynced({ radiusKm: null }));
     assert.equal((await findRow(world.ctx(), 'cities', city.id)).radiusKm, 3);
     assert.deepEqual(await readSetting(), before);
+  });
+
+  it('undoes a long insert whole, though it paused for other requests', async () => {
+    const { id, ...model } = await world.make.coupon();
+    const copies = Array.from({ length: 120 }, (_, n) => ({ ...model, id: `${id}-${n}`, code: `BULK${n % 119}` }));
+    await assert.rejects(transact(world.ctx(), (ctx) => insertRows(ctx, 'coupons', copies)));
+    assert.deepEqual(await world.db.selectFrom('coupons').select('id').where('code', 'like', 'BULK%').execute(), []);
   });
 
   it('pages through every row once, newest first', async () => {

@@ -1,6 +1,6 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { Refusal } from '@doorstep/core/refusal';
 import { newId } from '../ids.js';
+import { inChunks } from '../in-chunks.js';
 import { runCompiled, runForKeys } from './compiled.js';
 import { sharedRead } from './shared-queries.js';
 
@@ -55,10 +55,8 @@ export async function insertRows(ctx, table, rows, { orUpdate } = {}) {
   const newValues = ({ ref }) => Object.fromEntries(orUpdate.map((column) => [column, ref(`excluded.${column}`)]));
   const finish = (insert) =>
     orUpdate ? insert.onConflict((conflict) => conflict.column('id').doUpdateSet(newValues)) : insert;
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    // SQLite answers without leaving the event loop, so a long insert would hold up every poll.
-    if (start > 0) await letOthersRun();
-    await runInsert(ctx, table, rows.slice(start, start + ROWS_PER_INSERT), `or update ${orUpdate}`, finish);
+  for await (const chunk of inChunks(rows, ROWS_PER_INSERT)) {
+    await runInsert(ctx, table, chunk, `or update ${orUpdate}`, finish);
   }
 }
 

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { checkpointsFor } from './checkpoints.js';
 
 /**
  * Lets the transactions of one turn of the event loop share one sync to disk.
@@ -6,11 +7,13 @@ import { Mutex } from 'async-mutex';
  */
 export class SharedCommits {
   #writer;
+  #checkpointSoon;
   #turn = new Mutex();
   #durable = null;
 
   constructor(writer) {
     this.#writer = writer;
+    this.#checkpointSoon = checkpointsFor(writer.connection);
   }
 
   async begin() {
@@ -50,6 +53,7 @@ export class SharedCommits {
       if (!this.#turn.isLocked()) await this.#durable;
       return result;
     }
+    this.#checkpointSoon();
     connection.exec('pragma synchronous = NORMAL');
     try {
       return this.#writer.run(sql, parameters);
@@ -77,6 +81,7 @@ export class SharedCommits {
 
   #commitBatch() {
     this.#durable = null;
+    this.#checkpointSoon();
     try {
       this.#writer.run('commit');
     } finally {
