@@ -82,11 +82,11 @@ test('an admin sets a slot’s capacity, the weekly template and a closed day', 
   await button(sheet, 'Save').click();
   await expect(page.getByText('0 of 25 booked')).toBeVisible();
 
+  await page.getByRole('radio', { name: /10 Jan/ }).click();
   await button(page, 'Close a day').click();
-  await sheet.getByLabel('Date').fill('2030-01-10');
+  await expect(sheet.getByLabel('Date')).toHaveValue('2030-01-10');
   await sheet.getByLabel('Reason').fill('Festival');
   await button(sheet, 'Save').click();
-  await page.getByRole('radio', { name: /10 Jan/ }).click();
   await expect(page.getByText('Closed', { exact: true })).toHaveCount(6);
   await shots(page, 'slots', { height: 1100 });
   await button(page, 'Reopen Thu, 10 Jan 2030').click();

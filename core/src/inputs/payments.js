@@ -23,7 +23,6 @@ const bankReference = parsedText((typed) => parseBankReference(asciiDigits(typed
 export const onlineOrder = z.object({ bookingId: id, retry: z.boolean().default(false) });
 export const cashRecord = z.object({ bookingId: id, method: z.enum(MECHANIC_METHODS) });
 export const dispute = z.object({ reason });
-export const disputeDecision = z.object({ received: z.boolean(), reason });
 export const rating = z.object({ rating: z.int().min(1).max(5), comment: optionalText(500) });
 
 // Nothing here is tidied, because the signature covers the values as they were sent.
@@ -37,6 +36,14 @@ export const bankNotice = z.object({
     .optional(),
   signature: z.string().max(200).optional(),
 });
+
+/** `part` is how much was received, where that is less than the mechanic recorded. */
+export const disputeDecision = z.object({ received: z.boolean(), part: someAmount.optional(), reason });
+/** In the form `received` may also be "part", and only then does the amount count. */
+export const disputeDecisionForm = z.preprocess(
+  (typed) => (typed.received === 'part' ? { ...typed, received: true } : { ...typed, part: undefined }),
+  disputeDecision.extend({ part: inRupees(someAmount).optional() }),
+);
 
 export const bankMatch = z.object({ bankReference, amount: someAmount.optional() });
 export const bankMatchForm = bankMatch.extend({ amount: inRupees(someAmount) });

@@ -63,6 +63,10 @@ export default {
     en: 'At most {{limit, money}} can be refunded on this booking.',
     hi: 'इस बुकिंग पर अधिकतम {{limit, money}} लौटाए जा सकते हैं।',
   },
+  cash_part_too_high: {
+    en: 'A part must be less than the {{limit, money}} that was recorded.',
+    hi: 'हिस्सा दर्ज किए गए {{limit, money}} से कम होना चाहिए।',
+  },
   receipt_too_high: {
     en: 'Only {{limit, money}} is due on this booking.',
     hi: 'इस बुकिंग पर सिर्फ़ {{limit, money}} बकाया हैं।',
@@ -107,6 +111,10 @@ export default {
   notice_cash_disputed: {
     en: 'The owner disputes the {{amount, money}} for {{service}}. Operations will check it.',
     hi: 'मालिक ने {{service}} के {{amount, money}} पर आपत्ति की है। ऑपरेशंस टीम जाँच करेगी।',
+  },
+  notice_cash_part_paid: {
+    en: 'Only {{amount, money}} of what was recorded for {{service}} was found to have been paid.',
+    hi: 'जाँच में पाया गया कि {{service}} के लिए दर्ज रकम में से सिर्फ़ {{amount, money}} का भुगतान हुआ था।',
   },
   notice_cash_rejected: {
     en: 'The {{amount, money}} recorded for {{service}} was found not to have been paid.',

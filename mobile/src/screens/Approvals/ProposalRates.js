@@ -39,7 +39,7 @@ export function MechanicRates({ userId }) {
   const { items: [counts] = [], latest } = useProposalRates(userId).data?.pages[0] ?? {};
   if (!counts) return null;
   return (
-    <Section title={t('approvals.rates.title')} note={t('approvals.rates.latest', { latest })}>
+    <Section title={t('approvals.rates.own')} note={t('approvals.rates.ownLatest', { latest })}>
       <RateCard counts={counts} />
     </Section>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Banner, Button, EmptyState, ErrorBanner, ListScreen, Screen, Text, useToast } from '../../components';
-import { useImportPrices } from '../../queries/catalogue';
+import { useExportPrices, useImportPrices } from '../../queries/catalogue';
 import { pickFile } from '../../services/pick-file';
 import { PriceMove } from './PriceMove';
 
@@ -14,6 +14,7 @@ export default function PriceImportScreen({ navigation }) {
   const [file, setFile] = useState(null);
   const preview = useImportPrices();
   const applying = useImportPrices();
+  const exporting = useExportPrices();
   const title = t('catalogue.import.title');
 
   async function choose() {
@@ -48,23 +49,29 @@ export default function PriceImportScreen({ navigation }) {
           icon="file-table-outline"
           title={t('catalogue.import.introTitle')}
           message={t('catalogue.import.intro')}
-          compact={Boolean(preview.error)}
+          compact
+          action={{ title: t('catalogue.import.download'), busy: exporting.isPending, onPress: exporting.start }}
         />
+        <ErrorBanner error={exporting.error} />
       </Screen>
     );
   }
 
   const { changes, rowCount, ignoredColumns } = preview.data;
+  const bigMoves = changes.filter(isBigMove);
   return (
     <ListScreen
       title={title}
       gap="sm"
       query={preview}
-      items={changes}
+      items={[...bigMoves, ...changes.filter((change) => !isBigMove(change))]}
       keyOf={({ category, service, carClass }) => `${category} ${service} ${carClass}`}
       top={
         <>
           <Text color="muted">{t('catalogue.import.summary', { file: file.name, rows: rowCount })}</Text>
+          {bigMoves.length > 0 ? (
+            <Banner tone="warning" message={t('catalogue.import.bigMoves', { count: bigMoves.length })} />
+          ) : null}
           {ignoredColumns.length > 0 ? (
             <Banner tone="warning" message={t('catalogue.import.ignored', { columns: ignoredColumns.join(', ') })} />
           ) : null}

@@ -32,7 +32,7 @@ export function PriceRow({ entry, note, trailing, onPress }) {
         return (
           <Stack key={carClass} gap="none" align={isTablet ? 'end' : 'start'} flex>
             <Text variant="tiny" color="muted" numberOfLines={1}>
-              {t(`garage.classes.${carClass}`)}
+              {t(`catalogue.classes.${carClass}`)}
             </Text>
             <Text variant={isTablet ? 'strong' : 'label'} color={price === undefined ? 'muted' : 'text'}>
               {price === undefined ? '—' : formatMoney(price)}

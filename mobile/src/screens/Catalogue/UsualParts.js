@@ -14,9 +14,11 @@ import {
   SearchField,
   Section,
   Sheet,
+  ShowMore,
   Text,
 } from '../../components';
 import { useDebounced } from '../../forms/useDebounced';
+import { dotted } from '../../i18n/phrases';
 import { useAdminParts } from '../../queries/catalogue';
 import { usePartFacts } from '../Services/wording';
 import { byClass } from './editor-fields';
@@ -55,7 +57,11 @@ function UsualPart({ control, index, part, onRemove }) {
       <ListRow
         bare
         title={part.name}
-        note={`${part.brand} · ${part.fuels.map((fuel) => t(`garage.fuels.${fuel}`)).join(', ')}`}
+        note={dotted(
+          part.brand,
+          part.fuels.map((fuel) => t(`garage.fuels.${fuel}`)).join(', '),
+          t(`catalogue.usualParts.units.${part.unit}`),
+        )}
         trailing={
           <IconButton variant="plain" icon="trash-can-outline" color="danger" label={label} onPress={onRemove} />
         }
@@ -72,12 +78,11 @@ function UsualPart({ control, index, part, onRemove }) {
 function Quantity({ control, index, part, carClass }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: `parts.${index}.quantities.${carClass}` });
-  const label = t(`garage.classes.${carClass}`);
   return (
     <Field
       flex
-      label={label}
-      name={t('catalogue.usualParts.quantity', { name: part.name, carClass: label })}
+      label={t(`catalogue.classes.${carClass}`)}
+      name={t('catalogue.usualParts.quantity', { name: part.name, carClass: t(`garage.classes.${carClass}`) })}
       keypad="decimal"
       value={field.value}
       onChange={field.onChange}
@@ -101,16 +106,10 @@ function PartChooser({ listed, onChoose, onClose }) {
             {choices.map((part) => (
               <ListRow key={part.id} bare title={part.name} note={factsOf(part)} onPress={() => onChoose(part)} />
             ))}
-            {book.hasNextPage ? (
-              <Button
-                variant="ghost"
-                title={t('catalogue.usualParts.more')}
-                busy={book.isFetchingNextPage}
-                onPress={book.loadMore}
-              />
-            ) : choices.length === 0 ? (
+            {choices.length === 0 && !book.hasNextPage ? (
               <Text color="muted">{t('catalogue.usualParts.none')}</Text>
             ) : null}
+            <ShowMore query={book} />
           </>
         )}
       </QueryState>

@@ -10,7 +10,8 @@ import { useCloseDay, useReopenDay } from '../../queries/city-admin';
 import { useSlots } from '../../queries/slots';
 import { serverNow } from '../../services/server-clock';
 
-export function ClosedDays({ city }) {
+/** `suggested` is the date that the form starts with, if any. */
+export function ClosedDays({ city, suggested }) {
   const { t } = useTranslation();
   const when = useCityTime();
   const reopen = useReopenDay(city.id);
@@ -43,16 +44,18 @@ export function ClosedDays({ city }) {
         </Card>
       )}
       <ErrorBanner error={reopen.error} />
-      {closing ? <CloseDaySheet city={city} today={today} onClose={() => setClosing(false)} /> : null}
+      {closing ? (
+        <CloseDaySheet city={city} today={today} suggested={suggested} onClose={() => setClosing(false)} />
+      ) : null}
     </Section>
   );
 }
 
-function CloseDaySheet({ city, today, onClose }) {
+function CloseDaySheet({ city, today, suggested, onClose }) {
   const { t } = useTranslation();
   const close = useCloseDay(city.id);
   const slots = useSlots(city.id).data?.items ?? [];
-  const form = useForm(closedDay, { defaultValues: { date: '', reason: '' } });
+  const form = useForm(closedDay, { defaultValues: { date: suggested ?? '', reason: '' } });
   const navigation = useNavigation();
   // Closing a day cancels nothing, so its bookings are the next thing to see.
   const save = form.submit(async (values) => {

@@ -16,6 +16,7 @@ import {
   Screen,
   Stepper,
   Text,
+  useIsTablet,
 } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useCities } from '../../queries/cities';
@@ -30,10 +31,16 @@ const dateOf = (slot) => cityDate(toMillis(slot.start));
 export default function SlotsScreen({ navigation }) {
   const { t } = useTranslation();
   const cities = useCities();
-  const [chosenId, setChosenId] = useState(useMe().cityId);
+  const tablet = useIsTablet();
+  const homeCityId = useMe().cityId;
+  const [chosenId, setChosenId] = useState(homeCityId);
+  const [chosenDate, setChosenDate] = useState(null);
+  // The city that it opens on comes first, so that its chip is in view.
+  const rank = ({ id, active }) => (id === homeCityId ? 2 : Number(active));
+  const items = [...(cities.data?.items ?? [])].sort((a, b) => rank(b) - rank(a));
+  const city = items.find(({ id }) => id === chosenId) ?? items[0];
 
-  function draw({ items }) {
-    const city = items.find(({ id }) => id === chosenId) ?? items.find(({ active }) => active) ?? items[0];
+  function draw() {
     if (!city) {
       return (
         <EmptyState
@@ -46,26 +53,26 @@ export default function SlotsScreen({ navigation }) {
     return (
       <>
         <ChipGroup
-          scroll
+          scroll={!tablet}
           name={t('cities.slots.city')}
           options={items.map(({ id, name }) => ({ value: id, label: name }))}
           value={city.id}
           onChange={setChosenId}
         />
-        <Week cityId={city.id} />
-        <Schedule cityId={city.id} />
+        <Week cityId={city.id} chosenDate={chosenDate} onChoose={setChosenDate} />
+        <Schedule cityId={city.id} chosenDate={chosenDate} />
       </>
     );
   }
 
   return (
-    <Screen title={t('operations.tools.Slots.title')} onRefresh={cities.refetch}>
+    <Screen title={t('operations.tools.Slots.title')} subtitle={city?.name} onRefresh={cities.refetch}>
       <QueryState query={cities}>{draw}</QueryState>
     </Screen>
   );
 }
 
-function Schedule({ cityId }) {
+function Schedule({ cityId, chosenDate }) {
   const { t } = useTranslation();
   const [editingTemplate, setEditingTemplate] = useState(false);
   return (
@@ -78,7 +85,7 @@ function Schedule({ cityId }) {
             title={t('cities.template.title')}
             onPress={() => setEditingTemplate(true)}
           />
-          <ClosedDays city={city} />
+          <ClosedDays city={city} suggested={chosenDate} />
           {editingTemplate ? <TemplateSheet city={city} onClose={() => setEditingTemplate(false)} /> : null}
         </>
       )}
@@ -86,12 +93,11 @@ function Schedule({ cityId }) {
   );
 }
 
-function Week({ cityId }) {
+function Week({ cityId, chosenDate, onChoose }) {
   const { t } = useTranslation();
   const when = useCityTime();
   const navigation = useNavigation();
   const slots = useSlots(cityId);
-  const [chosenDate, setChosenDate] = useState(null);
 
   function draw({ items }) {
     const dates = [...new Set(items.map(dateOf))];
@@ -101,16 +107,11 @@ function Week({ cityId }) {
       value,
       label: when.show(startOfCityDate(value), 'EEE'),
       note: when.show(startOfCityDate(value), 'd MMM'),
+      icon: items.some((slot) => slot.closed && dateOf(slot) === value) ? 'calendar-remove-outline' : undefined,
     });
     return (
       <>
-        <ChipGroup
-          scroll
-          name={t('cities.slots.day')}
-          options={dates.map(option)}
-          value={date}
-          onChange={setChosenDate}
-        />
+        <ChipGroup scroll name={t('cities.slots.day')} options={dates.map(option)} value={date} onChange={onChoose} />
         {day.some(({ closed, booked }) => closed && booked > 0) ? (
           <Banner tone="warning" message={t('cities.closed.stillBooked')} />
         ) : null}

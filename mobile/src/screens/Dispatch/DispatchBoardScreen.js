@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryState, Screen } from '../../components';
+import { EmptyState, QueryState, Screen } from '../../components';
 import { useCities } from '../../queries/cities';
-import { useMe } from '../../queries/me';
+import { useMe, useUpdateMe } from '../../queries/me';
 import { SetupAlerts } from '../Setup/SetupAlerts';
 import { Board } from './Board';
+import { CityButton } from './CityButton';
 import { CitySheet } from './CitySheet';
 
 export default function DispatchBoardScreen({ navigation, route }) {
   const { t } = useTranslation();
   const cities = useCities();
   const homeCityId = useMe()?.cityId;
+  const updateMe = useUpdateMe();
   const [choosing, setChoosing] = useState(false);
 
   const all = cities.data?.items ?? [];
@@ -19,6 +21,8 @@ export default function DispatchBoardScreen({ navigation, route }) {
 
   function choose(cityId) {
     navigation.setParams({ cityId });
+    // The board and Slots open on it from now on.
+    updateMe.mutate({ cityId });
     setChoosing(false);
   }
 
@@ -29,19 +33,7 @@ export default function DispatchBoardScreen({ navigation, route }) {
       gap="md"
       title={t('dispatch.title')}
       subtitle={city && t(city.active ? `dispatch.auto.${city.autoDispatch ? 'on' : 'off'}` : 'dispatch.city.inactive')}
-      actions={
-        city && (
-          <Button
-            small
-            variant="tinted"
-            icon="map-marker-outline"
-            title={city.name}
-            label={t('dispatch.city.open', { name: city.name })}
-            style={{ maxWidth: 170 }}
-            onPress={() => setChoosing(true)}
-          />
-        )
-      }
+      actions={city && <CityButton name={city.name} onPress={() => setChoosing(true)} />}
     >
       <QueryState query={cities}>
         {() =>

@@ -65,10 +65,8 @@ function JobRow({ job, city, now, onOpen }) {
   return (
     <Card gap="sm" pad="md" onPress={() => onOpen({ bookingId: job.id, title: job.service.name })}>
       <Stack gap="xxs">
-        <Row align="start">
-          <Text variant="strong" flex>
-            {job.service.name}
-          </Text>
+        <Row wrap justify="between" gap="xs">
+          <Text variant="strong">{job.service.name}</Text>
           {job.mechanicId ? <StatusChip status={job.status} /> : <Urgency job={job} now={now} />}
         </Row>
         <Small color="text">{dotted(jobTime(job), job.address.area)}</Small>

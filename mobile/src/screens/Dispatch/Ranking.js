@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Banner, Button, Card, ListRow, PersonAvatar, Section, Text } from '../../components';
+import { Badge, Banner, Button, Card, ListRow, PersonAvatar, Row, Section, Text } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useCandidateWords } from './candidate-words';
 
@@ -49,12 +49,16 @@ export function Ranking({ move, candidates, ruledOut, isHeld, busyId, onChoose }
       leading={<PersonAvatar name={candidate.mechanicName} photoId={candidate.photoId} size={36} />}
       title={candidate.mechanicName}
       note={why(candidate)}
-      trailing={chooseButton(candidate, index === 0 ? 'primary' : 'tinted')}
     >
-      <Badge
-        tone={candidate.late ? 'danger' : index === 0 ? 'success' : 'neutral'}
-        label={t(candidate.late ? 'dispatch.why.late' : 'dispatch.why.arrives', { time: time(candidate.arriveAt) })}
-      />
+      <Row wrap justify="between" gap="xs">
+        <Row>
+          <Badge
+            tone={candidate.late ? 'danger' : index === 0 ? 'success' : 'neutral'}
+            label={t(candidate.late ? 'dispatch.why.late' : 'dispatch.why.arrives', { time: time(candidate.arriveAt) })}
+          />
+        </Row>
+        {chooseButton(candidate, index === 0 ? 'primary' : 'tinted')}
+      </Row>
     </ListRow>
   );
 

@@ -69,9 +69,7 @@ function MechanicRow({ mechanic: { name, state, stops }, now, onPress }) {
   return (
     <Touchable label={[name, standing, jobs].join(', ')} onPress={onPress} style={styles.row}>
       <Row>
-        <Text variant="label" numberOfLines={1}>
-          {name}
-        </Text>
+        <Text variant="label">{name}</Text>
         <Text variant="caption" color="muted" style={styles.count}>
           {jobs}
         </Text>
@@ -109,7 +107,7 @@ function Team({ city, mechanics, pins, onOpen }) {
                 {t('dispatch.team.summary', { free: count('free'), working: count('working') })}
               </Text>
             </Row>
-            <TrackKey />
+            {mechanics.length > 0 ? <TrackKey /> : null}
           </Stack>
         }
         renderSectionHeader={() => (

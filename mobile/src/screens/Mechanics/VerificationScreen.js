@@ -1,4 +1,4 @@
-import { formatPhone } from '@doorstep/core/phones';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -19,12 +19,20 @@ import {
 import { useCityTime } from '../../i18n/times';
 import { useMechanic } from '../../queries/mechanics';
 import { MechanicRates } from '../Approvals/ProposalRates';
+import { TimeOffSheet } from '../Dispatch/TimeOffSheet';
+import { DialButton } from '../Operations/DialButton';
 import { PaperGallery } from './papers';
 import { StandingBadge } from './standing';
 import { ApproveSheet, RejectSheet, SuspensionSheet, WorkSheet } from './VerificationSheets';
 import { useSkillNames } from './WorkFields';
 
-const SHEETS = { approve: ApproveSheet, reject: RejectSheet, suspension: SuspensionSheet, work: WorkSheet };
+const SHEETS = {
+  approve: ApproveSheet,
+  reject: RejectSheet,
+  suspension: SuspensionSheet,
+  work: WorkSheet,
+  timeOff: ({ profile, onClose }) => <TimeOffSheet id={profile.userId} name={profile.name} onClose={onClose} />,
+};
 
 export default function VerificationScreen({ route }) {
   const { t } = useTranslation();
@@ -38,14 +46,17 @@ export default function VerificationScreen({ route }) {
   return (
     <Screen
       wide
-      title={t('mechanics.review.title')}
+      title={t(profile?.verified === 'verified' ? 'mechanics.review.profile' : 'mechanics.review.title')}
+      actions={
+        profile && <IconButton icon="pencil-outline" label={t('mechanics.review.edit')} onPress={open('work')} />
+      }
       onRefresh={query.refetch}
       footer={profile && <Decisions profile={profile} open={open} />}
     >
       <QueryState query={query}>
         {() => (
           <>
-            <Summary profile={profile} onEdit={open('work')} />
+            <Summary profile={profile} onTimeOff={open('timeOff')} />
             <MechanicRates userId={route.params.userId} />
             <PaperGallery profile={profile} height={tablet ? 300 : 230} />
           </>
@@ -77,12 +88,12 @@ function Decisions({ profile: { verified, suspended }, open }) {
   );
 }
 
-function Summary({ profile, onEdit }) {
+function Summary({ profile, onTimeOff }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { date, dayTime } = useCityTime();
   const { name, rating, ratingCount, appliedAt, licenceExpiresAt, rejectionReason, suspensionReason } = profile;
   const facts = {
-    phone: formatPhone(profile.phone),
     city: profile.cityName,
     sent: appliedAt && dayTime(appliedAt),
     expiry: licenceExpiresAt && date(licenceExpiresAt),
@@ -91,14 +102,27 @@ function Summary({ profile, onEdit }) {
   return (
     <Card gap="lg">
       <Row gap="md">
-        <PersonAvatar name={name} photoId={profile.photoId} size={60} />
+        <PersonAvatar name={name} photoId={profile.photoId} size={52} />
         <Stack gap="xs" flex>
           <Text variant="heading" role="heading" aria-level={2}>
             {name}
           </Text>
           <StandingBadge standing={profile.standing} />
         </Stack>
-        <IconButton icon="pencil-outline" label={t('mechanics.review.edit')} onPress={onEdit} />
+      </Row>
+      <Row wrap>
+        <DialButton name={name} phone={profile.phone} />
+        {profile.verifiedAt ? (
+          <Button
+            small
+            variant="secondary"
+            title={t('mechanics.review.jobs')}
+            onPress={() => navigation.push('FindBooking', { q: profile.phone })}
+          />
+        ) : null}
+        {profile.verified === 'verified' ? (
+          <Button small variant="secondary" title={t('dispatch.dayOff.title')} onPress={onTimeOff} />
+        ) : null}
       </Row>
       {rejectionReason ? (
         <Banner tone="warning" title={t('mechanics.standing.rejected.label')} message={rejectionReason} />
@@ -106,7 +130,7 @@ function Summary({ profile, onEdit }) {
       {suspensionReason ? (
         <Banner tone="warning" title={t('mechanics.standing.suspended.label')} message={suspensionReason} />
       ) : null}
-      <Grid minWidth={140}>
+      <Grid minWidth={200}>
         {Object.entries(facts).map(([key, value]) =>
           value ? <Fact key={key} label={t(`mechanics.review.facts.${key}`)} value={value} /> : null,
         )}

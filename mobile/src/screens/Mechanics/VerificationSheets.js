@@ -37,13 +37,14 @@ export function ApproveSheet({ profile, onClose }) {
   );
 }
 
-export function RejectSheet({ profile: { userId, appliedAt }, onClose }) {
+export function RejectSheet({ profile: { userId, name, appliedAt }, onClose }) {
   const { t } = useTranslation();
   const decide = useDecide(userId);
   return (
     <ReasonSheet
       danger
-      title={t('mechanics.review.reject')}
+      title={t('mechanics.review.rejectTitle', { name })}
+      confirmLabel={t('mechanics.review.reject')}
       message={t('mechanics.review.rejectNote')}
       onSubmit={(reason) => decide.mutateAsync({ verified: 'rejected', reason, appliedAt })}
       onClose={onClose}
@@ -59,7 +60,8 @@ export function SuspensionSheet({ profile, onClose }) {
   return (
     <ReasonSheet
       danger={suspended}
-      title={t(`mechanics.review.${action}`)}
+      title={t(`mechanics.review.${action}Title`, { name: profile.name })}
+      confirmLabel={t(`mechanics.review.${action}`)}
       message={t(`mechanics.review.${action}Note`)}
       onSubmit={(reason) => suspend.mutateAsync({ suspended, reason })}
       onClose={onClose}

@@ -9,6 +9,8 @@ import {
   Card,
   ChipGroup,
   DateField,
+  Icon,
+  IconButton,
   ListRow,
   ListScreen,
   Row,
@@ -22,7 +24,6 @@ import { serverNow } from '../../services/server-clock';
 import { METHOD_ICONS, PaymentBadge } from '../Pay/history';
 import { PaymentAction, RefundAction } from './actions';
 import { ExportSheet } from './ExportSheet';
-import { SheetButton } from './SheetButton';
 
 const LISTS = {
   matches: 'bank-check',
@@ -35,29 +36,30 @@ function Matter({ matter, icon, detail, badge, action, navigation }) {
   const { t } = useTranslation();
   const times = useCityTime();
   return (
-    <Card>
-      <ListRow
-        bare
-        icon={icon}
-        title={matter.customerName || t('operations.deletedAccount')}
-        note={`${matter.bookingReference} · ${times.dayTime(matter.createdAt)}`}
-        value={formatMoney(matter.amount)}
-      />
+    <Card gap="sm">
+      <Row>
+        <Icon name={icon} size={18} color="muted" />
+        <Text variant="caption" color="muted">
+          {dotted(matter.bookingReference, times.dayTime(matter.createdAt))}
+        </Text>
+      </Row>
+      <Row wrap justify="between" gap="xs">
+        <Text variant="strong">{matter.customerName || t('operations.deletedAccount')}</Text>
+        <Text variant="heading">{formatMoney(matter.amount)}</Text>
+      </Row>
       <Text variant="caption" selectable>
         {detail}
       </Text>
-      <Row wrap justify="between">
-        <Row>{badge}</Row>
-        <Row>
-          <Button
-            small
-            variant="ghost"
-            title={t('money.booking')}
-            label={t('money.openBooking', { reference: matter.bookingReference })}
-            onPress={() => navigation.navigate('AdminBooking', { bookingId: matter.bookingId })}
-          />
-          {action}
-        </Row>
+      <Row wrap justify="end">
+        <Row style={{ flexGrow: 1 }}>{badge}</Row>
+        <Button
+          small
+          variant="ghost"
+          title={t('money.booking')}
+          label={t('money.openBooking', { reference: matter.bookingReference })}
+          onPress={() => navigation.navigate('AdminBooking', { bookingId: matter.bookingId })}
+        />
+        {action}
       </Row>
     </Card>
   );
@@ -123,6 +125,7 @@ export default function MoneyScreen({ navigation }) {
   const [chosen, setList] = useState(null);
   const [q, setQ] = useState('');
   const [date, setDate] = useState(today);
+  const [exporting, setExporting] = useState(false);
   const sizes = useQueueSizes().data;
   const waiting = Object.keys(LISTS).find((name) => sizes?.[name] > 0);
   // It opens on the first list with work in it, and stays there when that work is done.
@@ -135,9 +138,10 @@ export default function MoneyScreen({ navigation }) {
   const emptyKey = `money.empty.${list === 'matches' && q.trim() ? 'search' : list}`;
   function emptyAction() {
     if (list === 'matches' && q.trim()) return { title: t('catalogue.clearSearch'), onPress: () => setQ('') };
-    if (waiting && waiting !== list) return { title: t(`money.see.${waiting}`), onPress: () => setList(waiting) };
-    if (list !== 'collections') return { title: t('money.see.collections'), onPress: () => setList('collections') };
-    return { title: t('money.see.dayBefore'), onPress: () => setDate(cityDate(startOfCityDate(day) - DAY)) };
+    if (list === 'collections')
+      return { title: t('money.see.dayBefore'), onPress: () => setDate(cityDate(startOfCityDate(day) - DAY)) };
+    const next = waiting && waiting !== list ? waiting : 'collections';
+    return { title: t(`money.see.${next}`), onPress: () => setList(next) };
   }
 
   const options = Object.keys(LISTS).map((value) => ({
@@ -146,21 +150,6 @@ export default function MoneyScreen({ navigation }) {
   }));
   const top = (
     <>
-      <Row wrap>
-        <Button
-          small
-          variant="secondary"
-          icon="ticket-percent-outline"
-          title={t('money.coupons.title')}
-          onPress={() => navigation.navigate('Coupons')}
-        />
-        <SheetButton
-          variant="secondary"
-          icon="tray-arrow-down"
-          title={t('money.export.title')}
-          sheet={(close) => <ExportSheet onClose={close} />}
-        />
-      </Row>
       <ChipGroup name={t('money.show')} options={options} value={list} onChange={setList} />
       {list === 'matches' ? <SearchField label={t('money.search')} value={q} onChange={setQ} maxLength={60} /> : null}
       {list === 'collections' ? <DateField label={t('money.day')} value={date} onChange={setDate} max={today} /> : null}
@@ -171,6 +160,23 @@ export default function MoneyScreen({ navigation }) {
     <ListScreen
       title={t('money.title')}
       back={false}
+      actions={
+        <>
+          <Button
+            small
+            variant="tinted"
+            icon="ticket-percent-outline"
+            title={t('money.coupons.title')}
+            onPress={() => navigation.navigate('Coupons')}
+          />
+          <IconButton
+            icon="tray-arrow-down"
+            variant="tinted"
+            label={t('money.export.title')}
+            onPress={() => setExporting(true)}
+          />
+        </>
+      }
       query={query}
       top={top}
       renderItem={(item) => <Item item={item} navigation={navigation} />}
@@ -180,6 +186,8 @@ export default function MoneyScreen({ navigation }) {
         message: t(`${emptyKey}.note`),
         action: { variant: 'tinted', ...emptyAction() },
       }}
-    />
+    >
+      {exporting ? <ExportSheet onClose={() => setExporting(false)} /> : null}
+    </ListScreen>
   );
 }

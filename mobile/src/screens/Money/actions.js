@@ -1,11 +1,13 @@
 // What an admin can do to one payment or refund. The Money tab and a booking's own page share these.
-import { bankMatchForm, disputeDecision, refundTransfer } from '@doorstep/core/inputs/payments';
+import { bankMatchForm, disputeDecisionForm, refundTransfer } from '@doorstep/core/inputs/payments';
 import { formatMoney, rupeesText } from '@doorstep/core/money';
 import { isHeld, isReceived } from '@doorstep/core/payments';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, FormChoices, FormField } from '../../components';
 import { useForm } from '../../forms/useForm';
 import { useDecideCash, useMatchPayment, useRecordTransfer } from '../../queries/money';
+import { Contact } from '../Operations/Contact';
 import { FormSheet } from './FormSheet';
 import { SheetButton } from './SheetButton';
 
@@ -36,9 +38,10 @@ function MatchSheet({ payment, onClose }) {
 function DecisionSheet({ payment, onClose }) {
   const { t } = useTranslation();
   const decide = useDecideCash(payment);
-  const form = useForm(disputeDecision, { defaultValues: { received: null, reason: '' } });
+  const form = useForm(disputeDecisionForm, { defaultValues: { received: null, part: '', reason: '' } });
+  const isPart = useWatch({ control: form.control, name: 'received' }) === 'part';
   const amount = formatMoney(payment.amount);
-  const options = [true, false].map((value) => ({
+  const options = [true, 'part', false].map((value) => ({
     value,
     title: t(`money.decide.${value}.title`),
     note: t(`money.decide.${value}.note`, { amount }),
@@ -52,7 +55,22 @@ function DecisionSheet({ payment, onClose }) {
       onClose={onClose}
     >
       {payment.disputeReason ? <Banner title={t('money.decide.said')} message={payment.disputeReason} /> : null}
+      {payment.customerPhone ? (
+        <Contact part="customer" name={payment.customerName} phone={payment.customerPhone} />
+      ) : null}
+      {payment.mechanicPhone ? (
+        <Contact part="mechanic" name={payment.mechanicName} phone={payment.mechanicPhone} />
+      ) : null}
       <FormChoices control={form.control} name="received" label={t('money.decide.ask', { amount })} options={options} />
+      {isPart ? (
+        <FormField
+          control={form.control}
+          name="part"
+          label={t('money.decide.partAmount')}
+          keypad="decimal"
+          prefix="₹"
+        />
+      ) : null}
       <FormField control={form.control} name="reason" label={t('kit.reason')} multiline />
     </FormSheet>
   );
@@ -65,6 +83,9 @@ function TransferSheet({ refund, onClose }) {
   return (
     <FormSheet form={form} send={transfer.mutateAsync} title={t('money.transfer.title')} onClose={onClose}>
       <Banner message={t('money.transfer.note', { amount: formatMoney(refund.amount) })} />
+      {refund.customerPhone ? (
+        <Contact part="customer" name={refund.customerName} phone={refund.customerPhone} />
+      ) : null}
       <FormField
         control={form.control}
         name="reference"

@@ -4,7 +4,12 @@ import { statusLook } from '../../theme';
 // Matched against a notice's kind, first match first. `screen` is where it leads a customer, if not to its booking.
 const FAMILIES = [
   { kinds: /^item_/, icon: 'cog-outline', tone: 'accent' },
-  { kinds: /^(payment_failed|cash_disputed|cash_rejected)$/, icon: 'currency-inr', tone: 'danger', screen: 'Invoice' },
+  {
+    kinds: /^(payment_failed|cash_disputed|cash_part_paid|cash_rejected)$/,
+    icon: 'currency-inr',
+    tone: 'danger',
+    screen: 'Invoice',
+  },
   { kinds: /^(cash|payment|refund|credit)_/, icon: 'currency-inr', tone: 'success', screen: 'Invoice' },
   { kinds: /^referral_/, icon: 'gift-outline', tone: 'success', screen: 'Offers' },
   { kinds: /^application_/, icon: 'account-wrench-outline', tone: 'info', screen: 'MechanicApplication' },

@@ -1,24 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Columns,
-  Fact,
-  QueryState,
-  Row,
-  Screen,
-  Section,
-  Stack,
-  StatusChip,
-  useIsTablet,
-} from '../../components';
+import { Card, Columns, Fact, QueryState, Screen, Section, Stack, StatusChip, useIsTablet } from '../../components';
 import { carName } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useBooking } from '../../queries/bookings';
 import { useBookingStory } from '../../queries/operations';
 import { BOOKING_PANELS } from './booking-panels';
 import { BookingStory } from './BookingStory';
-import { DialButton } from './DialButton';
+import { Contact } from './Contact';
 import { RequestCard } from './RequestCard';
+import { usePlaceName } from './usePlaceName';
 
 export default function AdminBookingScreen({
   route: {
@@ -63,42 +53,17 @@ export default function AdminBookingScreen({
   );
 }
 
-/** The number drops under the name where both don't fit, in line with it. */
-function Person({ name, phone, ...fact }) {
-  return (
-    <Row wrap gap="xs">
-      <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 }}>
-        <Fact {...fact} value={name} />
-      </Stack>
-      {phone ? (
-        <Row style={{ marginLeft: 52 }}>
-          <DialButton name={name} phone={phone} />
-        </Row>
-      ) : null}
-    </Row>
-  );
-}
-
 function Particulars({ booking, phones }) {
   const { t } = useTranslation();
   const when = useCityTime();
+  const placeOf = usePlaceName();
   const { car, address, mechanic, slotStart, slotEnd } = booking;
   const label = (key) => t(`operations.booking.${key}`);
   return (
     <Card gap="lg">
       <StatusChip large status={booking.status} />
-      <Person
-        icon="account-outline"
-        label={label('customer')}
-        name={booking.customerName || t('operations.deletedAccount')}
-        phone={phones?.customerPhone}
-      />
-      <Person
-        icon="account-wrench-outline"
-        label={label('mechanic')}
-        name={mechanic ? mechanic.name || t('operations.deletedAccount') : label('noMechanic')}
-        phone={phones?.mechanicPhone}
-      />
+      <Contact part="customer" name={booking.customerName} phone={phones?.customerPhone} />
+      <Contact part="mechanic" name={mechanic ? mechanic.name : label('noMechanic')} phone={phones?.mechanicPhone} />
       <Fact icon="car-outline" label={label('car')} value={carName(car)} note={car.regNo} />
       <Fact
         icon="clock-outline"
@@ -108,7 +73,7 @@ function Particulars({ booking, phones }) {
       />
       <Fact
         icon="map-marker-outline"
-        label={address.area}
+        label={placeOf(booking)}
         value={address.text ?? t('operations.deletedAccount')}
         note={address.notes}
       />

@@ -31,10 +31,14 @@ function eventsOf({ steps, items, payments }, { offers, actions }, t, wordsFor) 
     ...items
       .filter(({ decidedAt }) => decidedAt)
       .map((line) => ({ ...item(line.approval, line), at: line.decidedAt, tone: DECISIONS[line.approval] })),
-    ...payments.map(({ createdAt, method, amount, status }) => ({
+    ...payments.map(({ createdAt, method, amount, status, disputeReason }) => ({
       at: createdAt,
       title: t(`pay.method.${method}`),
-      note: dotted(formatMoney(amount), t(`operations.story.payments.${status}`)),
+      note: dotted(
+        formatMoney(amount),
+        t(`operations.story.payments.${status}`),
+        disputeReason && t('operations.story.disputed', { disputeReason }),
+      ),
       icon: 'currency-inr',
       tone: PAYMENT_TONES[status] ?? 'warning',
     })),

@@ -7,12 +7,14 @@ import { useDebounced } from '../../forms/useDebounced';
 import { dotted } from '../../i18n/phrases';
 import { useCityTime } from '../../i18n/times';
 import { useBookingSearch } from '../../queries/operations';
+import { usePlaceName } from './usePlaceName';
 
-/** Given `cityId` and `date`, it starts from that day's open bookings instead of the latest. */
-export default function FindBookingScreen({ navigation, route: { params: { cityId, date } = {} } }) {
+/** It starts from the latest bookings, from a search for `q`, or from the open ones of a `cityId` and `date`. */
+export default function FindBookingScreen({ navigation, route: { params: { q = '', cityId, date } = {} } }) {
   const { t } = useTranslation();
   const when = useCityTime();
-  const [typed, setTyped] = useState('');
+  const placeOf = usePlaceName();
+  const [typed, setTyped] = useState(q);
   const sought = useDebounced(typed.trim());
   const bookings = useBookingSearch({ q: sought, cityId, date });
   const empty = sought
@@ -32,38 +34,38 @@ export default function FindBookingScreen({ navigation, route: { params: { cityI
       query={bookings}
       top={<SearchField label={t('operations.find.search')} value={typed} onChange={setTyped} maxLength={60} />}
       empty={{ icon: 'magnify', ...empty }}
-      renderItem={({
-        id,
-        reference,
-        status,
-        service,
-        customerName,
-        car,
-        slotStart,
-        slotEnd,
-        createdAt,
-        total,
-        fee,
-      }) => (
-        <Card gap="xs" onPress={() => navigation.navigate('AdminBooking', { bookingId: id })}>
-          <Row wrap justify="between">
-            <Text variant="overline" color="muted">
-              {reference}
-            </Text>
-            <StatusChip status={status} />
-          </Row>
-          <Row>
-            <Text variant="strong" flex>
-              {service.name}
-            </Text>
-            <Text variant="strong">{formatMoney(status === 'cancelled' ? fee : total)}</Text>
-          </Row>
-          <Text variant="caption">{slotStart ? when.slot(slotStart, slotEnd) : when.dayTime(createdAt)}</Text>
-          <Text variant="caption" color="muted">
-            {dotted(customerName, car.regNo)}
-          </Text>
-        </Card>
+      renderItem={(booking) => (
+        <Found
+          booking={booking}
+          place={placeOf(booking)}
+          onPress={() => navigation.navigate('AdminBooking', { bookingId: booking.id })}
+        />
       )}
     />
+  );
+}
+
+function Found({ booking, place, onPress }) {
+  const when = useCityTime();
+  const { reference, status, service, customerName, car, slotStart, slotEnd, createdAt, total, fee } = booking;
+  return (
+    <Card gap="xs" onPress={onPress}>
+      <Row wrap justify="between">
+        <Text variant="overline" color="muted">
+          {reference}
+        </Text>
+        <StatusChip status={status} />
+      </Row>
+      <Row align="start">
+        <Text variant="strong" flex>
+          {service.name}
+        </Text>
+        <Text variant="strong">{formatMoney(status === 'cancelled' ? fee : total)}</Text>
+      </Row>
+      <Text variant="caption">{slotStart ? when.slot(slotStart, slotEnd) : when.dayTime(createdAt)}</Text>
+      <Text variant="caption" color="muted">
+        {dotted(customerName, car.regNo, place)}
+      </Text>
+    </Card>
   );
 }

@@ -1,33 +1,29 @@
-import { formatMoney } from '@doorstep/core/money';
 import { useTranslation } from 'react-i18next';
-import {
-  Badge,
-  Card,
-  EmptyState,
-  Grid,
-  IconButton,
-  ListRow,
-  QueryState,
-  Row,
-  Screen,
-  Section,
-  Stack,
-  Text,
-} from '../../components';
+import { Badge, Card, Grid, ListRow, QueryState, Screen, Section } from '../../components';
 import { useToday } from '../../queries/operations';
 import { useWaiting } from '../../queries/waiting';
 import { SetupAlerts } from '../Setup/SetupAlerts';
+import { DayFigures, totalOf } from './DayFigures';
 import { TOOLS } from './tools';
-
-const STAGES = { waiting: 'warning', assigned: 'accent', underWay: 'info', finished: 'success', cancelled: 'danger' };
 
 export default function OperationsScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
+  const cities = today.data?.cities ?? [];
   const open = useWaiting().requests;
   return (
     <Screen wide title={t('operations.title')} onRefresh={today.refetch}>
       <SetupAlerts />
+      <QueryState query={today} compact>
+        {() =>
+          cities.length > 0 ? (
+            <DayFigures
+              name={t('operations.today.overall', { count: cities.length, name: cities[0].name })}
+              figures={totalOf(cities)}
+            />
+          ) : null
+        }
+      </QueryState>
       <Grid minWidth={300} gap="sm">
         {TOOLS.map(({ screen, icon }) => (
           <Card key={screen} flex pad="md" onPress={() => navigation.navigate(screen)}>
@@ -44,65 +40,21 @@ export default function OperationsScreen({ navigation }) {
           </Card>
         ))}
       </Grid>
-      <Section title={t('operations.today.title')} note={t('operations.today.note')}>
-        <QueryState query={today} compact>
-          {({ cities }) =>
-            cities.length > 0 ? (
-              <Grid minWidth={320}>
-                {cities.map((city) => (
-                  <CityToday
-                    key={city.id}
-                    city={city}
-                    onOpen={() => navigation.navigate('DispatchBoard', { cityId: city.id })}
-                  />
-                ))}
-              </Grid>
-            ) : (
-              <EmptyState
-                compact
-                icon="city-variant-outline"
-                title={t('operations.today.noCity')}
-                action={{ title: t('operations.tools.Cities.title'), onPress: () => navigation.navigate('Cities') }}
+      {cities.length > 1 ? (
+        <Section title={t('operations.today.title')} note={t('operations.today.note')}>
+          <Grid minWidth={320}>
+            {cities.map((city) => (
+              <DayFigures
+                key={city.id}
+                flex
+                name={city.name}
+                figures={city}
+                onOpen={() => navigation.navigate('DispatchBoard', { cityId: city.id })}
               />
-            )
-          }
-        </QueryState>
-      </Section>
+            ))}
+          </Grid>
+        </Section>
+      ) : null}
     </Screen>
-  );
-}
-
-function CityToday({ city, onOpen }) {
-  const { t } = useTranslation();
-  return (
-    <Card flex role="group" aria-label={city.name}>
-      <Row align="start">
-        <Stack gap="none" flex>
-          <Text variant="subheading">{city.name}</Text>
-          <Text variant="caption" color="muted">
-            {t('operations.today.onDuty', { count: city.onDuty })}
-          </Text>
-        </Stack>
-        <Stack gap="none" align="end">
-          <Text variant="subheading">{formatMoney(city.billed)}</Text>
-          <Text variant="caption" color="muted">
-            {t('operations.today.billed')}
-          </Text>
-        </Stack>
-        <IconButton icon="chevron-right" label={t('operations.today.board', { name: city.name })} onPress={onOpen} />
-      </Row>
-      <Row justify="between" align="start" gap="xs" wrap>
-        {Object.entries(STAGES).map(([stage, tone]) => (
-          <Stack key={stage} gap="none">
-            <Text variant="heading" color={city[stage] > 0 ? tone : 'muted'}>
-              {city[stage]}
-            </Text>
-            <Text variant="tiny" color="muted">
-              {t(`operations.today.${stage}`)}
-            </Text>
-          </Stack>
-        ))}
-      </Row>
-    </Card>
   );
 }

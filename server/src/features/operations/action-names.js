@@ -39,7 +39,10 @@ export const ACTION_NAMES = {
   'POST /admin/bookings/:id/waive': 'amount_waived',
   'POST /admin/bookings/:id/receipt': 'payment_recorded',
   'POST /admin/payments/:id/match': 'payment_matched',
-  'POST /admin/payments/:id/decision': ({ received }) => (received ? 'cash_upheld' : 'cash_struck_out'),
+  'POST /admin/payments/:id/decision': ({ received, part }) => {
+    if (!received) return 'cash_struck_out';
+    return part ? 'cash_part_upheld' : 'cash_upheld';
+  },
   'POST /admin/refunds/:id/transfer': 'refund_transferred',
   'POST /admin/support/:id/resolve': 'request_resolved',
 };

@@ -16,6 +16,8 @@ const SUMMARY = [
   'reference',
   'customerName',
   'status',
+  'cityId',
+  'address',
   'slotStart',
   'slotEnd',
   'createdAt',

@@ -22,7 +22,13 @@ import { lockPayment } from './records.js';
 
 const text = z.string();
 const whole = z.int();
-const parties = { bookingReference: text, customerName: text, mechanicName: text.nullable() };
+const parties = {
+  bookingReference: text,
+  customerName: text,
+  customerPhone: text.nullable(),
+  mechanicName: text.nullable(),
+  mechanicPhone: text.nullable(),
+};
 
 const onBooking = (action, summary, body, change) => ({
   method: 'POST',

@@ -41,9 +41,20 @@ export async function disputeCash(ctx, booking, payment, disputeReason) {
   return updateRow(ctx, 'payments', payment.id, { disputeReason });
 }
 
+/** The record is struck out for a smaller one, which stays in the mechanic's takings for the day that they took it. */
+async function receivePart(ctx, booking, recorded, amount) {
+  if (amount >= recorded.amount)
+    throw new Refusal('cash_part_too_high', { field: 'part', params: { limit: recorded.amount } });
+  const { method, mechanicId, createdAt } = await updateRow(ctx, 'payments', recorded.id, { status: 'failed' });
+  const payment = await addPayment(ctx, booking, { method, amount, mechanicId, createdAt });
+  for (const userId of [booking.customerId, mechanicId]) await tell(ctx, booking, userId, 'cash_part_paid', payment);
+  return receive(ctx, booking, payment);
+}
+
 /** An admin's decision on a dispute or a silence. */
-export async function decideCash(ctx, booking, payment, { received }) {
+export async function decideCash(ctx, booking, payment, { received, part }) {
   refuseUnlessAwaited(payment);
+  if (received && part) return receivePart(ctx, booking, payment, part);
   if (received) {
     await tell(ctx, booking, booking.customerId, 'payment_received', payment);
     return confirmCash(ctx, booking, payment);

@@ -48,6 +48,28 @@ describeOnBoth('paying the mechanic', (world) => {
     assert.notEqual((await record()).id, payment.id);
   });
 
+  it('counts a part that was paid, in the takings of the mechanic and the day that it was taken', async () => {
+    const { owner, mechanic, admin, payment, record, read } = await recordedJob();
+    const takenOn = cityDate(world.clock.now());
+    await owner.post(`/payments/${payment.id}/dispute`, { reason: 'I gave only 1,000' });
+    const listed = (await admin.get('/admin/money/disputes')).items.find(({ id }) => id === payment.id);
+    assert.deepEqual([listed.customerPhone, listed.mechanicPhone], [owner.phone, mechanic.phone]);
+
+    world.clock.advance(DAY);
+    const decide = (part) =>
+      admin.try.post(`/admin/payments/${payment.id}/decision`, { received: true, part, reason: 'Rang both' });
+    await assertRefused(decide(1500_00), 422, 'cash_part_too_high', 'part');
+    await decide(1000_00);
+    await assertRefused(decide(1000_00), 409, 'payment_closed');
+    const { status, due } = await read();
+    assert.deepEqual([status, due], ['completed', 500_00]);
+    const { items } = await admin.get(`/admin/money/collections?date=${takenOn}`);
+    const { jobs, cash, unconfirmed } = items.find(({ id }) => id === mechanic.id);
+    assert.deepEqual([jobs, cash, unconfirmed], [1, 1000_00, 0]);
+    assert.match((await mechanic.get('/notices')).items[0].text, /^Only ₹1,000 of what was recorded/);
+    assert.equal((await record()).amount, 500_00);
+  });
+
   it('goes to an admin after 24 hours of silence, and is never settled by time', async () => {
     const { read, isWithAdmin, decide } = await recordedJob();
     world.clock.advance(DAY - 1);

@@ -24,9 +24,11 @@ export const QUEUES = {
 const withBooking = (rows, table) =>
   rows
     .innerJoin('bookings', 'bookings.id', `${table}.bookingId`)
+    .innerJoin('users as customer', 'customer.id', 'bookings.customerId')
     .leftJoin('users as mechanic', 'mechanic.id', 'bookings.mechanicId')
     .selectAll(table)
-    .select(['bookings.reference as bookingReference', 'bookings.customerName', 'mechanic.name as mechanicName']);
+    .select(['bookings.reference as bookingReference', 'bookings.customerName', 'mechanic.name as mechanicName'])
+    .select(['customer.phone as customerPhone', 'mechanic.phone as mechanicPhone']);
 
 export function queuePage(ctx, name, cursor) {
   const { table, rows } = QUEUES[name];
