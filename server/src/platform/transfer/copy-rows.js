@@ -1,6 +1,7 @@
 // Copies one database into another of either kind. It knows no table by name, so a new one needs nothing here.
 import { sql } from 'kysely';
 import { isPostgres } from '../database/dialects.js';
+import { insertRows } from '../database/rows.js';
 
 const ROWS_PER_BATCH = 250;
 const FILES_PER_BATCH = 10;
@@ -27,25 +28,41 @@ async function* sqliteBatches(db, table, size) {
   }
 }
 
-/** Checks references once `work` is done, so that rows may arrive in any order. */
-async function withLateReferenceChecks(db, tables, work) {
-  if (!isPostgres(db)) {
-    await sql`pragma defer_foreign_keys = on`.execute(db);
-    return work();
+// Each of these runs `work` in a transaction, and checks references once it is done, so rows may arrive in any order.
+
+async function loadIntoSqlite(db, tables, work) {
+  // Merely deferred, the checks would search every child table for each parent row that arrives.
+  await sql`pragma foreign_keys = off`.execute(db);
+  try {
+    return await db.transaction().execute(async (target) => {
+      const result = await work(target);
+      const [orphan] = (await sql`select * from pragma_foreign_key_check limit 1`.execute(target)).rows;
+      if (orphan) throw new Error(`A row of ${orphan.table} refers to a missing row of ${orphan.parent}`);
+      return result;
+    });
+  } finally {
+    await sql`pragma foreign_keys = on`.execute(db);
   }
+}
+
+async function loadIntoPostgres(db, tables, work) {
   const { rows } = await sql`
     select relname, conname from pg_constraint join pg_class on pg_class.oid = conrelid
     where contype = 'f' and pg_table_is_visible(conrelid)`.execute(db);
-  async function setTiming(timing) {
+  async function setTiming(target, timing) {
     for (const { relname, conname } of rows.filter((row) => tables.some(({ name }) => name === row.relname))) {
-      await sql`alter table ${sql.table(relname)} alter constraint ${sql.id(conname)} ${sql.raw(timing)}`.execute(db);
+      await sql`alter table ${sql.table(relname)} alter constraint ${sql.id(conname)} ${sql.raw(timing)}`.execute(
+        target,
+      );
     }
   }
-  await setTiming('deferrable initially deferred');
-  const result = await work();
-  await sql`set constraints all immediate`.execute(db);
-  await setTiming('not deferrable');
-  return result;
+  return db.transaction().execute(async (target) => {
+    await setTiming(target, 'deferrable initially deferred');
+    const result = await work(target);
+    await sql`set constraints all immediate`.execute(target);
+    await setTiming(target, 'not deferrable');
+    return result;
+  });
 }
 
 async function copyTable(source, target, table) {
@@ -56,7 +73,7 @@ async function copyTable(source, target, table) {
     for (const { name } of columnsOfType(table, 'json')) {
       for (const row of rows) if (row[name] !== null) row[name] = JSON.stringify(row[name]);
     }
-    await target.insertInto(table.name).values(rows).execute();
+    await insertRows({ db: target }, table.name, rows);
     copied += rows.length;
   }
   return copied;
@@ -68,13 +85,11 @@ export async function copyRows(from, to) {
   const tables = await (isPostgres(from) ? to : from).introspection.getTables();
   const snapshot = isPostgres(from) ? from.transaction().setIsolationLevel('repeatable read') : from.transaction();
   return snapshot.execute((source) =>
-    to.transaction().execute((target) =>
-      withLateReferenceChecks(target, tables, async () => {
-        for (const { name } of tables) await target.deleteFrom(name).execute();
-        let copied = 0;
-        for (const table of tables) copied += await copyTable(source, target, table);
-        return copied;
-      }),
-    ),
+    (isPostgres(to) ? loadIntoPostgres : loadIntoSqlite)(to, tables, async (target) => {
+      for (const { name } of tables) await target.deleteFrom(name).execute();
+      let copied = 0;
+      for (const table of tables) copied += await copyTable(source, target, table);
+      return copied;
+    }),
   );
 }
