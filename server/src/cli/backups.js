@@ -50,7 +50,7 @@ export async function backup(name) {
   const file = resolve(name);
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Give the backup a new name.`);
   // On a small machine, the server comes first.
-  setPriority(constants.priority.PRIORITY_LOW);
+  setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 
   await withExistingDatabase(settings, (db, migration) =>
     withWorkingFile(dirname(file), async (databaseFile) => {
