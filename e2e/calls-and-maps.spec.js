@@ -1,3 +1,4 @@
+import { updateRow } from '../server/src/platform/database/rows.js';
 import { callerFor } from '../server/test/caller.js';
 import { expect, shots, test } from './support/index.js';
 
@@ -63,4 +64,23 @@ test('a tap that just misses a small marker opens it', async ({ world, open }) =
   const { x, y, width, height } = await marker.boundingBox();
   await page.mouse.click(x + width / 2 + 20, y + height / 2);
   await expect(page.getByRole('dialog', { name: mechanic.name })).toBeVisible();
+});
+
+test('a locality’s name steps aside for the owner’s door', async ({ world, open }) => {
+  const door = { lat: 12.9784, lng: 77.6408 };
+  const city = await world.make.defaultCity();
+  await updateRow(world.ctx(), 'cities', city.id, { localities: [{ name: 'Domlur', ...door }] });
+  const { owner, booking } = await world.make.job({
+    owner: await world.make.owner({ address: door }),
+    status: 'en_route',
+  });
+  const page = await open(owner, `bookings/${booking.id}`);
+  const map = page.getByRole('application');
+  await expect(async () => {
+    const [disc, name] = await Promise.all(
+      [map.getByRole('img', { name: 'Home' }), map.getByText('Domlur')].map((it) => it.boundingBox()),
+    );
+    expect(name.y).toBeGreaterThanOrEqual(disc.y + disc.height);
+  }).toPass({ timeout: 15_000 });
+  await shots(page, 'door-and-name');
 });

@@ -8,7 +8,7 @@ import './map.css';
 import { createMarkers, drawPin } from './markers';
 
 // Wide enough at the sides to clear the buttons.
-const PADDING = [76, 32];
+const PADDING = [88, 32];
 
 /** Runs `draw(map, value)` when the value's content changes. Across Android's bridge every object arrives anew. */
 function useDrawing(map, value, draw) {

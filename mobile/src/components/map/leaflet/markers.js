@@ -37,13 +37,15 @@ export function createMarkers(map, onPress) {
   function draw({ id, lat, lng, kind, label, color, small }) {
     if (drawn.get(id)?.kind !== kind) {
       erase(id);
-      const options = { icon: discIcon(kind, small), keyboard: false, zIndexOffset: kind === 'place' ? 0 : 500 };
+      const isLandmark = kind === 'place';
+      const options = { icon: discIcon(kind, small), keyboard: false, isLandmark, zIndexOffset: isLandmark ? 0 : 500 };
       drawn.set(id, {
         kind,
         marker: L.marker([lat, lng], options)
           .on('click', () => onPress(id))
           .addTo(map),
       });
+      if (isLandmark) map.fire('landmarks');
     }
     const entry = drawn.get(id);
     describe(entry.marker, label);
@@ -81,9 +83,9 @@ export function drawPin(map, { pin, label, movable }) {
     iconAnchor: [PIN.width / 2, PIN.height - 2],
     html: `<svg viewBox="0 0 ${PIN.width} ${PIN.height}"><path d="${PIN.path}"/><circle cx="18" cy="17.5" r="5.5"/></svg>`,
   });
-  const marker = L.marker(pin, { icon, draggable: movable, keyboard: false, autoPan: true, zIndexOffset: 1000 }).addTo(
-    map,
-  );
+  const options = { icon, draggable: movable, keyboard: false, autoPan: true, isLandmark: true, zIndexOffset: 1000 };
+  const marker = L.marker(pin, options).addTo(map);
+  map.fire('landmarks');
   describe(marker, label);
   marker.on('dragend', () => map.fire('pinmoved', { latlng: marker.getLatLng() }));
   return () => marker.remove();
