@@ -76,7 +76,7 @@ test('the card carries the evidence, and a revision or an alternative is put to 
   const job = await world.make.job({ owner: earlier.owner, status: 'in_progress', serviceId: book.service.id });
 
   const mechanic = await open(job.mechanic, `jobs/${job.booking.id}`);
-  await expect(shown(mechanic, 'Confirm or withdraw 2 estimated parts first')).toBeVisible();
+  await expect(shown(mechanic, 'Ask for or withdraw 2 estimated parts first')).toBeVisible();
   await shots(mechanic, 'run-estimates', { height: 1500 });
   await button(group(mechanic, 'Brake fluid'), 'Withdraw').click();
   await button(mechanic, 'Withdraw it').click();
@@ -158,7 +158,7 @@ test('an owner may decide an estimate early, and a changed quantity keeps the bo
   await button(group(mechanic, 'Brake fluid'), 'Revise').click();
   await button(mechanic, 'Increase Quantity').click();
   await button(mechanic, 'Send to the owner').click();
-  await expect(group(mechanic, 'Brake fluid')).toContainText(/1\.5 litres.*₹675.*Awaiting approval/);
+  await expect(group(mechanic, 'Brake fluid')).toContainText(/₹675.*1\.5 litres.*Awaiting approval/);
 });
 
 test('the record reaches the report, the car and the office', async ({ world, open }) => {

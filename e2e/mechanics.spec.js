@@ -133,5 +133,5 @@ test('duty explains location before the browser asks, and says what to do when i
 
   const { booking } = await world.make.job({ mechanic, status: 'en_route' });
   await page.goto(`jobs/${booking.id}`);
-  await expect(page.getByText('The owner can’t see where you are')).toBeVisible();
+  await expect(page.getByRole('main').getByText('The owner can’t see where you are')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { aboveList, awaitsOwner, ESCALATE_AFTER, isEstimate, isPending } from '@
 import { formatMoney } from '@doorstep/core/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, ErrorBanner, ReasonSheet, Row, Stack, Text, useConfirm } from '../../components';
+import { Badge, Beside, Button, Card, ErrorBanner, ReasonSheet, Row, Stack, Text, useConfirm } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useChangeItem, useMarkNotFitted } from '../../queries/items';
 import { useServerNow } from '../../services/server-clock';
@@ -22,14 +22,9 @@ export function JobItem({ booking, item, ...openers }) {
   return (
     <Card gap="sm" style={awaitsOwner(item) && { borderColor: tones.accent.ink }} role="group" aria-label={item.name}>
       <Stack gap="xxs">
-        <Row align="start" gap="md">
-          <Text variant="subheading" flex>
-            {item.name}
-          </Text>
-          <Text variant="subheading" style={{ flexShrink: 0 }}>
-            {formatMoney(item.price)}
-          </Text>
-        </Row>
+        <Beside align="start" least={150} aside={<Text variant="subheading">{formatMoney(item.price)}</Text>}>
+          <Text variant="subheading">{item.name}</Text>
+        </Beside>
         {summary ? (
           <Text variant="caption" color="muted">
             {summary}

@@ -34,18 +34,20 @@ export function JobSummary({ booking }) {
         <Text variant="heading">{car.regNo}</Text>
         <Text>{dotted(carName(car), t(`garage.fuels.${car.fuel}`), car.year)}</Text>
       </Stack>
-      <Row>
-        <Stack gap="xxs" flex>
-          <Text variant="strong">{booking.customerName}</Text>
-          {hasShortAddress ? (
-            <Text variant="caption" color="muted">
-              {dotted(address.text, address.notes)}
-            </Text>
-          ) : null}
-        </Stack>
-        {hasShortAddress ? <NavigateButton compact to={address} /> : null}
-        {isLive ? <CallButton compact bookingId={booking.id} /> : null}
-      </Row>
+      <Stack gap="xxs">
+        <Row>
+          <Text variant="strong" flex>
+            {booking.customerName}
+          </Text>
+          {hasShortAddress ? <NavigateButton compact to={address} /> : null}
+          {isLive ? <CallButton compact bookingId={booking.id} /> : null}
+        </Row>
+        {hasShortAddress ? (
+          <Text variant="caption" color="muted">
+            {dotted(address.text, address.notes)}
+          </Text>
+        ) : null}
+      </Stack>
       {notes ? <Fact icon="comment-text-outline" label={t('jobRun.facts.notes')} value={notes} /> : null}
       {hasTripAhead(booking) ? (
         <>

@@ -10,7 +10,7 @@ import {
   Labelled,
   Row,
   Stack,
-  Text,
+  Titled,
   UploadButtons,
   UploadedImage,
 } from '../../components';
@@ -76,12 +76,7 @@ export function PaperField({ control, paper }) {
       <Labelled error={fieldState.error?.message}>
         <Row gap="md">
           <IconTile icon={field.value ? 'check' : icon} tone={field.value ? 'success' : 'brand'} size={44} />
-          <Stack gap="xxs" flex>
-            <Text variant="strong">{label}</Text>
-            <Text variant="caption" color="muted">
-              {t(`mechanics.papers.${words}.hint`)}
-            </Text>
-          </Stack>
+          <Titled flex title={label} note={t(`mechanics.papers.${words}.hint`)} />
         </Row>
         {field.value ? <Paper id={field.value} type={type} label={label} height={170} /> : null}
         <UploadButtons label={label} sources={sources} onUploaded={keep} />
