@@ -96,7 +96,9 @@ async function handleFix(fix) {
     await report(fix);
   } catch (error) {
     // A refusal means that the job or the duty has ended. Without a network, the next fix simply tries again.
-    if ([403, 404, 409].includes(error.status)) checkedInAt = 0;
+    if (![403, 404, 409].includes(error.status)) return;
+    checkedInAt = 0;
+    pushChannel.hint(false);
   } finally {
     isBusy = false;
   }

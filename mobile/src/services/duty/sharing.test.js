@@ -76,6 +76,14 @@ test('a job that ends while the phone is locked drops to coarse, without asking 
   expect([options.accuracy, options.foregroundService]).toEqual([Location.Accuracy.Low, undefined]);
 });
 
+test('a refused position has the inbox read at once, since it says why the job ended', async () => {
+  const { api, wake, located } = launch({ profile: ON_JOB, appState: 'active' });
+  const hint = jest.spyOn(require('../push-channel').pushChannel, 'hint');
+  api.post.mockRejectedValueOnce({ status: 409 });
+  await wake(located(12.971));
+  expect(hint.mock.calls).toEqual([[false]]);
+});
+
 test('in front it starts the foreground service, and off duty it stops', async () => {
   const { followDuty, OFF_DUTY, wake, located, posted, Location } = launch({ profile: ON_DUTY, appState: 'active' });
   await followDuty(ON_DUTY);
