@@ -1,12 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useIsInFront } from '../navigation/useIsInFront';
 import { api, newIdempotencyKey } from '../services/api';
 import { saveFile } from '../services/files';
 
 /** `useQuery` for a screen. While the screen is covered it stops polling, and it refreshes on coming back. */
 export function useScreenQuery(options) {
-  return useQuery({ ...options, subscribed: useIsFocused() });
+  return useQuery({ ...options, subscribed: useIsInFront() });
 }
 
 /** `useInfiniteQuery`'s options for a list that the server pages as `{items, next}`. */
@@ -17,9 +17,12 @@ export const pagedOptions = ({ url, params, ...options }) => ({
   getNextPageParam: (page) => page.next,
 });
 
+// Spreading a result counts as reading all of it, so without this list a poll that changes nothing would render twice.
+const SHOWN = ['data', 'error', 'isFetchingNextPage', 'isPlaceholderData'];
+
 /** A paged list for a screen. Adds `items`, from every page loaded so far, and `loadMore`. */
 export function usePagedQuery(options) {
-  const query = useInfiniteQuery({ ...pagedOptions(options), subscribed: useIsFocused() });
+  const query = useInfiniteQuery({ ...pagedOptions(options), subscribed: useIsInFront(), notifyOnChangeProps: SHOWN });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
   const loadMore = () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage();
   return { ...query, items, loadMore };

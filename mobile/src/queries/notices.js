@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useIsInFront } from '../navigation/useIsInFront';
 import { api } from '../services/api';
 import { useAction, usePagedQuery } from './base';
 
@@ -24,7 +24,7 @@ export const useMarkRead = () =>
 /** What the owner watched happen on a booking's page is no longer news for the bell. */
 export function useReadWhileInView(bookingId) {
   const unread = useUnreadCount();
-  const isInView = useIsFocused();
+  const isInView = useIsInFront();
   const { mutate: markRead } = useAction({
     request: (id) => ({ method: 'post', url: '/notices/read', data: { bookingId: id } }),
     invalidates: [unreadKey],

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { onChangedElsewhere, storagePrefix } from './host';
@@ -30,6 +31,8 @@ export const startSession = ({ token, user }) => useSession.setState({ token, us
 
 export const endSession = ({ expired = false } = {}) => useSession.setState({ token: null, user: null, expired });
 
+/** A user who has not changed stays the same object, since a new one renders every screen again. */
 export function updateSessionUser(user) {
-  if (useSession.getState().user?.id === user.id) useSession.setState({ user });
+  const known = useSession.getState().user;
+  if (known?.id === user.id) useSession.setState({ user: replaceEqualDeep(known, user) });
 }

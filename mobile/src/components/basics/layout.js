@@ -1,23 +1,26 @@
 import { Children, useState } from 'react';
 import { PixelRatio, useWindowDimensions, View } from 'react-native';
 import { size, space, useTheme } from '../../theme';
+import { sharedStyle } from './shared-style';
 
 const EDGES = { start: 'flex-start', end: 'flex-end', between: 'space-between' };
 
+const stackStyle = sharedStyle((gap, pad, align, justify, flex) => ({
+  gap: space[gap],
+  padding: space[pad],
+  alignItems: EDGES[align] ?? align,
+  justifyContent: EDGES[justify] ?? justify,
+  ...(flex && { flex: Number(flex), minWidth: 0 }),
+}));
+
+const rowStyle = sharedStyle((wrap) => ({ flexDirection: 'row', ...(wrap && { flexWrap: 'wrap' }) }));
+
 export function Stack({ gap = 'md', align, justify, pad, flex, style, ...rest }) {
-  const layout = {
-    gap: space[gap],
-    padding: space[pad],
-    alignItems: EDGES[align] ?? align,
-    justifyContent: EDGES[justify] ?? justify,
-  };
-  return <View style={[layout, flex && { flex: Number(flex), minWidth: 0 }, style]} {...rest} />;
+  return <View style={[stackStyle(gap, pad, align, justify, flex), style]} {...rest} />;
 }
 
 export function Row({ gap = 'sm', align = 'center', wrap, style, ...rest }) {
-  return (
-    <Stack gap={gap} align={align} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} {...rest} />
-  );
+  return <Stack gap={gap} align={align} style={[rowStyle(wrap), style]} {...rest} />;
 }
 
 /** Words with a figure at their side. Where that would leave them less than `least` to wrap in, it goes under them. */

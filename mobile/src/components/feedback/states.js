@@ -45,6 +45,8 @@ export function QueryState({ query, compact, children }) {
   const { t } = useTranslation();
   const online = useOnline();
   if (query.data !== undefined) return children(query.data);
+  // Before `isFetching` is read, since from then on each poll renders the screen twice.
+  if (online && !query.error) return <Loading compact={compact} />;
 
   const retry = { title: t('kit.retry'), icon: 'refresh', busy: query.isFetching, onPress: () => query.refetch() };
   if (!online) {
@@ -59,19 +61,16 @@ export function QueryState({ query, compact, children }) {
       />
     );
   }
-  if (query.error) {
-    return (
-      <EmptyState
-        icon="cloud-alert-outline"
-        tone="danger"
-        title={t('kit.failed')}
-        message={query.error.message}
-        action={retry}
-        compact={compact}
-      />
-    );
-  }
-  return <Loading compact={compact} />;
+  return (
+    <EmptyState
+      icon="cloud-alert-outline"
+      tone="danger"
+      title={t('kit.failed')}
+      message={query.error.message}
+      action={retry}
+      compact={compact}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { space } from '../../theme';
 import { Stack } from '../basics/layout';
@@ -6,6 +6,14 @@ import { ErrorBanner } from '../feedback/Banner';
 import { EmptyState, Loading, QueryState } from '../feedback/states';
 import { column } from './column';
 import { Frame, useBottomClearance, usePullToRefresh } from './Frame';
+
+// About a phone's screen of rows is drawn at first. The rest follow a few at a time, so that no tap waits long.
+const BATCHES = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 7 };
+
+/** On the web, each batch would otherwise render all the rows before it again. */
+const Item = memo(function Item({ render, item, index }) {
+  return render(item, index);
+});
 
 /** A query's `{ items }`, or all the pages of an infinite one, fetching the next as the end comes near. */
 export function PagedList({
@@ -19,14 +27,15 @@ export function PagedList({
   wide,
   style,
 }) {
-  const { data, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = query;
+  const { data, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = query;
   const fetched = useMemo(() => data?.pages?.flatMap((page) => page.items) ?? data?.items ?? [], [data]);
   const clearance = useBottomClearance();
   return (
     <FlatList
+      {...BATCHES}
       data={items ?? fetched}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={({ item, index }) => <Item render={renderItem} item={item} index={index} />}
       ListHeaderComponent={top ? <Stack gap="md">{top}</Stack> : null}
       ListEmptyComponent={<QueryState query={query}>{() => <EmptyState {...empty} />}</QueryState>}
       ListFooterComponent={
@@ -36,7 +45,7 @@ export function PagedList({
           <ErrorBanner error={isFetchNextPageError && query.error} onRetry={fetchNextPage} />
         )
       }
-      onEndReached={() => hasNextPage && !isFetching && !isFetchNextPageError && fetchNextPage()}
+      onEndReached={() => hasNextPage && !isFetchNextPageError && fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
       refreshControl={usePullToRefresh(query.refetch)}
       keyboardShouldPersistTaps="handled"
