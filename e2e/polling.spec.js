@@ -47,11 +47,6 @@ test('a mechanic on a job posts positions and little else, yet hears of news at 
   const next = await world.make.booking(owner);
   await admin.post(`/admin/bookings/${next.id}/offer`, { mechanicId: mechanic.id, overrule: true });
   expect(await traffic.during(20 * SECOND)).toHaveProperty(['GET /jobs']);
-  await expect(
-    page
-      .getByText(/approved.*Horn|Horn.*approved/i)
-      .or(page.getByText('Approved'))
-      .first(),
-  ).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Horn', exact: true })).toContainText('Approved');
   await expect(page.getByRole('button', { name: /offer: General check/i })).toBeVisible();
 });
