@@ -18,6 +18,8 @@ export function useMechanicProfile() {
   return useQuery({
     queryKey: profileKey,
     queryFn: () => api.get('/mechanic/profile').catch((error) => (error.status === 404 ? null : Promise.reject(error))),
+    // Position sharing starts only on an answer that came after it was mounted.
+    staleTime: 0,
     refetchInterval: ({ state }) => Boolean(state.data) && PROFILE_POLL_MS,
     meta: { offline: true },
   });

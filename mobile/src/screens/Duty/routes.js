@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import { lazyScreen } from '../../navigation/lazy-screen';
+import PositionSharing from './PositionSharing';
 
 export default [
   {
@@ -10,4 +10,4 @@ export default [
   },
 ];
 
-export const companions = [{ roles: ['mechanic'], component: lazy(() => import('./PositionSharing')) }];
+export const companions = [{ roles: ['mechanic'], component: PositionSharing }];

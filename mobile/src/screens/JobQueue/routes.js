@@ -1,12 +1,10 @@
 import { lazyScreen } from '../../navigation/lazy-screen';
 import { useJobs } from '../../queries/jobs';
-import { useMechanicProfile } from '../../queries/mechanics';
 import { OfferHaptics } from './OfferHaptics';
 
 /** Fetches what the queue shows beside its code, instead of after it. */
 function QueueAhead() {
   useJobs();
-  useMechanicProfile();
   return null;
 }
 
