@@ -24,7 +24,7 @@ test('a request comes into view uncovered, and its options count as one decision
   await page.goto('');
   await button(page, '1 item needs your approval').click();
   await button(page, 'Decline all').click();
-  await expect(shown(page, 'Decline all 2 options?')).toBeVisible();
+  await expect(shown(page, 'Decline every option?')).toBeVisible();
 });
 
 test('a prepaid booking’s card follows its money through a move and a late cancellation', async ({ world, open }) => {
@@ -49,6 +49,16 @@ test('a prepaid booking’s card follows its money through a move and a late can
   await button(page, 'Back to bookings').click();
   await radio(page, 'Past').click();
   await expect(shown(page, '₹1,401 refund on its way')).toBeVisible();
+});
+
+test('a cancelled pickup’s card leads to the car until it is back', async ({ world, open }) => {
+  const { owner, booking } = await world.make.job({ mode: 'pickup', status: 'picked_up' });
+  await owner.patch(`/bookings/${booking.id}/status`, { status: 'cancelled', expectedFee: booking.cancellationFee });
+  const page = await open(owner, 'bookings');
+  await radio(page, 'Past').click();
+  await expect(shown(page, 'Your car is coming back')).toBeVisible();
+  await button(page, /^Track$/).click();
+  await expect(button(page, 'My car is back')).toBeVisible();
 });
 
 test('a friend is told of their reward, and sees it arrive', async ({ world, open }) => {
@@ -95,4 +105,22 @@ test('an owner’s older reports are a page away', async ({ world, open }) => {
   await button(page, 'Report a problem').click();
   await button(page, 'Show more').click();
   await expect(shown(page, /^Report number 1$/)).toBeVisible();
+});
+
+test('a booking can be made with the keyboard alone', async ({ world, open }) => {
+  await world.make.defaultService();
+  const page = await open(await world.make.owner());
+  async function tabTo(target) {
+    await target.waitFor();
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      expect(await target.evaluate((element) => element.matches(':focus'))).toBe(true);
+    }).toPass({ intervals: [0], timeout: 15_000 });
+    await page.keyboard.press('Enter');
+  }
+  await tabTo(page.getByRole('tab', { name: 'Book', exact: true }));
+  for (const name of [/^General check/, 'Book for']) await tabTo(button(page, name));
+  await tabTo(radio(page, 'Tomorrow'));
+  for (const name of ['Continue', 'Confirm booking']) await tabTo(button(page, name));
+  await expect(page.getByRole('main')).toContainText(/Booking confirmed.*Tomorrow/);
 });

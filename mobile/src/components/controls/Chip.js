@@ -6,7 +6,7 @@ import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { Labelled } from '../fields/Labelled';
 
-export function Chip({ label, note, icon, selected, role = 'button', ...rest }) {
+export function Chip({ label, note, icon, selected, role = 'button', style, ...rest }) {
   const { colors } = useTheme();
   const ink = selected ? 'onBrand' : 'text';
   const surface = selected
@@ -16,7 +16,7 @@ export function Chip({ label, note, icon, selected, role = 'button', ...rest }) 
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
-      style={[styles.chip, note && styles.tall, surface]}
+      style={[styles.chip, note && styles.tall, surface, style]}
       {...rest}
     >
       {icon ? <Icon name={icon} size={18} color={ink} /> : null}
@@ -46,6 +46,7 @@ export function ChipGroup({ options, value, onChange, multiple, scroll, label, n
           role={multiple ? 'checkbox' : 'radio'}
           selected={isOn(option)}
           onPress={() => onChange(multiple ? toggled(option) : option)}
+          style={scroll && styles.passing}
           {...chip}
         />
       ))}
@@ -84,6 +85,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.xxl,
   },
   tall: { paddingVertical: space.sm, borderRadius: radius.md },
+  // However long its label, it leaves the next chip in sight.
+  passing: { maxWidth: 240 },
   words: { alignItems: 'center', flexShrink: 1 },
   besideIcon: { alignItems: 'flex-start' },
   bleed: { flexGrow: 0, marginHorizontal: -space.lg },

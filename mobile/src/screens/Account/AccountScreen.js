@@ -59,7 +59,7 @@ export default function AccountScreen({ navigation }) {
         <Card list>
           {link('Offers', 'gift-outline', { value: me.rewardBalance > 0 ? formatMoney(me.rewardBalance) : null })}
           {link('Addresses', 'map-marker-outline')}
-          {link('CityCheck', 'city-variant-outline', { value: city?.name })}
+          {link('CityCheck', 'city-variant-outline', { note: city?.name })}
           {link('MechanicApplication', 'account-wrench-outline')}
         </Card>
       ) : null}

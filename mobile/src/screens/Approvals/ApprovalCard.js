@@ -91,10 +91,7 @@ function useDecision(booking, options) {
       t('approvals.decline.labour', { labour: formatMoney(booking.labour) }),
     ];
     const agreed = await confirm({
-      title:
-        options.length > 1
-          ? t('approvals.decline.all', { count: options.length })
-          : t('approvals.decline.title', { name: options[0].name }),
+      title: options.length > 1 ? t('approvals.decline.all') : t('approvals.decline.title', { name: options[0].name }),
       message: message.filter(Boolean).join(' '),
       confirmLabel: t('approvals.decline.confirm'),
       cancelLabel: t('approvals.decline.back'),

@@ -1,7 +1,7 @@
 import { cityDate, sinceCityMidnight, toMillis } from '@doorstep/core/city-time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Chip, ChipGroup, Divider, Grid, Labelled, Stack } from '../../components';
+import { Banner, Chip, ChipGroup, Divider, Grid, Labelled, Stack, useIsTablet } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { serverNow } from '../../services/server-clock';
 
@@ -17,6 +17,7 @@ const hourOf = (slot) => sinceCityMidnight(toMillis(slot.start));
 export function SlotPicker({ slots, value, onChange, heldId, error }) {
   const { t } = useTranslation();
   const times = useCityTime();
+  const tablet = useIsTablet();
   const [browsedDay, setBrowsedDay] = useState(null);
 
   const ahead = slots.filter((slot) => toMillis(slot.start) > serverNow());
@@ -53,7 +54,7 @@ export function SlotPicker({ slots, value, onChange, heldId, error }) {
 
   return (
     <Labelled error={error} hint={t(firstOpen ? 'booking.slots.hint' : 'booking.slots.none')}>
-      <ChipGroup scroll name={t('booking.slots.day')} options={days} value={day} onChange={showDay} />
+      <ChipGroup scroll={!tablet} name={t('booking.slots.day')} options={days} value={day} onChange={showDay} />
       <Divider />
       <Stack role="radiogroup" aria-label={t('booking.slots.window')}>
         <Grid minWidth={156} gap="sm">

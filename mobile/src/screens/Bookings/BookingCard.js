@@ -42,6 +42,9 @@ export function BookingCard({ booking, children }) {
               </Text>
             )}
           </Row>
+          {booking.returnPending ? (
+            <Badge icon="car-arrow-left" tone="info" label={t('tracking.headline.returning.title')} />
+          ) : null}
           <MoneyBadge booking={booking} />
         </Stack>
       </Touchable>

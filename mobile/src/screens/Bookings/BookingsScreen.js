@@ -47,13 +47,14 @@ export default function BookingsScreen({ navigation }) {
 function Actions({ booking, navigation }) {
   const { t } = useTranslation();
   const { id: bookingId, serviceId, carId } = booking;
+  const isLive = isOpen(booking) || isUnderWay(booking);
   const offersMove = !isUnderWay(booking) && isReschedulable(booking, booking.cancellationFee);
   const actions = [
     offersMove && ['reschedule', 'Reschedule', { bookingId }],
-    isOpen(booking) && !offersMove && decisionsWaiting(booking) === 0 && ['track', 'LiveTracking', { bookingId }],
+    isLive && !offersMove && decisionsWaiting(booking) === 0 && ['track', 'LiveTracking', { bookingId }],
     isCancellable(booking) && ['cancel', 'CancelBooking', { bookingId }],
     isFinished(booking) && booking.due <= 0 && ['invoice', 'Invoice', { bookingId }],
-    !isOpen(booking) && ['again', 'ServiceDetail', { serviceId, carId }],
+    !isLive && ['again', 'ServiceDetail', { serviceId, carId }],
   ].filter(Boolean);
   if (actions.length === 0) return null;
 

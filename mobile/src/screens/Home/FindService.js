@@ -36,11 +36,14 @@ function useTileColumns() {
 }
 
 /** The categories that have something for this car, each with its lowest price. The first gets a row to itself. */
-export function Categories({ services }) {
+export function Categories({ services, onRetry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const columns = useTileColumns();
-  if (services.length === 0) return <EmptyState compact {...t('services.empty.none', { returnObjects: true })} />;
+  if (services.length === 0) {
+    const action = { title: t('kit.retry'), onPress: onRetry };
+    return <EmptyState compact {...t('services.empty.none', { returnObjects: true })} action={action} />;
+  }
 
   const shelves = CATEGORIES.map((category) => {
     const offered = services.filter((service) => service.category === category);

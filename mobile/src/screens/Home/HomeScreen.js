@@ -63,7 +63,7 @@ function Home({ navigation }) {
         action={{ title: t('home.seeAll'), onPress: () => navigation.navigate('Services') }}
       >
         <QueryState query={services} compact>
-          {({ items }) => <Categories services={items} />}
+          {({ items }) => <Categories services={items} onRetry={() => services.refetch()} />}
         </QueryState>
       </Section>
       <Symptoms onPick={setTyped} />

@@ -1,7 +1,7 @@
 import { CATEGORIES } from '@doorstep/core/categories';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ChipGroup, ListScreen, SearchField, Stack, Text } from '../../components';
+import { Banner, ChipGroup, ListScreen, SearchField, Stack, Text, useIsTablet } from '../../components';
 import { useDebounced } from '../../forms/useDebounced';
 import { useChosenCar } from '../../queries/cars';
 import { useServices } from '../../queries/services';
@@ -13,6 +13,7 @@ const ALL = 'all';
 
 export default function ServicesScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const tablet = useIsTablet();
   const { cars, car } = useChosenCar(route.params?.carId);
   const [opening] = useState(route.params?.category);
   const [category, setCategory] = useState(opening ?? ALL);
@@ -61,7 +62,7 @@ export default function ServicesScreen({ navigation, route }) {
           ) : null}
           {q || offered.length === 0 ? null : (
             <ChipGroup
-              scroll
+              scroll={!tablet}
               name={t('services.category')}
               value={category}
               onChange={setCategory}
