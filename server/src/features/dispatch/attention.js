@@ -44,7 +44,10 @@ function* aboutMechanic(plan, now) {
   if (!mechanic.onDuty && isClearedFor(mechanic, job)) yield { kind: 'mechanic_off_duty', job, since: null };
   const heardAt = Math.max(mechanic.position.at, lastStepAt(booking, 'en_route'));
   if (now - heardAt >= SILENT_AFTER) yield { kind: 'location_silent', job, since: heardAt };
-  if (booking.returnPending) yield { kind: 'return_car', job, since: lastStepAt(booking, 'cancelled') };
+  if (booking.returnPending) {
+    // An admin ended the job with the car away, by cancelling it or by closing it as completed.
+    yield { kind: 'return_car', job, since: lastStepAt(booking, 'cancelled') ?? lastStepAt(booking, 'completed') };
+  }
   if (isBeforeHandover(booking) && booking.handoverTries >= HANDOVER_TRIES && !booking.handoverWaived) {
     yield { kind: 'handover_locked', job, since: lastStepAt(booking, 'arrived') };
   }

@@ -110,6 +110,18 @@ describeOnBoth('the dispatch board', (world) => {
     assert.equal((await job.worker.get('/jobs')).items[0].address.text, job.address.text);
   });
 
+  it('flags the car of a pickup job that was closed at the workshop, and shows that job once', async () => {
+    const town = await townIn(world);
+    const job = await town.job({ status: 'in_progress', mode: 'pickup' });
+    await town.admin.post(`/admin/bookings/${job.id}/close`, { reason: 'Part unavailable' });
+    assert.deepEqual(await town.attention(), ['return_car']);
+    const { mechanics } = await town.admin.get(`/admin/dispatch/overview?cityId=${job.cityId}`);
+    assert.deepEqual(
+      mechanics.flatMap(({ stops }) => stops.map(({ bookingId }) => bookingId)),
+      [job.id],
+    );
+  });
+
   it('flags the accepted jobs of a mechanic whose licence has run out, or who was since rejected', async () => {
     const town = await townIn(world);
     await town.job({ mechanic: await town.mechanic({ licenceExpiresAt: world.clock.now() }) });

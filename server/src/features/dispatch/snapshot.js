@@ -110,6 +110,7 @@ export async function readCity(ctx, city, wanted) {
       .where('offers.state', '=', 'accepted')
       .where('offers.arriveBy', '>=', today)
       .where('bookings.status', 'not in', [...OPEN_STATUSES, 'cancelled'])
+      .where('bookings.returnPending', '=', false)
       .execute(),
   ]);
   const offersOf = lookupBy(offers, (offer) => offer.bookingId);
