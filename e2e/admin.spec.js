@@ -61,6 +61,7 @@ test('a sick mechanic’s jobs are passed on or rescheduled, and Back returns to
   await button(page, /^Ravi Kumar, On a job, 2 jobs/).click();
   await button(page, 'Give time off').click();
   await submitSheet(page, 'Give time off', 'Reason', 'Fever');
+  await expect(tab(page, 'On duty 1')).toBeVisible();
   await tab(page, 'Attention 2').click();
   await button(page, /^Off duty during a job/).click();
   await button(page, 'Pass to Imran Pasha').click();
@@ -73,7 +74,9 @@ test('a sick mechanic’s jobs are passed on or rescheduled, and Back returns to
   await page.getByRole('radio', { name: /^Tomorrow/ }).click();
   await page.getByRole('radio', { name: /^2 pm/ }).click();
   await submitSheet(page, 'Reschedule', 'Reason', 'Mechanic is unwell');
-  await expect(page.getByRole('list', { name: 'Story' })).toContainText(/Rescheduled a booking.*Tomorrow, 2:00 pm/);
+  await expect(page.getByRole('list', { name: 'Story' })).toContainText(
+    /Offered to Ravi Kumar.*Meera Iyer.*taken back.*Back on the board.*Rescheduled a booking.*Tomorrow, 2:00\spm/,
+  );
 
   await page.goBack();
   await expect(page.getByText('Nothing needs you')).toBeVisible();

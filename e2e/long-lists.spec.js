@@ -1,3 +1,4 @@
+import { loadSampleCatalogue } from '../server/src/features/catalogue/sample-catalogue.js';
 import { joinWaitlist } from '../server/src/features/cities/waitlist.js';
 import { expect, test } from './support/index.js';
 
@@ -35,4 +36,19 @@ test('a city past the first page opens, and the waiting list runs to its end', a
   await scrollDown(page, { from: 'Town 101', to: 'Town 165' });
   await page.getByText('Town 165').click();
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Town 165');
+});
+
+test('a service takes a usual part from past the price book’s first page', async ({ world, open }) => {
+  const admin = await world.make.admin();
+  await loadSampleCatalogue(world.ctx({ user: admin }), { active: true });
+  const [sample] = (await admin.get('/admin/parts')).items;
+  let part;
+  for (let number = 10; number < 70; number += 1)
+    part = await admin.post('/admin/parts', { ...sample, name: `Zinc washer ${number}` });
+  const { id } = await world.make.service();
+  const page = await open(admin, `admin/service?serviceId=${id}`);
+  for (const name of ['Add a usual part', 'Show more', part.name, 'Save']) {
+    await page.getByRole('button', { name }).click();
+  }
+  await expect.poll(async () => (await admin.get(`/admin/services/${id}`)).parts[0]?.partId).toBe(part.id);
 });

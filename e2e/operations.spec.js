@@ -133,6 +133,6 @@ test('admins are added and removed, down to the last', async ({ world, open }) =
 
   await button(page, 'Remove Kiran Das').click();
   await page.getByLabel('Reason').fill('Left the company');
-  await button(page.getByRole('dialog'), 'Remove Kiran Das').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
   await expect(button(page, /^Remove/)).toHaveCount(0);
 });

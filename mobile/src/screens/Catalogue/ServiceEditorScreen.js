@@ -78,8 +78,8 @@ function Editor({ opened }) {
         <FormField control={control} name="summary" label={t('catalogue.services.summary')} />
         <FormField control={control} name="durationMin" label={t('catalogue.services.duration')} keypad="number" />
         <FormSwitch control={control} name="pickupAllowed" label={t('catalogue.services.pickup')} />
-        <LinesField control={control} name="inclusions" label={t('catalogue.services.inclusions')} />
-        <LinesField control={control} name="symptoms" label={t('catalogue.services.symptoms')} />
+        <LinesField control={control} name="inclusions" rows={10} label={t('catalogue.services.inclusions')} />
+        <LinesField control={control} name="symptoms" rows={6} label={t('catalogue.services.symptoms')} />
       </Section>
       <UsualParts control={control} />
     </Screen>

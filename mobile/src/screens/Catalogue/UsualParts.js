@@ -7,15 +7,16 @@ import {
   Button,
   Card,
   Field,
+  Grid,
   IconButton,
   ListRow,
   QueryState,
-  Row,
   SearchField,
   Section,
   Sheet,
   ShowMore,
   Text,
+  useIsTablet,
 } from '../../components';
 import { useDebounced } from '../../forms/useDebounced';
 import { dotted } from '../../i18n/phrases';
@@ -51,6 +52,7 @@ export function UsualParts({ control }) {
 
 function UsualPart({ control, index, part, onRemove }) {
   const { t } = useTranslation();
+  const tablet = useIsTablet();
   const label = t('catalogue.usualParts.remove', { name: part.name });
   return (
     <Card pad="md">
@@ -66,11 +68,11 @@ function UsualPart({ control, index, part, onRemove }) {
           <IconButton variant="plain" icon="trash-can-outline" color="danger" label={label} onPress={onRemove} />
         }
       />
-      <Row align="start">
+      <Grid columns={tablet ? 4 : 2}>
         {CAR_CLASSES.map((carClass) => (
           <Quantity key={carClass} control={control} index={index} part={part} carClass={carClass} />
         ))}
-      </Row>
+      </Grid>
     </Card>
   );
 }
@@ -78,11 +80,11 @@ function UsualPart({ control, index, part, onRemove }) {
 function Quantity({ control, index, part, carClass }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: `parts.${index}.quantities.${carClass}` });
+  const label = t(`garage.classes.${carClass}`);
   return (
     <Field
-      flex
-      label={t(`catalogue.classes.${carClass}`)}
-      name={t('catalogue.usualParts.quantity', { name: part.name, carClass: t(`garage.classes.${carClass}`) })}
+      label={label}
+      name={t('catalogue.usualParts.quantity', { name: part.name, carClass: label })}
       keypad="decimal"
       value={field.value}
       onChange={field.onChange}

@@ -4,7 +4,7 @@ import { CATEGORIES } from '@doorstep/core/categories';
 import { rupeesText } from '@doorstep/core/money';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorBanner, FormChips, FormField, Grid, Section } from '../../components';
+import { Button, ErrorBanner, FormChips, FormField, Grid, Section, useIsTablet } from '../../components';
 
 export const byClass = (valueOf) => Object.fromEntries(CAR_CLASSES.map((carClass) => [carClass, valueOf(carClass)]));
 
@@ -18,7 +18,7 @@ export function PriceFields({ control, title }) {
   const { t } = useTranslation();
   return (
     <Section title={title} note={t('catalogue.priceHint')}>
-      <Grid minWidth={130}>
+      <Grid columns={useIsTablet() ? 4 : 2}>
         {CAR_CLASSES.map((carClass) => (
           <FormField
             key={carClass}

@@ -23,7 +23,7 @@ export function Board({ city }) {
 
   const { counts, mechanics } = overview.data ?? {};
   const attention = counts && counts.attention + (callBacks.items?.length ?? 0);
-  const onDuty = mechanics?.filter(({ state }) => !['off_duty', 'barred'].includes(state)).length;
+  const onDuty = mechanics?.filter((mechanic) => mechanic.onDuty).length;
   const tabs = [
     { name: 'unassigned', count: counts?.unassigned },
     {

@@ -14,6 +14,7 @@ import {
   Sheet,
   StatusChip,
   useConfirm,
+  useIsTablet,
   useToast,
 } from '../../components';
 import { carName, dotted } from '../../i18n/phrases';
@@ -62,6 +63,7 @@ export function JobSheet({ bookingId, title, reason: suggested = REASONS[0], lin
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [confirm, toast, jobTime] = [useConfirm(), useToast(), useJobTime()];
+  const tablet = useIsTablet();
   const ranking = useCandidates(bookingId);
   const change = useDispatchAction(bookingId);
   const [preset, setPreset] = useState(suggested);
@@ -125,7 +127,7 @@ export function JobSheet({ bookingId, title, reason: suggested = REASONS[0], lin
               {booking.mechanic ? (
                 <Holder booking={booking} takeBack={move === 'reassign' && buttonFor('take-back', { reason })}>
                   <ChipGroup
-                    scroll
+                    scroll={!tablet}
                     label={t('dispatch.reasons.label')}
                     options={[...new Set([suggested, ...REASONS])].map((value) => ({
                       value,

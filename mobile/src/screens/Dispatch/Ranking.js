@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Banner, Button, Card, ListRow, PersonAvatar, Row, Section, Text } from '../../components';
 import { useCityTime } from '../../i18n/times';
+import { space } from '../../theme';
 import { useCandidateWords } from './candidate-words';
 
 const FIRST_SHOWN = 5;
@@ -50,7 +51,7 @@ export function Ranking({ move, candidates, ruledOut, isHeld, busyId, onChoose }
       title={candidate.mechanicName}
       note={why(candidate)}
     >
-      <Row wrap justify="between" gap="xs">
+      <Row wrap justify="between" gap="xs" style={{ marginTop: space.xs }}>
         <Row>
           <Badge
             tone={candidate.late ? 'danger' : index === 0 ? 'success' : 'neutral'}

@@ -57,6 +57,7 @@ export default function AdminsScreen() {
           danger
           title={t('operations.admins.remove', { name: leaving.name })}
           message={t('operations.admins.removeNote')}
+          confirmLabel={t('operations.admins.confirmRemove')}
           onSubmit={(reason) => remove.mutateAsync({ id: leaving.id, reason })}
           onClose={() => setLeaving(null)}
         />

@@ -16,12 +16,25 @@ function eventsOf({ steps, items, payments }, { offers, actions }, t, wordsFor) 
     note: dotted(name, formatMoney(price)),
     icon: 'cog-outline',
   });
+  // An admin's offer is recorded both as an offer and as an action, and is told once.
+  const isOffer = ({ action }) => action === 'job_offered';
+  function offeredBy(at) {
+    const action = actions.find((candidate) => isOffer(candidate) && candidate.at === at);
+    return action && dotted(action.adminName, action.detail.overrule && t('audit.facts.overrule'));
+  }
+  const stepTitle = (name, index) =>
+    t(name === 'requested' && index > 0 ? 'operations.story.returned' : `kit.status.${name}`);
   return [
-    ...steps.map(({ name, at, reason }) => ({ at, title: t(`kit.status.${name}`), note: reason, ...statusLook[name] })),
+    ...steps.map(({ name, at, reason }, index) => ({
+      at,
+      title: stepTitle(name, index),
+      note: reason,
+      ...statusLook[name],
+    })),
     ...offers.map(({ createdAt, mechanicName, state }) => ({
       at: createdAt,
       title: t('operations.story.offered', { name: mechanicName || t('operations.deletedAccount') }),
-      note: t(`operations.story.offers.${state}`),
+      note: dotted(offeredBy(createdAt), t(`operations.story.offers.${state}`)),
       icon: 'send-outline',
       tone: 'accent',
     })),
@@ -42,13 +55,15 @@ function eventsOf({ steps, items, payments }, { offers, actions }, t, wordsFor) 
       icon: 'currency-inr',
       tone: PAYMENT_TONES[status] ?? 'warning',
     })),
-    ...actions.map((action) => ({
-      at: action.at,
-      title: wordsFor(action).title,
-      note: dotted(action.adminName, wordsFor(action).facts, action.reason),
-      icon: 'shield-account-outline',
-      tone: 'neutral',
-    })),
+    ...actions
+      .filter((action) => !isOffer(action))
+      .map((action) => ({
+        at: action.at,
+        title: wordsFor(action).title,
+        note: dotted(action.adminName, wordsFor(action).facts, action.reason),
+        icon: 'shield-account-outline',
+        tone: 'neutral',
+      })),
   ].sort((a, b) => toMillis(a.at) - toMillis(b.at));
 }
 

@@ -68,6 +68,7 @@ export const overviewAnswer = z.object({
       name: text,
       photoId: text.nullable(),
       state: z.enum(['free', 'working', 'silent', 'off_duty', 'barred']),
+      onDuty: z.boolean(),
       position: z.object({ lat: z.number(), lng: z.number(), at: isoTime }).nullable(),
       stops: z.array(stop),
     }),

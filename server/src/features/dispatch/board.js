@@ -82,7 +82,8 @@ function dayOnBoard(plan, now) {
   }));
   const state = stateOf(plan, now);
   const isShared = position.at !== null && (plan.mechanic.onDuty || plan.current);
-  return { id, name, photoId, state, position: isShared ? position : null, stops: [...finished, ...planned] };
+  const onDuty = plan.mechanic.onDuty && plan.mechanic.verified;
+  return { id, name, photoId, state, onDuty, position: isShared ? position : null, stops: [...finished, ...planned] };
 }
 
 /** Today's jobs that lack a mechanic, and those that one is about to reach. On site, the mechanic marks the place. */

@@ -82,6 +82,15 @@ describeOnBoth('operations', (world) => {
     );
   });
 
+  it('counts no one as on duty after the last day of their licence', async () => {
+    const admin = await world.make.defaultAdmin();
+    await world.make.mechanic({ licenceExpiresAt: world.clock.now() });
+    const onDuty = async () => (await admin.get('/admin/today')).cities[0].onDuty;
+    const onLastDay = await onDuty();
+    world.clock.advance(DAY);
+    assert.equal(await onDuty(), onLastDay - 1);
+  });
+
   it('counts today’s jobs by the city’s day', async () => {
     world.clock.advance(20 * DAY);
     const { admin } = await world.make.job({ status: 'paid' });

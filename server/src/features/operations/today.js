@@ -46,7 +46,13 @@ export async function figuresToday(ctx) {
       )
       .groupBy(['cityId', 'status'])
       .execute(),
-    ctx.db.selectFrom('mechanics').select(['cityId', counted]).where('onDuty', '=', true).groupBy('cityId').execute(),
+    ctx.db
+      .selectFrom('mechanics')
+      .select(['cityId', counted])
+      .where('onDuty', '=', true)
+      .where((where) => where('licenceExpiresAt', 'is', null).or('licenceExpiresAt', '>=', midnight))
+      .groupBy('cityId')
+      .execute(),
   ]);
 
   function figuresOf({ id, name }) {
