@@ -1,4 +1,5 @@
 import { parseCoordinates, parseRadius, typedCity } from '@doorstep/core/inputs/operations';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,6 +13,7 @@ import {
   Screen,
   useToast,
 } from '../../components';
+import { preloadMap } from '../../components/map/MapCanvas';
 import { useForm } from '../../forms/useForm';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useAdminCity, useSaveCity } from '../../queries/city-admin';
@@ -34,6 +36,7 @@ const asTyped = ({ name, center, radiusKm, active, autoDispatch, gstin, backdrop
 export default function CityFormScreen({ route: { params: { cityId, name = '' } = {} } }) {
   const { t } = useTranslation();
   const city = useAdminCity(cityId);
+  useEffect(() => preloadMap(), []);
   if (!cityId || city.data) return <CityForm city={city.data ?? { ...NEW_CITY, name }} />;
   return (
     <Screen title={t('operations.tools.Cities.title')}>
