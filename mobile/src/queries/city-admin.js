@@ -7,14 +7,15 @@ const useCityAction = (request) => useAction({ request, invalidates: [citiesKey,
 
 export const useAdminCities = () => usePagedQuery({ queryKey: [...citiesKey, 'admin'], url: '/admin/cities' });
 
+const readCity = (id) => () => api.get(`/admin/cities/${encodeURIComponent(id)}`);
+
 /** Never from the cache: a form must start from the city as it is now. */
 export const useAdminCity = (id) =>
-  useScreenQuery({
-    queryKey: [...citiesKey, 'admin', id],
-    queryFn: () => api.get(`/admin/cities/${encodeURIComponent(id)}`),
-    enabled: Boolean(id),
-    gcTime: 0,
-  });
+  useScreenQuery({ queryKey: [...citiesKey, 'admin', id], queryFn: readCity(id), enabled: Boolean(id), gcTime: 0 });
+
+/** The same city, for its weekly template and closed days, which show from the cache while they are refreshed. */
+export const useCitySchedule = (id) =>
+  useScreenQuery({ queryKey: [...citiesKey, 'schedule', id], queryFn: readCity(id) });
 
 export const useWaitlist = () => usePagedQuery({ queryKey: [...citiesKey, 'waitlist'], url: '/admin/waitlist' });
 

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { space } from '../../theme';
 import { Stack } from '../basics/layout';
@@ -10,9 +10,12 @@ import { Frame, useBottomClearance, usePullToRefresh } from './Frame';
 // About a phone's screen of rows is drawn at first. The rest follow a few at a time, so that no tap waits long.
 const BATCHES = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 7 };
 
-/** On the web, each batch would otherwise render all the rows before it again. */
+/**
+ * Without the memo, each batch on the web renders all the rows before it again. A row that is already there is
+ * brought up to date in slices that a tap can interrupt, so the state of its inputs must be its own.
+ */
 const Item = memo(function Item({ render, item, index }) {
-  return render(item, index);
+  return useDeferredValue(render(item, index));
 });
 
 /** A query's `{ items }`, or all the pages of an infinite one, fetching the next as the end comes near. */

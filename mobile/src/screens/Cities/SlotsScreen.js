@@ -20,7 +20,7 @@ import {
 } from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useCities } from '../../queries/cities';
-import { useAdminCity, useSetCapacity } from '../../queries/city-admin';
+import { useCitySchedule, useSetCapacity } from '../../queries/city-admin';
 import { useMe } from '../../queries/me';
 import { useSlots } from '../../queries/slots';
 import { ClosedDays } from './ClosedDays';
@@ -76,7 +76,7 @@ function Schedule({ cityId, chosenDate }) {
   const { t } = useTranslation();
   const [editingTemplate, setEditingTemplate] = useState(false);
   return (
-    <QueryState query={useAdminCity(cityId)} compact>
+    <QueryState query={useCitySchedule(cityId)} compact>
       {(city) => (
         <>
           <Button
