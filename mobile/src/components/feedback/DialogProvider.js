@@ -2,7 +2,7 @@ import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, shadow, space, useTheme } from '../../theme';
+import { radius, shadow, size, space, useTheme } from '../../theme';
 import { Icon, IconTile } from '../basics/Icon';
 import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
@@ -98,8 +98,10 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   dialog: { flexGrow: 0, width: '100%', maxWidth: 420, borderRadius: radius.xxl, ...shadow.floating },
   toastLane: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
+  // As wide as the header, so that no half of a title shows beside it.
   toast: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: size.column - 2 * space.lg,
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.lg,

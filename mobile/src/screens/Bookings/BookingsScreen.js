@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChipGroup, ListScreen, Row } from '../../components';
 import { useBookings } from '../../queries/bookings';
 import { useMe } from '../../queries/me';
-import { byUrgency, decisionsWaiting } from './attention';
+import { byUrgency, decisionsWaiting, isPaymentDue } from './attention';
 import { BookingCard } from './BookingCard';
-
-const ACTION_LOOKS = { track: 'primary', cancel: 'danger' };
 
 export default function BookingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -57,6 +55,7 @@ function Actions({ booking, navigation }) {
     !isLive && ['again', 'ServiceDetail', { serviceId, carId }],
   ].filter(Boolean);
   if (actions.length === 0) return null;
+  const looks = { track: isPaymentDue(booking) ? 'secondary' : 'primary', cancel: 'danger' };
 
   return (
     <Row>
@@ -65,7 +64,7 @@ function Actions({ booking, navigation }) {
           key={name}
           small
           flex
-          variant={ACTION_LOOKS[name] ?? 'secondary'}
+          variant={looks[name] ?? 'secondary'}
           title={t(`bookings.actions.${name}`)}
           onPress={() => navigation.navigate(screen, params)}
         />
