@@ -31,7 +31,7 @@ function CancelSheet({ booking, onClose }) {
     <ReasonSheet
       danger
       title={t('operations.cancel.title')}
-      message={t('operations.cancel.message')}
+      message={t(noShow ? 'operations.cancel.messageWithFee' : 'operations.cancel.message')}
       onSubmit={(reason) => change.mutateAsync({ status: 'cancelled', reason, noShow })}
       onClose={onClose}
     >
