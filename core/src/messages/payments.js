@@ -106,7 +106,7 @@ export default {
   },
   notice_cash_confirmed: {
     en: 'The {{amount, money}} that you collected for {{service}} is confirmed.',
-    hi: '{{service}} के लिए लिए गए {{amount, money}} की पुष्टि हो गई है।',
+    hi: '{{service}} के {{amount, money}} मिलने की पुष्टि हो गई है।',
   },
   notice_cash_disputed: {
     en: 'The owner disputes the {{amount, money}} for {{service}}. Operations will check it.',

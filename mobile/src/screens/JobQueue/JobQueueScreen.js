@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Card, GradientHeader, IconButton, QueryState, Screen, Section } from '../../components';
 import { dotted } from '../../i18n/phrases';
 import { useJobs } from '../../queries/jobs';
-import { useMe } from '../../queries/me';
 import { useMechanicProfile } from '../../queries/mechanics';
 import { SharingAlert } from '../Duty/SharingAlert';
 import { StoppedBanner } from '../Mechanics/standing';
@@ -69,7 +68,7 @@ export default function JobQueueScreen({ navigation }) {
       header={
         <GradientHeader
           title={t('jobQueue.title')}
-          subtitle={dotted(profile && t(profile.onDuty ? 'jobQueue.onDuty' : 'jobQueue.offDuty'), useMe()?.name)}
+          subtitle={profile && dotted(t(profile.onDuty ? 'jobQueue.onDuty' : 'jobQueue.offDuty'), profile.cityName)}
           actions={actions}
         />
       }

@@ -30,7 +30,7 @@ export function CompleteSheet({ booking, onSend, onClose }) {
       footer={<SendButton form={form} title={t('jobRun.complete.confirm')} onPress={send} />}
     >
       {openedWith.some((line) => !line.doneAt) ? (
-        <Card tone={left > 0 ? 'warning' : 'success'} gap="none" pad="md">
+        <Card tone={left > 0 ? 'warning' : 'success'} gap="xs" pad="md">
           <Text variant="strong" color={left > 0 ? 'warning' : 'success'}>
             {left > 0 ? t('jobRun.complete.unticked', { count: left }) : t('jobRun.complete.allTicked')}
           </Text>

@@ -75,9 +75,9 @@
         border: 2px solid #243044;
         border-radius: 24px;
       }
-      @media (max-width: 440px) {
+      @media (max-width: 1150px) {
         main {
-          grid-template-columns: 100%;
+          grid-template-columns: repeat(auto-fit, minmax(min(360px, 100%), 1fr));
           grid-auto-rows: 660px;
           flex: none;
           padding-inline: 8px;
