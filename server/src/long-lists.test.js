@@ -23,13 +23,13 @@ const PART = {
 const numbered = (name, length) => Array.from({ length }, (_, index) => `${name} ${String(index).padStart(3, '0')}`);
 
 describeOnBoth('long lists', (world) => {
-  async function namesIn(url) {
-    const admin = await world.make.defaultAdmin();
-    let page = await admin.get(url);
+  async function namesIn(url, owner) {
+    const caller = owner ?? (await world.make.defaultAdmin());
+    let page = await caller.get(url);
     assert.ok(page.next, `${url} is one page`);
     const items = [...page.items];
     while (page.next) {
-      page = await admin.get(`${url}?cursor=${page.next}`);
+      page = await caller.get(`${url}?cursor=${page.next}`);
       items.push(...page.items);
     }
     return items.map(({ name }) => name);
@@ -85,6 +85,18 @@ describeOnBoth('long lists', (world) => {
     assert.deepEqual(await namesIn('/admin/proposal-rates'), [...names, 'Ravi Kumar']);
     const { items, everyone } = await admin.get(`/admin/proposal-rates?userId=${job.mechanic.id}`);
     assert.deepEqual([items.map(({ name }) => name), everyone.proposed], [['Ravi Kumar'], 63]);
+  });
+
+  it('pages the work declined for a car, newest first', async () => {
+    const job = await world.make.job({ status: 'in_progress' });
+    const ctx = world.ctx();
+    const item = await findRow(ctx, 'lineItems', (await approvePart(job)).id);
+    const names = numbered('Hose', 65);
+    for (const [index, name] of names.entries()) {
+      const declined = { name, approval: 'declined', decidedAt: ctx.now - index };
+      await insertRow(ctx, 'lineItems', { ...item, ...declined, id: newId(), choiceId: newId() });
+    }
+    assert.deepEqual(await namesIn(`/cars/${job.owner.car.id}/advice`, job.owner), names);
   });
 
   it('pages the admins, newest first', async () => {

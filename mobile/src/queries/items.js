@@ -40,9 +40,9 @@ export const useItemHistory = (item) =>
 const adviceKey = ['cars', 'advice'];
 
 export const useCarAdvice = (carId) =>
-  useScreenQuery({
+  usePagedQuery({
     queryKey: [...adviceKey, carId],
-    queryFn: () => api.get(`/cars/${encodeURIComponent(carId)}/advice`),
+    url: `/cars/${encodeURIComponent(carId)}/advice`,
     meta: { offline: true },
   });
 

@@ -1,7 +1,19 @@
 import { formatMoney } from '@doorstep/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Badge, Beside, Button, Card, ErrorBanner, PhotoStrip, Row, Section, Text, useConfirm } from '../../components';
+import {
+  Badge,
+  Beside,
+  Button,
+  Card,
+  ErrorBanner,
+  PhotoStrip,
+  Row,
+  Section,
+  ShowMore,
+  Text,
+  useConfirm,
+} from '../../components';
 import { useCityTime } from '../../i18n/times';
 import { useCarAdvice, useDismissAdvice } from '../../queries/items';
 import { urgencyLook } from './item-look';
@@ -9,13 +21,15 @@ import { urgencyLook } from './item-look';
 /** Work that a mechanic proposed for this car and the owner declined. It draws nothing when there is none. */
 export function CarAdvice({ carId }) {
   const { t } = useTranslation();
-  const items = useCarAdvice(carId).data?.items;
+  const advice = useCarAdvice(carId);
+  const { items } = advice;
   if (!items?.length) return null;
   return (
     <Section title={t('approvals.advice.title')} note={t('approvals.advice.note')}>
       {items.map((item) => (
         <Advice key={item.id} carId={carId} item={item} />
       ))}
+      <ShowMore query={advice} />
     </Section>
   );
 }

@@ -65,8 +65,10 @@ export default [
     url: '/cars/:id/advice',
     summary: 'List the work that I declined for a car',
     access: CUSTOMER,
+    query: pageQuery,
     answer: listOf(adviceAnswer),
-    handle: async (ctx, { params }) => ({ items: await adviceOn(ctx, await ownCar(ctx, params.id)) }),
+    handle: async (ctx, { params, query }) =>
+      pageOfList(await adviceOn(ctx, await ownCar(ctx, params.id)), query.cursor),
   },
   {
     method: 'POST',
