@@ -7,6 +7,14 @@ import { drawGround } from './ground';
 import './map.css';
 import { createMarkers, drawPin } from './markers';
 
+// Leaflet 1.9 loses track of a redraw that is queued when the view moves, and would run it after the map is removed.
+const redraw = L.Canvas.prototype._redraw;
+L.Canvas.include({
+  _redraw() {
+    if (this._ctx) redraw.call(this);
+  },
+});
+
 // Wide enough at the sides to clear the buttons.
 const PADDING = [88, 32];
 
