@@ -99,6 +99,23 @@ describeOnBoth('long lists', (world) => {
     assert.deepEqual(await namesIn(`/cars/${job.owner.car.id}/advice`, job.owner), names);
   });
 
+  it('pages a mechanic’s unpaid jobs, after all of their open ones', async () => {
+    const { mechanic, booking } = await world.make.job({ status: 'completed' });
+    const ctx = world.ctx();
+    const [row, ids] = [await findRow(ctx, 'bookings', booking.id), [booking.id]];
+    for (const reference of numbered('UNPAID', 62)) {
+      ids.unshift((await insertRow(ctx, 'bookings', { ...row, id: newId(), reference, slotId: null })).id);
+    }
+    const open = await world.make.job({ mechanic });
+    const first = await mechanic.get('/jobs');
+    const second = await mechanic.get(`/jobs?cursor=${first.next}`);
+    assert.deepEqual(
+      [...first.items, ...second.items].map(({ id }) => id),
+      [open.booking.id, ...ids],
+    );
+    assert.deepEqual([first.items.length, second.next], [61, null]);
+  });
+
   it('pages the admins, newest first', async () => {
     const first = await world.make.defaultAdmin();
     const names = numbered('Admin', 35);

@@ -1,7 +1,7 @@
 import { isUnderWay } from '@doorstep/core/booking-status';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, GradientHeader, IconButton, QueryState, Screen, Section } from '../../components';
+import { Card, GradientHeader, IconButton, ListRow, QueryState, Screen, Section } from '../../components';
 import { dotted } from '../../i18n/phrases';
 import { useJobs } from '../../queries/jobs';
 import { useMechanicProfile } from '../../queries/mechanics';
@@ -12,7 +12,7 @@ import { ClosedJobRow, JobCard } from './JobCard';
 import { NextOffer } from './NextOffer';
 import { OfferCard } from './OfferCard';
 
-function Queue({ jobs }) {
+function Queue({ jobs, onMore }) {
   const { t } = useTranslation();
   const cards = (name, belongs) =>
     jobs.some(belongs) ? (
@@ -35,6 +35,7 @@ function Queue({ jobs }) {
             {unpaid.map((job) => (
               <ClosedJobRow key={job.id} job={job} />
             ))}
+            {onMore ? <ListRow icon="history" title={t('kit.showMore')} onPress={onMore} /> : null}
           </Card>
         </Section>
       ) : null}
@@ -57,9 +58,10 @@ export default function JobQueueScreen({ navigation }) {
   const jobs = useJobs();
   const scroller = useScrollToNewOffer(jobs.data?.items);
   const profile = useMechanicProfile().data;
+  const openPastJobs = () => navigation.navigate('PastJobs');
   const actions = (
     <>
-      <IconButton icon="history" label={t('jobQueue.past.title')} onPress={() => navigation.navigate('PastJobs')} />
+      <IconButton icon="history" label={t('jobQueue.past.title')} onPress={openPastJobs} />
       <NoticeBell />
     </>
   );
@@ -78,10 +80,10 @@ export default function JobQueueScreen({ navigation }) {
       {profile ? <StoppedBanner profile={profile} /> : null}
       <SharingAlert />
       <QueryState query={jobs}>
-        {({ items }) => (
+        {({ items, next }) => (
           <>
             <NextOffer profile={profile} empty={items.length === 0} />
-            <Queue jobs={items} />
+            <Queue jobs={items} onMore={next && openPastJobs} />
           </>
         )}
       </QueryState>

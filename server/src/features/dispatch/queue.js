@@ -4,6 +4,7 @@ import { FINISHED_STATUSES, lastStepAt } from '@doorstep/core/booking-status';
 import { byDeadline, dayOf, isWaiting, planDay } from '@doorstep/core/dispatch/day-plan';
 import { awaitsConfirmation } from '@doorstep/core/payments';
 import { pageOf, rowsByParent } from '../../platform/database/rows.js';
+import { pageOfList } from '../../platform/http/page-of-list.js';
 import { partIn } from '../bookings/records.js';
 import { withPlaceFor } from '../bookings/view.js';
 import { readMechanic } from './snapshot.js';
@@ -49,7 +50,7 @@ function leavingTimes(mechanic, now) {
 
 const stage = (job) => (job.offer ? 0 : isWaiting(job) ? 2 : 1);
 
-export async function currentJobs(ctx) {
+export async function currentJobs(ctx, cursor) {
   const mechanic = await readMechanic(ctx, ctx.user.id);
   const jobs = mechanic.jobs
     .filter(({ offer }) => !offer || mechanic.verified)
@@ -68,7 +69,12 @@ export async function currentJobs(ctx) {
     arriveBy,
     leaveAt: leaveAt.get(id),
   }));
-  return { items: [...open, ...(await closedJobs(ctx, unpaid))] };
+  // Only the unpaid jobs pile up, so the open ones all come on the first page.
+  const { items, next } = pageOfList(
+    unpaid.sort((a, b) => b.id.localeCompare(a.id)),
+    cursor,
+  );
+  return { items: [...(cursor ? [] : open), ...(await closedJobs(ctx, items))], next };
 }
 
 export async function pastJobs(ctx, cursor) {

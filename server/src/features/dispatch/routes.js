@@ -61,7 +61,7 @@ export default [
     access: MECHANIC,
     query: pageQuery.extend({ group: z.enum(['current', 'past']).default('current') }),
     answer: listOf(jobAnswer),
-    handle: (ctx, { query }) => (query.group === 'past' ? pastJobs(ctx, query.cursor) : currentJobs(ctx)),
+    handle: (ctx, { query }) => (query.group === 'past' ? pastJobs : currentJobs)(ctx, query.cursor),
   },
   {
     method: 'POST',
