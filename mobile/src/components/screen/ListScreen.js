@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, useMemo } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, Platform } from 'react-native';
 import { space } from '../../theme';
 import { Stack } from '../basics/layout';
 import { ErrorBanner } from '../feedback/Banner';
@@ -9,6 +9,10 @@ import { Frame, useBottomClearance, usePullToRefresh } from './Frame';
 
 // About a phone's screen of rows is drawn at first. The rest follow a few at a time, so that no tap waits long.
 const BATCHES = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 7 };
+
+// Rows stay once drawn, up to three screens ahead: with spacers in their place, a fast scroll could end on a blank.
+// The tab stop lets a keyboard scroll a list that has nothing in it to focus.
+const IN_A_BROWSER = { disableVirtualization: true, onEndReachedThreshold: 3, tabIndex: 0 };
 
 /**
  * Without the memo, each batch on the web renders all the rows before it again. A row that is already there is
@@ -50,6 +54,7 @@ export function PagedList({
       }
       onEndReached={() => hasNextPage && !isFetchNextPageError && fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
+      {...Platform.select({ web: IN_A_BROWSER })}
       refreshControl={usePullToRefresh(query.refetch)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
