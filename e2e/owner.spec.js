@@ -50,6 +50,8 @@ test('booking and prepaying are accessible, and Back loses nothing', async ({ wo
   await visit(button(page, 'New address'), button(page, 'Zoom in'));
   await page.getByLabel('Full address').fill('7 Lake Road');
   await page.goBack();
+  await button(page, 'Keep editing').waitFor();
+  await expectAccessible(page, 'a question over a sheet');
   await button(page, 'Keep editing').click();
   await expect(page.getByLabel('Full address')).toHaveValue('7 Lake Road');
   await page.keyboard.press('Escape');

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Ground, radius, space, useTheme } from '../../theme';
 import { Row, Stack, useIsTablet } from '../basics/layout';
@@ -10,7 +10,7 @@ import { KeyboardAvoidingView, ShrinkingScrollView } from '../screen/keyboard';
 import { DialogProvider } from './DialogProvider';
 import { Overlay } from './Overlay';
 import { useBrowserBack } from './useBrowserBack';
-import { useConfirmDiscard } from './overlays';
+import { useConfirmDiscard, useOverlays } from './overlays';
 import { useUnloadGuard } from './useUnloadGuard';
 
 /** A panel at the foot of a phone, or centred on a tablet. With `dirty`, closing it asks first. */
@@ -31,6 +31,8 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
   const insets = useSafeAreaInsets();
   const tablet = useIsTablet();
   const confirmDiscard = useConfirmDiscard();
+  // A phone hides a covered modal from screen readers by itself.
+  const covered = useOverlays(({ question }) => Platform.OS === 'web' && question !== null);
 
   async function close() {
     if (!dirty || (await confirmDiscard())) onClose();
@@ -39,7 +41,7 @@ function Panel({ title, note, footer, dirty, onClose, children }) {
   useUnloadGuard(dirty);
 
   return (
-    <Overlay label={title} onClose={close}>
+    <Overlay label={title} aria-hidden={covered} onClose={close}>
       <DialogProvider>
         <KeyboardAvoidingView
           behavior="padding"
