@@ -95,3 +95,11 @@ test('a closed day leads to its bookings', async ({ world, open }) => {
   await submitSheet(page, 'Save', 'Reason', 'Floods');
   await expect(button(page, new RegExp(booking.reference))).toBeVisible();
 });
+
+test('an admin with no city opens on the first one that is served, and keeps it', async ({ world, open }) => {
+  const { owner } = await world.make.job({ status: 'requested' });
+  const admin = await world.make.admin({ cityId: null });
+  const page = await open(admin, '', PHONE);
+  await expect(page.getByRole('button', { name: /General check/ })).toBeVisible();
+  await expect.poll(async () => (await admin.get('/me')).cityId).toBe(owner.cityId);
+});

@@ -1,6 +1,7 @@
 import { api } from '../services/api';
 import { useAction, usePagedQuery, useScreenQuery } from './base';
 import { bookingsKey } from './bookings';
+import { unreadKey } from './notices';
 
 // A new offer comes through the PushChannel. Nothing announces one that is withdrawn, so a live offer is watched.
 const OFFER_POLL_MS = 5000;
@@ -25,7 +26,7 @@ export const usePastJobs = () =>
 export const useAnswerOffer = (id) =>
   useAction({
     request: (answer) => ({ method: 'post', url: `/jobs/${id}/${answer}`, data: {} }),
-    invalidates: [jobsKey, bookingsKey],
+    invalidates: [jobsKey, bookingsKey, unreadKey],
   });
 
 export const useGiveBack = (id) =>

@@ -5,7 +5,7 @@ import { api } from '../services/api';
 import { useAction, usePagedQuery } from './base';
 
 const noticesKey = ['notices'];
-const unreadKey = [...noticesKey, 'unread'];
+export const unreadKey = [...noticesKey, 'unread'];
 
 export const useNotices = () =>
   usePagedQuery({ queryKey: [...noticesKey, 'inbox'], url: '/notices', meta: { offline: true } });

@@ -7,7 +7,7 @@ import { found, insertRow } from '../../platform/database/rows.js';
 import { holdBooking, moveBooking } from '../bookings/records.js';
 import { activeJobIdOf } from '../mechanics/duty.js';
 import { lockMechanic, lockWorkingMechanic } from '../mechanics/standing.js';
-import { notifyAbout } from '../notices/notices.js';
+import { markRead, notifyAbout } from '../notices/notices.js';
 import { recordExpiry, setOfferState } from './offer-state.js';
 import { isLive, offersFor, readJob, readMechanic } from './snapshot.js';
 
@@ -75,6 +75,7 @@ async function lockMyOffer(ctx, bookingId) {
 
 async function answer(ctx, offer, state) {
   if (!(await setOfferState(ctx, { id: offer.id, state: 'open' }, state))) throw new Refusal('offer_closed');
+  await markRead(ctx, { bookingId: offer.bookingId });
 }
 
 export async function acceptOffer(ctx, bookingId) {

@@ -35,6 +35,15 @@ describeOnBoth('offers', (world) => {
     assert.deepEqual(await town.board(), []);
   });
 
+  it('takes an answered offer off the bell', async () => {
+    for (const how of ['accept', 'decline']) {
+      const { mechanic, answer } = await offered();
+      assert.equal((await mechanic.get('/notices/unread')).count, 1);
+      await answer(how);
+      assert.equal((await mechanic.get('/notices/unread')).count, 0);
+    }
+  });
+
   it('returns a declined job to the board, and hides an offer from everyone else', async () => {
     const { town, mechanic, booking, answer } = await offered();
     await assertRefused((await town.mechanic()).try.post(`/jobs/${booking.id}/accept`), 404, 'not_found');

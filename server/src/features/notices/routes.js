@@ -5,6 +5,7 @@ import { pageOf } from '../../platform/database/rows.js';
 import { SIGNED_IN } from '../../platform/http/access.js';
 import { isoTime, listOf, nothing, pageQuery } from '../../platform/http/answers.js';
 import { readBooking } from '../bookings/records.js';
+import { markRead, unreadOf } from './notices.js';
 
 const noticeAnswer = z.object({
   id: z.string(),
@@ -14,8 +15,6 @@ const noticeAnswer = z.object({
   createdAt: isoTime,
   readAt: isoTime.nullable(),
 });
-
-const unread = (ctx) => (where) => where('userId', '=', ctx.user.id).and('readAt', 'is', null);
 
 export default [
   {
@@ -49,7 +48,7 @@ export default [
       ctx.db
         .selectFrom('notices')
         .select(({ fn }) => fn.countAll().as('count'))
-        .where(unread(ctx))
+        .where(unreadOf(ctx.user.id))
         .executeTakeFirst(),
   },
   {
@@ -62,13 +61,7 @@ export default [
     transaction: false,
     async handle(ctx, { body }) {
       if (body.bookingId) await readBooking(ctx, body.bookingId);
-      await ctx.db
-        .updateTable('notices')
-        .set({ readAt: ctx.now })
-        .where(unread(ctx))
-        .$if(Boolean(body.upTo), (query) => query.where('id', '<=', body.upTo))
-        .$if(Boolean(body.bookingId), (query) => query.where('bookingId', '=', body.bookingId))
-        .execute();
+      await markRead(ctx, body);
     },
   },
 ];

@@ -11,7 +11,7 @@ export default {
       createdAt: TIME,
       readAt: optional(TIME),
     },
-    indexes: [{ on: ['userId', 'id'] }],
+    indexes: [{ on: ['userId', 'id'] }, { on: ['userId', 'readAt'], where: `"readAt" is null` }],
   },
   callPins: {
     columns: { pin: ID, bookingId: reference('bookings'), callerId: reference('users'), expiresAt: TIME },
