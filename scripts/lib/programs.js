@@ -25,7 +25,7 @@ export function findChromium() {
 }
 
 /** The folder that holds `initdb` and `postgres`. */
-export function findPostgres() {
+function findPostgres() {
   const folders = [
     ...PATH,
     ...versionedFolders('/usr/lib/postgresql'),
@@ -36,7 +36,7 @@ export function findPostgres() {
   return initdb && dirname(initdb);
 }
 
-export function findKannel() {
+function findKannel() {
   const folders = [...PATH, '/usr/sbin', '/usr/local/sbin', '/usr/lib/kannel/test'];
   const [bearerbox, smsbox, fakesmsc] = ['bearerbox', 'smsbox', 'fakesmsc'].map((name) =>
     firstExisting(inFolders(folders, name)),
