@@ -51,6 +51,6 @@ test('a failing SMS gateway shows on the board', async ({ world, open }) => {
   await writeFact(world.db, 'smsGateway', { problem: 'line_down', since: world.clock.now() });
   await world.stranger.post('/auth/otp', { phone: '9000000002' });
   const page = await open(await world.make.admin());
-  await expect(page.getByRole('alert')).toContainText(/lost its line to the carrier.*8:30 am.*1 message is waiting/);
+  await expect(page.getByRole('alert')).toContainText(/lost its line to the carrier.*8:30\sam.*1 message is waiting/);
   await shots(page, 'setup-gateway');
 });

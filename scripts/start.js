@@ -4,8 +4,7 @@ import { main } from './lib/run.js';
 import { buildWebApp } from './lib/web-build.js';
 
 await main(async () => {
-  await installDependencies();
-  await buildWebApp();
+  await installDependencies(buildWebApp);
   console.error('\n▶ Starting the demo');
   // In this process, so that a signal sent to it reaches the server.
   const { runCommandLine } = await import('../server/src/cli/index.js');

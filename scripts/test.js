@@ -2,6 +2,7 @@
 import { installDependencies } from './lib/dependencies.js';
 import { SetupError, main, step } from './lib/run.js';
 import { SPARE_TIME_STAGES, STAGES } from './lib/stages.js';
+import { buildWebApp } from './lib/web-build.js';
 
 const [only, ...args] = process.argv.slice(2);
 
@@ -28,7 +29,8 @@ async function runAll() {
 
 await main(async () => {
   if (only && !STAGES[only]) throw new SetupError(`The stages are: ${Object.keys(STAGES).join(', ')}.`);
-  await installDependencies();
+  // Two stages that run side by side need the web build.
+  await installDependencies(only ? undefined : buildWebApp);
 
   const results = only ? [await runStage(only)] : await runAll();
 

@@ -27,14 +27,7 @@ async function sqliteLoads() {
   return (await run(process.execPath, ['--input-type=commonjs', '-e', probe], { stdio: 'ignore' })) === 0;
 }
 
-/** Brings node_modules in line with the lockfile. Does nothing when it already is. */
-export async function installDependencies() {
-  checkNodeVersion();
-  if (!matchesLockfile()) {
-    await quietStep('Installing packages (once; about a minute)', () =>
-      mustRun('npm', ['ci', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund', '--loglevel=error']),
-    );
-  }
+async function prepareSqlite() {
   if (await sqliteLoads()) return;
   await quietStep('Preparing SQLite (once; two minutes if it has to be compiled)', () =>
     run('npm', ['rebuild', 'better-sqlite3', '--ignore-scripts=false', '--loglevel=error'], { env: { JOBS: 'max' } }),
@@ -42,4 +35,15 @@ export async function installDependencies() {
   if (!(await sqliteLoads())) {
     throw new SetupError('SQLite could not be compiled. Install python3, make and a C++ compiler, then try again.');
   }
+}
+
+/** Brings node_modules in line with the lockfile, if it isn't. `meanwhile` runs while SQLite compiles on one core. */
+export async function installDependencies(meanwhile) {
+  checkNodeVersion();
+  if (!matchesLockfile()) {
+    await quietStep('Installing packages (once; about a minute)', () =>
+      mustRun('npm', ['ci', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund', '--loglevel=error']),
+    );
+  }
+  await Promise.all([prepareSqlite(), meanwhile?.()]);
 }

@@ -59,7 +59,7 @@ const databaseTests = (folders, args) =>
   withTestDatabase((url) => nodeTests(folders, args, { TEST_DATABASE_URL: url }));
 
 /** These wait for nothing but the processor, so they can run beside the rest, in the time that those spend waiting. */
-export const SPARE_TIME_STAGES = ['phones', 'lint'];
+export const SPARE_TIME_STAGES = ['phones', 'lint', 'package'];
 
 export const STAGES = {
   lint: async () =>

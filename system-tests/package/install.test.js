@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { before, describe, it } from 'node:test';
 import { pathToFileURL } from 'node:url';
@@ -15,8 +16,13 @@ const OUTSIDE = Object.fromEntries(
     ([name]) => !/^(npm_(package|lifecycle|config_local_prefix)|NODE_TEST)/.test(name),
   ),
 );
-const exec = (command, args, cwd, env) =>
-  promisify(execFile)(command, args, { cwd, env: { ...OUTSIDE, ...env }, maxBuffer: 1e8 });
+
+/** An install has no deadline, so it gives way to the tests that run beside it. */
+function exec(command, args, cwd, env) {
+  const running = promisify(execFile)(command, args, { cwd, env: { ...OUTSIDE, ...env }, maxBuffer: 1e8 });
+  setPriority(running.child.pid, constants.priority.PRIORITY_LOW);
+  return running;
+}
 
 /** Offers the driver that this checkout has already compiled as a prebuilt binary, which saves three compiles. */
 async function prebuiltSqlite() {
