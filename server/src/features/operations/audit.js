@@ -28,18 +28,20 @@ const SUBJECTS = {
 };
 
 /** Admin actions, each with who did it and what it was done to. */
-export function auditedActions(ctx) {
-  const actions = ctx.db
+export const auditedActions = (ctx) =>
+  ctx.db
     .selectFrom('adminActions')
-    .leftJoin('users as admins', 'admins.id', 'adminActions.adminId')
     .selectAll('adminActions')
-    .select(({ fn }) => [
-      'admins.name as adminName',
-      'bookings.id as bookingId',
-      fn.coalesce(...Object.entries(SUBJECTS).map((column) => column.join('.'))).as('subject'),
-    ]);
-  return Object.keys(SUBJECTS).reduce((query, table) => query.leftJoin(table, `${table}.id`, 'subjectId'), actions);
-}
+    .select(({ fn, selectFrom }) => {
+      // As joins, this took PostgreSQL seven times as long once the history was large.
+      const lookUp = (table, column, by = 'subjectId') =>
+        selectFrom(table).select(column).whereRef(`${table}.id`, '=', `adminActions.${by}`);
+      return [
+        lookUp('users', 'name', 'adminId').as('adminName'),
+        lookUp('bookings', 'id').as('bookingId'),
+        fn.coalesce(...Object.entries(SUBJECTS).map(([table, column]) => lookUp(table, column))).as('subject'),
+      ];
+    });
 
 /** Gives each of those rows its action's name, and that of the mechanic whom it chose. */
 export async function withNames(ctx, actions) {
