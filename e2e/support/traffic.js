@@ -4,8 +4,7 @@ import { SECOND } from '@doorstep/core/city-time';
 const STEP = 5 * SECOND;
 
 /** `GET /bookings/:id/track`, whatever the id. */
-const routeOf = (request) =>
-  `${request.method()} ${new URL(request.url()).pathname.replace(/[0-9a-f-]{32,}/g, ':id')}`;
+const routeOf = (request) => `${request.method()} ${new URL(request.url()).pathname.replace(/[0-9a-f-]{32,}/g, ':id')}`;
 
 /** Call it before the page loads. `during(ms)` runs that much of the page's time, and counts its requests by route. */
 export async function watchTraffic(page) {
